@@ -1,0 +1,82 @@
+const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const typescriptEslint = require('typescript-eslint');
+
+const TEST_FILES = ['**/*.test.ts', '**/*.test.tsx'];
+
+/** The layers of `src` that each layer may import. docs/architecture.md gives the reasons. */
+const ALLOWED_IMPORTS_BY_LAYER = {
+  domain: [],
+  ports: ['domain'],
+  database: ['domain', 'ports'],
+  services: ['domain', 'ports', 'database'],
+  ui: ['domain', 'ports'],
+  features: ['domain', 'ports', 'services', 'ui'],
+  app: ['features'],
+  adapters: ['domain', 'ports', 'ui'],
+};
+const LAYERS = Object.keys(ALLOWED_IMPORTS_BY_LAYER);
+
+const FRAMEWORK_PACKAGES = {
+  regex: '^(react|expo|@expo|@react-native|@tanstack)',
+  message: 'domain, database and services import neither React nor Expo.',
+};
+const DEVICE_PACKAGES = {
+  regex: '^(expo-(?!router|font|status-bar)|react-native-(maps|view-shot)|@react-native-community/)',
+  message: 'Only src/adapters imports device libraries. Use a port.',
+};
+
+function createLayerConfig(layer) {
+  const forbiddenLayers = LAYERS.filter(
+    (other) => other !== layer && !ALLOWED_IMPORTS_BY_LAYER[layer].includes(other),
+  );
+  const packagePatterns = [
+    ...(['domain', 'database', 'services'].includes(layer) ? [FRAMEWORK_PACKAGES] : []),
+    ...(layer === 'adapters' ? [] : [DEVICE_PACKAGES]),
+  ];
+  const zones = [...forbiddenLayers.map((other) => `./src/${other}`), './dev', './test'].map((from) => ({
+    target: `./src/${layer}`,
+    from,
+  }));
+  return {
+    files: [`src/${layer}/**`],
+    ignores: TEST_FILES,
+    rules: {
+      'import/no-restricted-paths': ['error', { zones }],
+      'no-restricted-imports': ['error', { patterns: packagePatterns }],
+    },
+  };
+}
+
+module.exports = defineConfig([
+  { ignores: ['**/dist', '**/.expo', 'ios', 'android', 'screenshots', 'test-results'] },
+  expoConfig,
+  {
+    settings: { 'import/resolver': { typescript: true } },
+    // tsc checks exported names; these rules would parse every imported package again.
+    rules: {
+      'import/namespace': 'off',
+      'import/named': 'off',
+      'import/default': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+    },
+  },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    ignores: [...TEST_FILES, 'test/**', 'e2e/**'],
+    languageOptions: { parser: typescriptEslint.parser },
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  ...LAYERS.map(createLayerConfig),
+]);
