@@ -1,0 +1,21 @@
+/** The database was written by a later version of the app, which this version must not modify. */
+export class NewerSchemaError extends Error {
+  constructor(schemaVersion: number, supportedVersion: number) {
+    super(`user_version must be at most ${supportedVersion}, received ${schemaVersion}`);
+    this.name = 'NewerSchemaError';
+  }
+}
+
+export class DuplicateNameError extends Error {
+  constructor(kind: string) {
+    super(`name must be unique among items of kind ${kind}`);
+    this.name = 'DuplicateNameError';
+  }
+}
+
+export class TimeoutError extends Error {
+  constructor(timeoutMs: number) {
+    super(`Operation did not settle within timeoutMs=${timeoutMs}`);
+    this.name = 'TimeoutError';
+  }
+}

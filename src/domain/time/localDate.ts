@@ -1,0 +1,9 @@
+import { MS_PER_MINUTE } from './duration';
+
+/** A calendar date without a time zone, as `YYYY-MM-DD`. Text order equals date order. */
+export type LocalDate = string;
+
+/** Returns the calendar date at `timestampMs` in a zone `utcOffsetMin` minutes east of UTC. */
+export function getLocalDate(timestampMs: number, utcOffsetMin: number): LocalDate {
+  return new Date(timestampMs + utcOffsetMin * MS_PER_MINUTE).toISOString().slice(0, 10);
+}

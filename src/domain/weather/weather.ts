@@ -1,0 +1,15 @@
+export const WEATHER_CONDITIONS = ['Clear', 'Clouds', 'Rain', 'Snow', 'Fog', 'Storm'] as const;
+export type WeatherCondition = (typeof WEATHER_CONDITIONS)[number];
+
+/** `typical` is a climate average, `measured` a real reading, `rider` a correction by the rider. */
+export type WeatherOrigin = 'typical' | 'measured' | 'rider';
+
+export interface Weather {
+  timestampMs: number;
+  temperatureC: number;
+  humidityPercent: number;
+  windSpeedMps: number;
+  condition: WeatherCondition;
+  description: string;
+  origin: WeatherOrigin;
+}

@@ -1,0 +1,24 @@
+import type { AppLifecycle } from './AppLifecycle';
+import type { Clock } from './Clock';
+import type { Haptics } from './Haptics';
+import type { IdGenerator } from './IdGenerator';
+import type { LocaleSource } from './LocaleSource';
+import type { LocationSource } from './LocationSource';
+import type { Logger } from './Logger';
+import type { SqliteDriver } from './SqliteDriver';
+import type { SystemSettings } from './SystemSettings';
+import type { WeatherSource } from './WeatherSource';
+
+/** One implementation of each port. Each entry point builds its own set. */
+export interface Adapters {
+  appLifecycle: AppLifecycle;
+  clock: Clock;
+  haptics: Haptics;
+  idGenerator: IdGenerator;
+  localeSource: LocaleSource;
+  locationSource: LocationSource;
+  logger: Logger;
+  sqliteDriver: SqliteDriver;
+  systemSettings: SystemSettings;
+  weatherSource: WeatherSource;
+}

@@ -1,0 +1,5 @@
+import type { LocalePreferences } from '@/domain/settings/settings';
+
+export interface LocaleSource {
+  getPreferences(): LocalePreferences;
+}

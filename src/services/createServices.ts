@@ -1,0 +1,22 @@
+import { createDatabase } from '@/database/createDatabase';
+import type { Adapters } from '@/ports/Adapters';
+
+import { ChangeNotifier } from './ChangeNotifier';
+import type { ServiceContext } from './ServiceContext';
+import { SettingsService } from './SettingsService';
+
+export interface Services {
+  context: ServiceContext;
+  settings: SettingsService;
+}
+
+/** Performs no I/O: the first query opens the database. */
+export function createServices(adapters: Adapters): Services {
+  const context: ServiceContext = {
+    ...adapters,
+    database: createDatabase(adapters.sqliteDriver),
+    changeNotifier: new ChangeNotifier(),
+  };
+  const settings = new SettingsService(context);
+  return { context, settings };
+}
