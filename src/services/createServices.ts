@@ -4,10 +4,12 @@ import type { Adapters } from '@/ports/Adapters';
 import { ChangeNotifier } from './ChangeNotifier';
 import type { ServiceContext } from './ServiceContext';
 import { SettingsService } from './SettingsService';
+import { StableService } from './StableService';
 
 export interface Services {
   context: ServiceContext;
   settings: SettingsService;
+  stable: StableService;
 }
 
 /** Performs no I/O: the first query opens the database. */
@@ -18,5 +20,6 @@ export function createServices(adapters: Adapters): Services {
     changeNotifier: new ChangeNotifier(),
   };
   const settings = new SettingsService(context);
-  return { context, settings };
+  const stable = new StableService(context);
+  return { context, settings, stable };
 }

@@ -40,3 +40,30 @@ export const EMPTY_STABLE_SELECTION: StableSelection = {
   instructorId: null,
   disciplineId: null,
 };
+
+/** The number of records that refer to an item. */
+export interface StableItemUsage {
+  rideCount: number;
+  lessonCount: number;
+}
+
+export const DELETED_ITEM_NAME = '(deleted)';
+
+export function getStableItems(stable: Stable, kind: StableItemKind): StableItem[] {
+  return stable[`${kind}s`];
+}
+
+/** Returns `null` when none was chosen, and "(deleted)" for an id that is not in `items`. */
+export function getItemName(items: readonly StableItem[], id: string | null): string | null {
+  if (id === null) return null;
+  return items.find((item) => item.id === id)?.name ?? DELETED_ITEM_NAME;
+}
+
+/** Clears the choices that a picker no longer offers: deleted items and archived horses. */
+export function clearUnavailableItems(stable: Stable, selection: StableSelection): StableSelection {
+  return {
+    horseId: stable.horses.find((horse) => horse.id === selection.horseId && !horse.isArchived)?.id ?? null,
+    instructorId: stable.instructors.find((item) => item.id === selection.instructorId)?.id ?? null,
+    disciplineId: stable.disciplines.find((item) => item.id === selection.disciplineId)?.id ?? null,
+  };
+}

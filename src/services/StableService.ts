@@ -1,0 +1,61 @@
+import {
+  deleteStableItem,
+  selectHorsePhoto,
+  selectItemIdByName,
+  selectItemUsage,
+  selectStable,
+  upsertStableItem,
+} from '@/database/stableRepository';
+import { truncateWriteAheadLog } from '@/database/truncateWriteAheadLog';
+import { DuplicateNameError } from '@/domain/errors';
+import type { Stable, StableItemKind, StableItemUsage } from '@/domain/stable/stable';
+import { createStableItemSchema, type StableItemInput } from '@/domain/stable/stableItemSchema';
+
+import type { ServiceContext } from './ServiceContext';
+
+type NewItemInput = Pick<StableItemInput, 'name'> & Partial<StableItemInput>;
+
+/** The lists of horses, instructors and disciplines. */
+export class StableService {
+  constructor(private readonly context: ServiceContext) {}
+
+  getStable(): Promise<Stable> {
+    return selectStable(this.context.database);
+  }
+
+  /** Resolves to base64 JPEG data, or `null` for a horse without a photo. */
+  getHorsePhoto(horseId: string): Promise<string | null> {
+    return selectHorsePhoto(this.context.database, horseId);
+  }
+
+  getItemUsage(kind: StableItemKind, id: string): Promise<StableItemUsage> {
+    return selectItemUsage(this.context.database, kind, id);
+  }
+
+  /** Resolves to the id of the new item. */
+  async addItem(kind: StableItemKind, input: NewItemInput): Promise<string> {
+    const id = this.context.idGenerator.generateId();
+    await this.saveItem(kind, id, { breed: '', coatColor: '', notes: '', ...input });
+    return id;
+  }
+
+  /** Creates or updates the item with `id`. Rejects with `DuplicateNameError` when another item has the name. */
+  async saveItem(kind: StableItemKind, id: string, input: StableItemInput): Promise<void> {
+    const { database, clock, changeNotifier } = this.context;
+    const fields = createStableItemSchema(kind).parse(input);
+    await database.transaction().execute(async (transaction) => {
+      const existingId = await selectItemIdByName(transaction, kind, fields.name);
+      if (existingId !== null && existingId !== id) throw new DuplicateNameError(kind);
+      await upsertStableItem(transaction, kind, { ...fields, id, createdAtMs: clock.getTimeMs() });
+    });
+    changeNotifier.publishChange('stable');
+  }
+
+  /** Erases the item. Its rides and lessons keep the id, and show "(deleted)". */
+  async deleteItem(kind: StableItemKind, id: string): Promise<void> {
+    const { database, changeNotifier } = this.context;
+    await deleteStableItem(database, kind, id);
+    changeNotifier.publishChange('stable');
+    await truncateWriteAheadLog(database);
+  }
+}
