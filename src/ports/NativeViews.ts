@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, PropsWithChildren } from 'react';
 
 import type { Coordinate, RouteChunk, RouteLine } from '@/domain/track/track';
 
@@ -35,4 +35,6 @@ export interface NativeViews {
   /** `providers` is in order of preference. `null` when this build can show no map. */
   map: { providers: readonly MapProvider[]; MapView: ComponentType<NativeMapProps> } | null;
   DateTimeInput: ComponentType<DateTimeInputProps>;
+  /** Provides the window's size and insets to `react-native-safe-area-context`. */
+  SafeAreaProvider: ComponentType<PropsWithChildren>;
 }
