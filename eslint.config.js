@@ -26,6 +26,52 @@ const DEVICE_PACKAGES = {
   message: 'Only src/adapters imports device libraries. Use a port.',
 };
 
+const HERMES_MESSAGE = 'Hermes lacks this built-in, although it type-checks and runs in Node.';
+const MISSING_MEMBERS_BY_OBJECT = {
+  Array: ['fromAsync'],
+  Intl: [
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+  ],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+  Symbol: ['asyncDispose', 'dispose'],
+};
+const MISSING_GLOBALS = ['crypto', 'FinalizationRegistry', 'Iterator', 'Temporal'];
+/** Matches `map.values().filter(...)`, but not `Object.values(record).filter(...)`, which is on an array. */
+const ITERATOR_HELPER_SELECTOR =
+  'MemberExpression' +
+  '[property.name=/^(drop|every|filter|find|flatMap|forEach|map|reduce|some|take|toArray)$/]' +
+  '[object.callee.property.name=/^(entries|keys|matchAll|values)$/]' +
+  '[object.callee.object.name!="Object"]';
+
+const HERMES_CONFIG = {
+  files: ['index.ts', 'src/**'],
+  ignores: TEST_FILES,
+  rules: {
+    'no-restricted-globals': ['error', ...MISSING_GLOBALS.map((name) => ({ name, message: HERMES_MESSAGE }))],
+    'no-restricted-properties': [
+      'error',
+      { property: 'toSorted', message: HERMES_MESSAGE },
+      ...Object.entries(MISSING_MEMBERS_BY_OBJECT).flatMap(([object, properties]) =>
+        properties.map((property) => ({ object, property, message: HERMES_MESSAGE })),
+      ),
+    ],
+    'no-restricted-syntax': [
+      'error',
+      {
+        selector: ITERATOR_HELPER_SELECTOR,
+        message: 'Hermes lacks iterator helpers. Spread into an array first.',
+      },
+    ],
+  },
+};
+
 function createLayerConfig(layer) {
   const forbiddenLayers = LAYERS.filter(
     (other) => other !== layer && !ALLOWED_IMPORTS_BY_LAYER[layer].includes(other),
@@ -78,5 +124,6 @@ module.exports = defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
+  HERMES_CONFIG,
   ...LAYERS.map(createLayerConfig),
 ]);
