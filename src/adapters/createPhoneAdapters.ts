@@ -1,0 +1,32 @@
+import type { Adapters } from '@/ports/Adapters';
+
+import { ClimateWeatherSource } from './climate/ClimateWeatherSource';
+import { ConsoleLogger } from './ConsoleLogger';
+import { ExpoHaptics } from './ExpoHaptics';
+import { ExpoIdGenerator } from './ExpoIdGenerator';
+import { ExpoLocaleSource } from './ExpoLocaleSource';
+import { ExpoSqliteDriver } from './ExpoSqliteDriver';
+import { LinkingSystemSettings } from './LinkingSystemSettings';
+import { ExpoLocationSource } from './location/ExpoLocationSource';
+import { ReactNativeAppLifecycle } from './ReactNativeAppLifecycle';
+import { SystemClock } from './SystemClock';
+
+const DATABASE_FILE_NAME = 'horse-riding-log.db';
+
+export function createPhoneAdapters(): Adapters {
+  const appLifecycle = new ReactNativeAppLifecycle();
+  const clock = new SystemClock();
+  const logger = new ConsoleLogger();
+  return {
+    appLifecycle,
+    clock,
+    haptics: new ExpoHaptics(logger),
+    idGenerator: new ExpoIdGenerator(),
+    localeSource: new ExpoLocaleSource(),
+    locationSource: new ExpoLocationSource(appLifecycle),
+    logger,
+    sqliteDriver: new ExpoSqliteDriver(DATABASE_FILE_NAME),
+    systemSettings: new LinkingSystemSettings(),
+    weatherSource: new ClimateWeatherSource(clock),
+  };
+}
