@@ -1,0 +1,38 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import { usePreviewColors } from '../preview/previewColors';
+
+interface PanelSectionProps {
+  title: string;
+  /** A short state or hint, shown beside the title. */
+  detail?: string;
+  children: ReactNode;
+}
+
+/** Buttons among the children share a row; a `PanelChoice` or `PanelText` takes a whole row. */
+export function PanelSection({ title, detail, children }: PanelSectionProps): ReactElement {
+  const colors = usePreviewColors();
+  return (
+    <View role="group" aria-label={title} style={[styles.section, { borderColor: colors.control }]}>
+      <View style={styles.header}>
+        <Text style={[styles.title, { color: colors.text }]}>{title}</Text>
+        <Text style={[styles.detail, { color: colors.secondaryText }]}>{detail}</Text>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+export function PanelText({ children }: { children: ReactNode }): ReactElement {
+  const colors = usePreviewColors();
+  return <Text style={[styles.text, { color: colors.secondaryText }]}>{children}</Text>;
+}
+
+const styles = StyleSheet.create({
+  section: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8, paddingTop: 12, borderTopWidth: 1 },
+  header: { width: '100%', flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between', gap: 12 },
+  title: { fontSize: 15, fontWeight: '700' },
+  detail: { flexShrink: 1, fontSize: 13, fontVariant: ['tabular-nums'] },
+  text: { width: '100%', fontSize: 13 },
+});

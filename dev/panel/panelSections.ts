@@ -1,0 +1,15 @@
+import type { ComponentType } from 'react';
+
+import { AppSection } from './sections/AppSection';
+import { GpsSection } from './sections/GpsSection';
+import { LocationAccessSection } from './sections/LocationAccessSection';
+import { TimeSection } from './sections/TimeSection';
+import { WeatherSection } from './sections/WeatherSection';
+
+export const PANEL_SECTIONS: readonly ComponentType[] = [
+  TimeSection,
+  GpsSection,
+  AppSection,
+  LocationAccessSection,
+  WeatherSection,
+];

@@ -1,0 +1,55 @@
+import { ClimateWeatherSource } from '@/adapters/climate/ClimateWeatherSource';
+import { ConsoleLogger } from '@/adapters/ConsoleLogger';
+import { ExpoIdGenerator } from '@/adapters/ExpoIdGenerator';
+import { ExpoLocaleSource } from '@/adapters/ExpoLocaleSource';
+import { ExpoSqliteDriver } from '@/adapters/ExpoSqliteDriver';
+import type { TimeRange } from '@/domain/time/duration';
+import { createServices, type Services } from '@/services/createServices';
+
+import { createFakeDevice, type FakeDevice } from '../fakes/createFakeDevice';
+import { FaultyWeatherSource } from './FaultyWeatherSource';
+import { GpsPlayback } from './GpsPlayback';
+import { PreviewStorage } from './PreviewStorage';
+import { PreviewTime } from './PreviewTime';
+
+/** The app's services on a fake phone with real SQLite, and the parts that the control panel operates. */
+export interface Preview {
+  device: FakeDevice;
+  gps: GpsPlayback;
+  services: Services;
+  storage: PreviewStorage;
+  time: PreviewTime;
+  weatherSource: FaultyWeatherSource;
+}
+
+/** Lists the state that a real phone keeps when the app restarts. */
+function persistPhoneState({ device, gps, storage, weatherSource }: Preview): void {
+  storage.persistFields('gps', gps, ['kind', 'seed', 'signal']);
+  storage.persistFields('location', device.locationSource, ['access', 'permissionAnswer', 'areUpdatesStarted']);
+  storage.persistFields('weather', weatherSource, ['isFailing']);
+}
+
+async function deliverFixes({ device, gps }: Preview, range: TimeRange): Promise<void> {
+  const latestFix = gps.getFixes(range, null).at(-1);
+  if (latestFix) device.locationSource.emitPosition(latestFix);
+}
+
+export function createPreview(): Preview {
+  const storage = new PreviewStorage();
+  const time = new PreviewTime(storage);
+  const device = createFakeDevice();
+  const weatherSource = new FaultyWeatherSource(new ClimateWeatherSource(time.clock));
+  const services = createServices({
+    ...device,
+    clock: time.clock,
+    idGenerator: new ExpoIdGenerator(),
+    localeSource: new ExpoLocaleSource(),
+    logger: new ConsoleLogger(),
+    sqliteDriver: new ExpoSqliteDriver(),
+    weatherSource,
+  });
+  const preview = { device, gps: new GpsPlayback(device.locationSource), services, storage, time, weatherSource };
+  persistPhoneState(preview);
+  time.addStepListener((range) => deliverFixes(preview, range));
+  return preview;
+}
