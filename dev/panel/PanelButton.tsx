@@ -19,7 +19,10 @@ export function PanelButton({ label, isDisabled = false, onPress }: PanelButtonP
       role="button"
       disabled={isDisabled || isBusy}
       onPress={() => runAction(onPress)}
-      style={({ pressed }) => [styles.button, { borderColor: colors.selection, opacity: pressed || isDisabled ? 0.5 : 1 }]}
+      style={({ pressed }) => [
+        styles.button,
+        { borderColor: colors.selection, opacity: pressed || isDisabled ? 0.5 : 1 },
+      ]}
     >
       <Text style={[styles.label, { color: colors.selection }]}>{label}</Text>
     </Pressable>
@@ -35,10 +38,22 @@ export function PanelDurationButton({
   onPress: (durationMs: number) => unknown;
 }): ReactElement {
   const { durationMs } = usePanel();
-  return <PanelButton label={label} isDisabled={durationMs === null} onPress={() => durationMs && onPress(durationMs)} />;
+  return (
+    <PanelButton
+      label={label}
+      isDisabled={durationMs === null}
+      onPress={() => durationMs && onPress(durationMs)}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: 34, justifyContent: 'center', paddingHorizontal: 12, borderWidth: 1, borderRadius: 17 },
+  button: {
+    minHeight: 34,
+    justifyContent: 'center',
+    paddingHorizontal: 12,
+    borderWidth: 1,
+    borderRadius: 17,
+  },
   label: { fontSize: 13, fontWeight: '600' },
 });

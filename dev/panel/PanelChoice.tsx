@@ -12,13 +12,22 @@ interface PanelChoiceProps<Value> {
   onChange: (value: Value) => unknown;
 }
 
-export function PanelChoice<Value>({ label, options, value, onChange }: PanelChoiceProps<Value>): ReactElement {
+export function PanelChoice<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: PanelChoiceProps<Value>): ReactElement {
   const colors = usePreviewColors();
   const { isBusy, runAction } = usePanel();
   return (
     <View style={styles.row}>
       <Text style={[styles.label, { color: colors.secondaryText }]}>{label}</Text>
-      <View role="radiogroup" aria-label={label} style={[styles.options, { backgroundColor: colors.control }]}>
+      <View
+        role="radiogroup"
+        aria-label={label}
+        style={[styles.options, { backgroundColor: colors.control }]}
+      >
         {Object.entries(options).map(([optionLabel, optionValue]) => {
           const isChecked = optionValue === value;
           return (
@@ -49,7 +58,14 @@ const styles = StyleSheet.create({
   row: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: 8 },
   label: { width: 72, fontSize: 13 },
   options: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', padding: 2, borderRadius: 10 },
-  option: { flexGrow: 1, minHeight: 30, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 6, borderRadius: 8 },
+  option: {
+    flexGrow: 1,
+    minHeight: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 6,
+    borderRadius: 8,
+  },
   pressedOption: { opacity: 0.6 },
   optionLabel: { fontSize: 13, fontWeight: '500' },
 });

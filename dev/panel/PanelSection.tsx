@@ -30,8 +30,21 @@ export function PanelText({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  section: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8, paddingTop: 12, borderTopWidth: 1 },
-  header: { width: '100%', flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between', gap: 12 },
+  section: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 8,
+    paddingTop: 12,
+    borderTopWidth: 1,
+  },
+  header: {
+    width: '100%',
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    gap: 12,
+  },
   title: { fontSize: 15, fontWeight: '700' },
   detail: { flexShrink: 1, fontSize: 13, fontVariant: ['tabular-nums'] },
   text: { width: '100%', fontSize: 13 },

@@ -13,7 +13,11 @@ export function BackgroundCover({ appLifecycle }: { appLifecycle: FakeAppLifecyc
   );
   if (state !== 'background') return null;
   return (
-    <Pressable role="button" onPress={() => appLifecycle.setState('active')} style={[styles.cover, { backgroundColor: colors.control }]}>
+    <Pressable
+      role="button"
+      onPress={() => appLifecycle.setState('active')}
+      style={[styles.cover, { backgroundColor: colors.control }]}
+    >
       <Text style={[styles.title, { color: colors.text }]}>The app is in the background</Text>
       <Text style={{ color: colors.secondaryText }}>Tap to open it</Text>
     </Pressable>

@@ -7,7 +7,13 @@ import type { DateTimeInputProps } from '@/ports/NativeViews';
 import { usePreviewColors } from '../preview/previewColors';
 
 const VALUE_PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
-const INPUT_STYLE: CSSProperties = { position: 'absolute', inset: 0, width: '100%', opacity: 0, cursor: 'pointer' };
+const INPUT_STYLE: CSSProperties = {
+  position: 'absolute',
+  inset: 0,
+  width: '100%',
+  opacity: 0,
+  cursor: 'pointer',
+};
 
 /** A button like the iPhone's compact picker, under a transparent input that opens the browser's picker. */
 export function BrowserDateTimeInput({
@@ -29,7 +35,11 @@ export function BrowserDateTimeInput({
   function handleChange({ target }: ChangeEvent<HTMLInputElement>): void {
     const dateText = mode === 'date' ? target.value : format(value, VALUE_PATTERNS.date);
     const timeText = mode === 'time' ? target.value : format(value, VALUE_PATTERNS.time);
-    const nextValue = parse(`${dateText} ${timeText}`, `${VALUE_PATTERNS.date} ${VALUE_PATTERNS.time}`, value);
+    const nextValue = parse(
+      `${dateText} ${timeText}`,
+      `${VALUE_PATTERNS.date} ${VALUE_PATTERNS.time}`,
+      value,
+    );
     if (isValid(nextValue) && target.validity.valid) onChange(nextValue);
   }
 
@@ -54,5 +64,11 @@ export function BrowserDateTimeInput({
 
 const styles = StyleSheet.create({
   target: { minHeight: 44, justifyContent: 'center' },
-  value: { paddingVertical: 8, paddingHorizontal: 12, borderRadius: 10, fontFamily: 'Inter_400Regular', fontSize: 16 },
+  value: {
+    paddingVertical: 8,
+    paddingHorizontal: 12,
+    borderRadius: 10,
+    fontFamily: 'Inter_400Regular',
+    fontSize: 16,
+  },
 });

@@ -25,7 +25,14 @@ export function PhoneFrame({ layout, clock, isBusy, children }: PhoneFrameProps)
   const { width, height } = metrics.frame;
 
   return (
-    <View style={isFramed && [styles.bezel, { backgroundColor: colors.bezel, borderRadius: borderRadius + BEZEL_WIDTH }]}>
+    <View
+      style={
+        isFramed && [
+          styles.bezel,
+          { backgroundColor: colors.bezel, borderRadius: borderRadius + BEZEL_WIDTH },
+        ]
+      }
+    >
       <View
         testID="phone-screen"
         aria-busy={isBusy}

@@ -22,7 +22,15 @@ export function SystemBars({ clock, insets }: { clock: Clock; insets: EdgeInsets
         <Text style={[styles.time, { color, fontSize: hasHomeBar ? 16 : 12 }]}>{timeText}</Text>
         <Svg width={hasHomeBar ? 54 : 45} height={13} viewBox="0 0 54 13">
           {SIGNAL_BAR_HEIGHTS.map((height, index) => (
-            <Rect key={height} x={index * 4.8} y={12 - height} width={3.2} height={height} rx={1} fill={color} />
+            <Rect
+              key={height}
+              x={index * 4.8}
+              y={12 - height}
+              width={3.2}
+              height={height}
+              rx={1}
+              fill={color}
+            />
           ))}
           <Rect x={26.5} y={0.5} width={24} height={12} rx={3.8} fill="none" stroke={color} opacity={0.4} />
           <Rect x={28.5} y={2.5} width={17} height={8} rx={2} fill={color} />
@@ -36,7 +44,12 @@ export function SystemBars({ clock, insets }: { clock: Clock; insets: EdgeInsets
 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, justifyContent: 'space-between', pointerEvents: 'none' },
-  statusBar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingHorizontal: 8 },
+  statusBar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: 8,
+  },
   tallStatusBar: { paddingTop: 6, paddingLeft: 36, paddingRight: 28 },
   time: { fontFamily: 'Inter_600SemiBold' },
   homeBar: { alignSelf: 'center', width: 134, height: 5, marginBottom: 8, borderRadius: 3 },

@@ -21,11 +21,18 @@ const HOME_BAR_INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 const HOME_BUTTON_INSETS = { top: 20, right: 0, bottom: 0, left: 0 };
 
 export function getPhoneLayout(windowWidth: number, windowHeight: number): PhoneLayout {
-  if (initialWindowMetrics) return { isFramed: false, hasSimulatedSystemBars: false, metrics: initialWindowMetrics };
+  if (initialWindowMetrics)
+    return { isFramed: false, hasSimulatedSystemBars: false, metrics: initialWindowMetrics };
 
   const isFramed = windowWidth >= MIN_FRAMED_WINDOW_WIDTH;
   const width = isFramed ? SCREEN_WIDTH : windowWidth;
-  const height = isFramed ? Math.min(MAX_SCREEN_HEIGHT, windowHeight - 2 * (BEZEL_WIDTH + FRAME_MARGIN)) : windowHeight;
+  const height = isFramed
+    ? Math.min(MAX_SCREEN_HEIGHT, windowHeight - 2 * (BEZEL_WIDTH + FRAME_MARGIN))
+    : windowHeight;
   const insets = height > MAX_HOME_BUTTON_SCREEN_HEIGHT ? HOME_BAR_INSETS : HOME_BUTTON_INSETS;
-  return { isFramed, hasSimulatedSystemBars: true, metrics: { frame: { x: 0, y: 0, width, height }, insets } };
+  return {
+    isFramed,
+    hasSimulatedSystemBars: true,
+    metrics: { frame: { x: 0, y: 0, width, height }, insets },
+  };
 }

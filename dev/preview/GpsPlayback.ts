@@ -28,7 +28,11 @@ export class GpsPlayback {
 
     const fixes: LocationFix[] = [];
     const firstTimestampMs = (Math.floor(range.startTimestampMs / MS_PER_SECOND) + 1) * MS_PER_SECOND;
-    for (let timestampMs = firstTimestampMs; timestampMs <= range.endTimestampMs; timestampMs += MS_PER_SECOND) {
+    for (
+      let timestampMs = firstTimestampMs;
+      timestampMs <= range.endTimestampMs;
+      timestampMs += MS_PER_SECOND
+    ) {
       const elapsedSec = Math.floor((timestampMs - (rideStartTimestampMs ?? timestampMs)) / MS_PER_SECOND);
       const fix = this.getRideFixes()[elapsedSec % RIDE_DURATION_SEC];
       if (fix) fixes.push({ ...fix, timestampMs, accuracyM: this.getAccuracyM(fix) });

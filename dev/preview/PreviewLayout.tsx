@@ -20,7 +20,13 @@ export function PreviewLayout({ preview }: { preview: Preview }): ReactElement {
   const [isAppReady, setIsAppReady] = useState(false);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const app = useMemo(
-    () => <App services={preview.services} nativeViews={PREVIEW_NATIVE_VIEWS} onReady={() => setIsAppReady(true)} />,
+    () => (
+      <App
+        services={preview.services}
+        nativeViews={PREVIEW_NATIVE_VIEWS}
+        onReady={() => setIsAppReady(true)}
+      />
+    ),
     [preview],
   );
 
@@ -40,7 +46,12 @@ export function PreviewLayout({ preview }: { preview: Preview }): ReactElement {
       )}
       {!layout.isFramed && isSheetOpen && (
         <View style={StyleSheet.absoluteFill}>
-          <Pressable role="button" aria-label="Close controls" style={styles.scrim} onPress={() => setIsSheetOpen(false)} />
+          <Pressable
+            role="button"
+            aria-label="Close controls"
+            style={styles.scrim}
+            onPress={() => setIsSheetOpen(false)}
+          />
           <View style={styles.sheet}>
             <ControlPanel preview={preview} />
           </View>
@@ -51,7 +62,14 @@ export function PreviewLayout({ preview }: { preview: Preview }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 32, overflow: 'hidden' },
+  page: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 32,
+    overflow: 'hidden',
+  },
   sidePanel: { width: 380, borderRadius: 24, overflow: 'hidden' },
   scrim: { flex: 1, backgroundColor: 'rgba(0, 0, 0, 0.35)' },
   sheet: {

@@ -36,14 +36,14 @@ export class PreviewTime {
 
   startTicking(): void {
     setTimeout(async () => {
-      await this.queue.enqueueTask(() => this.runTick());
+      await this.queue.enqueueOperation(() => this.runTick());
       this.startTicking();
     }, TICK_INTERVAL_MS);
   }
 
   /** Lets `durationMs` pass as fast as the step listeners can process it. */
   skipTime(durationMs: number): Promise<void> {
-    return this.queue.enqueueTask(async () => {
+    return this.queue.enqueueOperation(async () => {
       await this.advanceTime(durationMs);
       this.lastTickRealTimeMs = Date.now();
     });
@@ -51,7 +51,7 @@ export class PreviewTime {
 
   /** Stops the clock for good. The next launch starts `deadTimeMs` later. */
   stopUntilLaunch(deadTimeMs: number): Promise<void> {
-    return this.queue.enqueueTask(async () => {
+    return this.queue.enqueueOperation(async () => {
       this.isStopped = true;
       this.saveOffset(deadTimeMs);
     });

@@ -12,6 +12,9 @@ import { GpsPlayback } from './GpsPlayback';
 import { PreviewStorage } from './PreviewStorage';
 import { PreviewTime } from './PreviewTime';
 
+/** Differs from the app's own file, so that the preview on a phone never touches real rides. */
+export const PREVIEW_DATABASE_FILE_NAME = 'preview.db';
+
 /** The app's services on a fake phone with real SQLite, and the parts that the control panel operates. */
 export interface Preview {
   device: FakeDevice;
@@ -25,7 +28,11 @@ export interface Preview {
 /** Lists the state that a real phone keeps when the app restarts. */
 function persistPhoneState({ device, gps, storage, weatherSource }: Preview): void {
   storage.persistFields('gps', gps, ['kind', 'seed', 'signal']);
-  storage.persistFields('location', device.locationSource, ['access', 'permissionAnswer', 'areUpdatesStarted']);
+  storage.persistFields('location', device.locationSource, [
+    'access',
+    'permissionAnswer',
+    'areUpdatesStarted',
+  ]);
   storage.persistFields('weather', weatherSource, ['isFailing']);
 }
 
@@ -45,10 +52,17 @@ export function createPreview(): Preview {
     idGenerator: new ExpoIdGenerator(),
     localeSource: new ExpoLocaleSource(),
     logger: new ConsoleLogger(),
-    sqliteDriver: new ExpoSqliteDriver(),
+    sqliteDriver: new ExpoSqliteDriver(PREVIEW_DATABASE_FILE_NAME),
     weatherSource,
   });
-  const preview = { device, gps: new GpsPlayback(device.locationSource), services, storage, time, weatherSource };
+  const preview = {
+    device,
+    gps: new GpsPlayback(device.locationSource),
+    services,
+    storage,
+    time,
+    weatherSource,
+  };
   persistPhoneState(preview);
   time.addStepListener((range) => deliverFixes(preview, range));
   return preview;

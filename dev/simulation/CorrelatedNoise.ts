@@ -15,7 +15,8 @@ export class CorrelatedNoise {
   }
 
   getNextValue(): number {
-    const innovation = this.standardDeviation * Math.sqrt(1 - this.correlation ** 2) * this.random.getGaussian();
+    const innovation =
+      this.standardDeviation * Math.sqrt(1 - this.correlation ** 2) * this.random.getGaussian();
     this.value = this.correlation * this.value + innovation;
     return this.value;
   }

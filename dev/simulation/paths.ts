@@ -23,7 +23,8 @@ function measureDistanceM(from: Position, to: Position): number {
 
 function measurePathM(path: readonly Position[]): number {
   let lengthM = 0;
-  for (const [index, vertex] of path.entries()) lengthM += measureDistanceM(path[index - 1] ?? vertex, vertex);
+  for (const [index, vertex] of path.entries())
+    lengthM += measureDistanceM(path[index - 1] ?? vertex, vertex);
   return lengthM;
 }
 
@@ -56,7 +57,8 @@ export function createHackPath(lengthM: number, random: SeededRandom): Position[
   for (let index = 0; index <= HACK_VERTEX_COUNT; index++) {
     const angle = startAngle + (sweepAngle * index) / HACK_VERTEX_COUNT;
     let radius = 1;
-    for (const { frequency, amplitude, phase } of harmonics) radius += amplitude * Math.sin(frequency * angle + phase);
+    for (const { frequency, amplitude, phase } of harmonics)
+      radius += amplitude * Math.sin(frequency * angle + phase);
     path.push({ eastM: aspectRatio * radius * Math.cos(angle), northM: radius * Math.sin(angle) });
   }
   return transformPath(path, lengthM / measurePathM(path), random.getNumber(-0.4, 0.4));
@@ -66,7 +68,10 @@ export function createHackPath(lengthM: number, random: SeededRandom): Position[
 function createArc(centerEastM: number, startTurn: number, endTurn: number): Position[] {
   return Array.from({ length: ARC_VERTEX_COUNT + 1 }, (_, index) => {
     const angle = FULL_TURN * (startTurn + ((endTurn - startTurn) * index) / ARC_VERTEX_COUNT);
-    return { eastM: centerEastM + ARENA_RADIUS_M * Math.cos(angle), northM: ARENA_RADIUS_M * Math.sin(angle) };
+    return {
+      eastM: centerEastM + ARENA_RADIUS_M * Math.cos(angle),
+      northM: ARENA_RADIUS_M * Math.sin(angle),
+    };
   });
 }
 
@@ -76,8 +81,16 @@ function createArenaFigures(): Position[][] {
   const east = ARENA_CIRCLE_OFFSET_M;
   const lap = [createArc(west, 0.5, 0.75), createArc(east, -0.25, 0.25), createArc(west, 0.25, 0.5)].flat();
   const circleAtWestEnd = createArc(west, 0.5, 1.5);
-  const lapWithCircle = [createArc(west, 0.5, 0.75), createArc(east, -0.25, 1.25), createArc(west, 0.25, 0.5)].flat();
-  const changeOfRein = [createArc(west, 0.5, 0.8), createArc(east, 0.3, -0.3), createArc(west, 0.2, 0.5)].flat();
+  const lapWithCircle = [
+    createArc(west, 0.5, 0.75),
+    createArc(east, -0.25, 1.25),
+    createArc(west, 0.25, 0.5),
+  ].flat();
+  const changeOfRein = [
+    createArc(west, 0.5, 0.8),
+    createArc(east, 0.3, -0.3),
+    createArc(west, 0.2, 0.5),
+  ].flat();
   const serpentine = [
     createArc(west, 0.5, 1),
     createArc(0, 0.5, 0),

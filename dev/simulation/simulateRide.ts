@@ -50,14 +50,21 @@ const PACE_DEVIATION = 0.05;
 const MIN_ACCURACY_M = 3;
 
 /** The true speed in each second of the plan. */
-function createSpeedProfile(gaitPlan: readonly GaitStep[], gaitSpeedsMps: GaitSpeedsMps, random: SeededRandom): number[] {
+function createSpeedProfile(
+  gaitPlan: readonly GaitStep[],
+  gaitSpeedsMps: GaitSpeedsMps,
+  random: SeededRandom,
+): number[] {
   const paceNoise = new CorrelatedNoise(random, PACE_DEVIATION, 20);
   const speedsMps: number[] = [];
   let speedMps = gaitSpeedsMps.walk;
   for (const { gait, durationSec } of gaitPlan) {
     for (let second = 0; second < durationSec; second++) {
       const targetSpeedMps = gait === 'halt' ? 0 : gaitSpeedsMps[gait] * (1 + paceNoise.getNextValue());
-      speedMps += Math.max(-MAX_ACCELERATION_MPS2, Math.min(MAX_ACCELERATION_MPS2, targetSpeedMps - speedMps));
+      speedMps += Math.max(
+        -MAX_ACCELERATION_MPS2,
+        Math.min(MAX_ACCELERATION_MPS2, targetSpeedMps - speedMps),
+      );
       speedsMps.push(speedMps);
     }
   }

@@ -25,7 +25,10 @@ export function AppSection(): ReactElement {
         onChange={(state) => appLifecycle.setState(state)}
       />
       <PanelDurationButton label={`Background for ${minutesText} min`} onPress={backgroundApp} />
-      <PanelDurationButton label={`Kill for ${minutesText} min`} onPress={(deadTimeMs) => restartPreview(preview, deadTimeMs)} />
+      <PanelDurationButton
+        label={`Kill for ${minutesText} min`}
+        onPress={(deadTimeMs) => restartPreview(preview, deadTimeMs)}
+      />
       <PanelButton label="Restart" onPress={() => restartPreview(preview, 0)} />
     </PanelSection>
   );

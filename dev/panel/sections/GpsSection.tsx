@@ -22,7 +22,11 @@ export function GpsSection(): ReactElement {
         value={gps.signal}
         onChange={(signal) => Object.assign(gps, { signal })}
       />
-      <PanelButton label="New route" isDisabled={isPlaying} onPress={() => Object.assign(gps, { seed: gps.seed + 1 })} />
+      <PanelButton
+        label="New route"
+        isDisabled={isPlaying}
+        onPress={() => Object.assign(gps, { seed: gps.seed + 1 })}
+      />
     </PanelSection>
   );
 }

@@ -12,14 +12,18 @@ export function LocationAccessSection(): ReactElement {
   const { access } = locationSource;
 
   function changeAccess(changes: Partial<LocationAccess>): void {
-    changePhoneSettings(appLifecycle, () => Object.assign(locationSource, { access: { ...access, ...changes } }));
+    changePhoneSettings(appLifecycle, () =>
+      Object.assign(locationSource, { access: { ...access, ...changes } }),
+    );
   }
 
   return (
     <PanelSection title="Location">
       <PanelChoice
         label="Permission"
-        options={{ 'Not asked': 'undetermined', Denied: 'denied', 'In use': 'whileInUse', Always: 'always' } as const}
+        options={
+          { 'Not asked': 'undetermined', Denied: 'denied', 'In use': 'whileInUse', Always: 'always' } as const
+        }
         value={access.permission}
         onChange={(permission) => changeAccess({ permission })}
       />

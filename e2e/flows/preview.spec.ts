@@ -1,0 +1,26 @@
+import { expect } from '@playwright/test';
+
+import { test } from '../support/fixtures';
+
+test('launches at the Rides screen', async ({ app }) => {
+  await expect(app.getByText('Rides').first()).toBeVisible();
+});
+
+test('keeps the location permission across a reload', async ({ app, panel }) => {
+  await panel.chooseOption('Location', 'Permission', 'Denied');
+
+  await app.reloadPage();
+
+  await panel.operatePanel((controls) =>
+    expect(controls.getByRole('radio', { name: 'Denied' })).toBeChecked(),
+  );
+});
+
+test('adds the dead time of a restart to the skipped time', async ({ panel }) => {
+  await panel.chooseOption('Time', 'Speed', 'Stopped');
+  await panel.skipMinutes(30);
+
+  await panel.restartApp(24 * 60);
+
+  await panel.operatePanel((controls) => expect(controls.getByText('Fri 11 Jun 2027, 10:1')).toBeVisible());
+});
