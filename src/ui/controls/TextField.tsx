@@ -1,0 +1,113 @@
+import { type ReactElement, type Ref, useState } from 'react';
+import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
+
+import { Icon, type IconComponent } from '../icons/Icon';
+import { Text } from '../Text';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { RADIUS, SPACING } from '../theme/tokens';
+import { FONT_FAMILY, TEXT_VARIANTS } from '../theme/typography';
+import { useTheme } from '../theme/useTheme';
+import { FieldError } from './FieldError';
+
+/** Takes every `TextInput` prop: `inputMode` selects the keypad, and `multiline` makes a notes field. */
+interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  /** Keeps `label` for screen readers only. */
+  isLabelHidden?: boolean;
+  error?: string;
+  /** Shown under the field while there is no `error`. */
+  hint?: string;
+  unit?: string;
+  icon?: IconComponent;
+  /** A control at the end of the field, such as a clear button. */
+  trailing?: ReactElement | null;
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  isLabelHidden = false,
+  error,
+  hint,
+  unit,
+  icon,
+  trailing,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const styles = useStyles();
+  const { colors, colorScheme } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={[styles.field, style]}>
+      {!isLabelHidden && (
+        <Text aria-hidden variant="label" color="textSecondary">
+          {label}
+        </Text>
+      )}
+      <View style={[styles.frame, isFocused && styles.focusedFrame, Boolean(error) && styles.invalidFrame]}>
+        {icon && <Icon icon={icon} size={20} color="textSecondary" />}
+        <TextInput
+          aria-label={label}
+          accessibilityHint={error ?? hint ?? unit}
+          placeholderTextColor={colors.textSecondary}
+          cursorColor={colors.accent}
+          keyboardAppearance={colorScheme}
+          maxFontSizeMultiplier={TEXT_VARIANTS.body.maxFontScale}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, inputProps.multiline && styles.multilineInput]}
+          {...inputProps}
+        />
+        {unit !== undefined && <Text color="textSecondary">{unit}</Text>}
+        {trailing && <View style={styles.trailing}>{trailing}</View>}
+      </View>
+      {error ? <FieldError message={error} /> : null}
+      {!error && hint ? (
+        <Text variant="secondary" color="textSecondary">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  field: { gap: SPACING.sm },
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  focusedFrame: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
+  invalidFrame: { borderColor: colors.error, boxShadow: `0 0 0 1px ${colors.error}` },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 50,
+    paddingHorizontal: 0,
+    paddingVertical: SPACING.md,
+    fontFamily: FONT_FAMILY.regular,
+    fontSize: 16,
+    color: colors.textPrimary,
+    // The frame shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multilineInput: { minHeight: 104, lineHeight: 23, textAlignVertical: 'top' },
+  trailing: { marginRight: -SPACING.md },
+}));
