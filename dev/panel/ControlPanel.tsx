@@ -2,9 +2,9 @@ import { useEffect, useReducer, useState, type ReactElement } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, Text, View } from 'react-native';
 
 import { MS_PER_MINUTE } from '@/domain/time/duration';
+import { useTheme } from '@/ui/theme/useTheme';
 
 import type { Preview } from '../preview/createPreview';
-import { usePreviewColors } from '../preview/previewColors';
 import { subscribeToPolling } from '../preview/subscribeToPolling';
 import { PanelContext } from './PanelContext';
 import { PANEL_SECTIONS } from './panelSections';
@@ -17,7 +17,7 @@ function parseDurationMs(minutesText: string): number | null {
 }
 
 export function ControlPanel({ preview }: { preview: Preview }): ReactElement {
-  const colors = usePreviewColors();
+  const { colors } = useTheme();
   const [, requestRender] = useReducer((renderCount: number) => renderCount + 1, 0);
   const [isBusy, setIsBusy] = useState(false);
   const [errorText, setErrorText] = useState<string | null>(null);
@@ -38,10 +38,14 @@ export function ControlPanel({ preview }: { preview: Preview }): ReactElement {
 
   const durationMs = parseDurationMs(minutesText);
   return (
-    <View testID="control-panel" aria-busy={isBusy} style={[styles.panel, { backgroundColor: colors.panel }]}>
+    <View
+      testID="control-panel"
+      aria-busy={isBusy}
+      style={[styles.panel, { backgroundColor: colors.background }]}
+    >
       <View style={styles.header}>
-        <Text style={[styles.title, { color: colors.text }]}>Simulated phone</Text>
-        {isBusy && <ActivityIndicator aria-label="Working" color={colors.selection} />}
+        <Text style={[styles.title, { color: colors.textPrimary }]}>Simulated phone</Text>
+        {isBusy && <ActivityIndicator aria-label="Working" color={colors.accent} />}
       </View>
       {errorText && (
         <Text role="alert" style={[styles.error, { color: colors.error }]}>

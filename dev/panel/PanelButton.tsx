@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, Text } from 'react-native';
 
-import { usePreviewColors } from '../preview/previewColors';
+import { useTheme } from '@/ui/theme/useTheme';
+
 import { usePanel } from './PanelContext';
 
 interface PanelButtonProps {
@@ -12,7 +13,7 @@ interface PanelButtonProps {
 }
 
 export function PanelButton({ label, isDisabled = false, onPress }: PanelButtonProps): ReactElement {
-  const colors = usePreviewColors();
+  const { colors } = useTheme();
   const { isBusy, runAction } = usePanel();
   return (
     <Pressable
@@ -21,10 +22,10 @@ export function PanelButton({ label, isDisabled = false, onPress }: PanelButtonP
       onPress={() => runAction(onPress)}
       style={({ pressed }) => [
         styles.button,
-        { borderColor: colors.selection, opacity: pressed || isDisabled ? 0.5 : 1 },
+        { borderColor: colors.accent, opacity: pressed || isDisabled ? 0.5 : 1 },
       ]}
     >
-      <Text style={[styles.label, { color: colors.selection }]}>{label}</Text>
+      <Text style={[styles.label, { color: colors.accent }]}>{label}</Text>
     </Pressable>
   );
 }

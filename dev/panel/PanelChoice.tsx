@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 
-import { usePreviewColors } from '../preview/previewColors';
+import { useTheme } from '@/ui/theme/useTheme';
+
 import { usePanel } from './PanelContext';
 
 interface PanelChoiceProps<Value> {
@@ -18,16 +19,12 @@ export function PanelChoice<Value>({
   value,
   onChange,
 }: PanelChoiceProps<Value>): ReactElement {
-  const colors = usePreviewColors();
+  const { colors } = useTheme();
   const { isBusy, runAction } = usePanel();
   return (
     <View style={styles.row}>
-      <Text style={[styles.label, { color: colors.secondaryText }]}>{label}</Text>
-      <View
-        role="radiogroup"
-        aria-label={label}
-        style={[styles.options, { backgroundColor: colors.control }]}
-      >
+      <Text style={[styles.label, { color: colors.textSecondary }]}>{label}</Text>
+      <View role="radiogroup" aria-label={label} style={[styles.options, { backgroundColor: colors.track }]}>
         {Object.entries(options).map(([optionLabel, optionValue]) => {
           const isChecked = optionValue === value;
           return (
@@ -39,11 +36,11 @@ export function PanelChoice<Value>({
               onPress={() => runAction(() => onChange(optionValue))}
               style={({ pressed }) => [
                 styles.option,
-                isChecked && { backgroundColor: colors.selection },
+                isChecked && { backgroundColor: colors.accent },
                 pressed && styles.pressedOption,
               ]}
             >
-              <Text style={[styles.optionLabel, { color: isChecked ? colors.selectionText : colors.text }]}>
+              <Text style={[styles.optionLabel, { color: isChecked ? colors.onAccent : colors.textPrimary }]}>
                 {optionLabel}
               </Text>
             </Pressable>

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import { usePreviewColors } from '../preview/previewColors';
+import { useTheme } from '@/ui/theme/useTheme';
 
 interface PanelSectionProps {
   title: string;
@@ -12,12 +12,12 @@ interface PanelSectionProps {
 
 /** Buttons among the children share a row; a `PanelChoice` or `PanelText` takes a whole row. */
 export function PanelSection({ title, detail, children }: PanelSectionProps): ReactElement {
-  const colors = usePreviewColors();
+  const { colors } = useTheme();
   return (
-    <View role="group" aria-label={title} style={[styles.section, { borderColor: colors.control }]}>
+    <View role="group" aria-label={title} style={[styles.section, { borderColor: colors.track }]}>
       <View style={styles.header}>
-        <Text style={[styles.title, { color: colors.text }]}>{title}</Text>
-        <Text style={[styles.detail, { color: colors.secondaryText }]}>{detail}</Text>
+        <Text style={[styles.title, { color: colors.textPrimary }]}>{title}</Text>
+        <Text style={[styles.detail, { color: colors.textSecondary }]}>{detail}</Text>
       </View>
       {children}
     </View>
@@ -25,8 +25,8 @@ export function PanelSection({ title, detail, children }: PanelSectionProps): Re
 }
 
 export function PanelText({ children }: { children: ReactNode }): ReactElement {
-  const colors = usePreviewColors();
-  return <Text style={[styles.text, { color: colors.secondaryText }]}>{children}</Text>;
+  const { colors } = useTheme();
+  return <Text style={[styles.text, { color: colors.textSecondary }]}>{children}</Text>;
 }
 
 const styles = StyleSheet.create({

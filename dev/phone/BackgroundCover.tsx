@@ -1,12 +1,13 @@
 import { useSyncExternalStore, type ReactElement } from 'react';
 import { Pressable, StyleSheet, Text } from 'react-native';
 
+import { useTheme } from '@/ui/theme/useTheme';
+
 import type { FakeAppLifecycle } from '../fakes/FakeAppLifecycle';
-import { usePreviewColors } from '../preview/previewColors';
 
 /** Hides the app while it is in the background, as the phone's home screen would. */
 export function BackgroundCover({ appLifecycle }: { appLifecycle: FakeAppLifecycle }): ReactElement | null {
-  const colors = usePreviewColors();
+  const { colors } = useTheme();
   const state = useSyncExternalStore(
     (listener) => appLifecycle.subscribe(listener),
     () => appLifecycle.getState(),
@@ -16,10 +17,10 @@ export function BackgroundCover({ appLifecycle }: { appLifecycle: FakeAppLifecyc
     <Pressable
       role="button"
       onPress={() => appLifecycle.setState('active')}
-      style={[styles.cover, { backgroundColor: colors.control }]}
+      style={[styles.cover, { backgroundColor: colors.track }]}
     >
-      <Text style={[styles.title, { color: colors.text }]}>The app is in the background</Text>
-      <Text style={{ color: colors.secondaryText }}>Tap to open it</Text>
+      <Text style={[styles.title, { color: colors.textPrimary }]}>The app is in the background</Text>
+      <Text style={{ color: colors.textSecondary }}>Tap to open it</Text>
     </Pressable>
   );
 }

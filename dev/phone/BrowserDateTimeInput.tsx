@@ -3,8 +3,8 @@ import type { ChangeEvent, CSSProperties, ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import type { DateTimeInputProps } from '@/ports/NativeViews';
-
-import { usePreviewColors } from '../preview/previewColors';
+import { FONT_FAMILY } from '@/ui/theme/typography';
+import { useTheme } from '@/ui/theme/useTheme';
 
 const VALUE_PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 const INPUT_STYLE: CSSProperties = {
@@ -25,7 +25,7 @@ export function BrowserDateTimeInput({
   maximumDate,
   onChange,
 }: DateTimeInputProps): ReactElement {
-  const colors = usePreviewColors();
+  const { colors } = useTheme();
   const pattern = VALUE_PATTERNS[mode];
 
   function formatLimit(limit: Date | undefined): string | undefined {
@@ -45,7 +45,7 @@ export function BrowserDateTimeInput({
 
   return (
     <View style={styles.target}>
-      <Text aria-hidden style={[styles.value, { backgroundColor: colors.control, color: colors.text }]}>
+      <Text aria-hidden style={[styles.value, { backgroundColor: colors.track, color: colors.textPrimary }]}>
         {valueText}
       </Text>
       <input
@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
     paddingHorizontal: 12,
     borderRadius: 10,
-    fontFamily: 'Inter_400Regular',
+    fontFamily: FONT_FAMILY.regular,
     fontSize: 16,
   },
 });

@@ -5,14 +5,15 @@ import type { EdgeInsets } from 'react-native-safe-area-context';
 import Svg, { Rect } from 'react-native-svg';
 
 import type { Clock } from '@/ports/Clock';
+import { FONT_FAMILY } from '@/ui/theme/typography';
+import { useTheme } from '@/ui/theme/useTheme';
 
-import { usePreviewColors } from '../preview/previewColors';
 import { subscribeToPolling } from '../preview/subscribeToPolling';
 
 const SIGNAL_BAR_HEIGHTS = [4, 6.5, 9, 11.5];
 
 export function SystemBars({ clock, insets }: { clock: Clock; insets: EdgeInsets }): ReactElement {
-  const { text: color } = usePreviewColors();
+  const color = useTheme().colors.textPrimary;
   const timeText = useSyncExternalStore(subscribeToPolling, () => format(clock.getTimeMs(), 'H:mm'));
   const hasHomeBar = insets.bottom > 0;
 
@@ -51,6 +52,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 8,
   },
   tallStatusBar: { paddingTop: 6, paddingLeft: 36, paddingRight: 28 },
-  time: { fontFamily: 'Inter_600SemiBold' },
+  time: { fontFamily: FONT_FAMILY.semibold },
   homeBar: { alignSelf: 'center', width: 134, height: 5, marginBottom: 8, borderRadius: 3 },
 });

@@ -1,3 +1,7 @@
+import { Platform } from 'react-native';
+
+import { AndroidDateTimeInput } from '@/adapters/dateTime/AndroidDateTimeInput';
+import { IosDateTimeInput } from '@/adapters/dateTime/IosDateTimeInput';
 import type { NativeViews } from '@/ports/NativeViews';
 
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
@@ -5,6 +9,10 @@ import { PhoneSafeAreaProvider } from './PhoneSafeAreaProvider';
 
 export const PREVIEW_NATIVE_VIEWS: NativeViews = {
   map: null,
-  DateTimeInput: BrowserDateTimeInput,
+  DateTimeInput: Platform.select({
+    android: AndroidDateTimeInput,
+    ios: IosDateTimeInput,
+    default: BrowserDateTimeInput,
+  }),
   SafeAreaProvider: PhoneSafeAreaProvider,
 };

@@ -34,10 +34,23 @@ export class GpsPlayback {
       timestampMs += MS_PER_SECOND
     ) {
       const elapsedSec = Math.floor((timestampMs - (rideStartTimestampMs ?? timestampMs)) / MS_PER_SECOND);
-      const fix = this.getRideFixes()[elapsedSec % RIDE_DURATION_SEC];
+      const fix = this.getRideFix(elapsedSec);
       if (fix) fixes.push({ ...fix, timestampMs, accuracyM: this.getAccuracyM(fix) });
     }
     return fixes;
+  }
+
+  /** Each repetition starts where the previous one ended, so the position never jumps. */
+  private getRideFix(elapsedSec: number): LocationFix | null {
+    const fixes = this.getRideFixes();
+    const [firstFix, lastFix, fix] = [fixes[0], fixes.at(-1), fixes[elapsedSec % RIDE_DURATION_SEC]];
+    if (!firstFix || !lastFix || !fix) return null;
+    const repetitionCount = Math.floor(elapsedSec / RIDE_DURATION_SEC);
+    return {
+      ...fix,
+      latitude: fix.latitude + repetitionCount * (lastFix.latitude - firstFix.latitude),
+      longitude: fix.longitude + repetitionCount * (lastFix.longitude - firstFix.longitude),
+    };
   }
 
   private getAccuracyM(fix: LocationFix): number | null {

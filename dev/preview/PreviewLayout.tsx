@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { App } from '@/App';
+import { useTheme } from '@/ui/theme/useTheme';
 
 import { ControlPanel } from '../panel/ControlPanel';
 import { BackgroundCover } from '../phone/BackgroundCover';
@@ -10,30 +11,18 @@ import { PhoneFrame } from '../phone/PhoneFrame';
 import { getPhoneLayout } from '../phone/phoneLayout';
 import { PREVIEW_NATIVE_VIEWS } from '../phone/previewNativeViews';
 import type { Preview } from './createPreview';
-import { usePreviewColors } from './previewColors';
 
 /** The phone beside the control panel, or, in a narrow window, the phone alone with the panel in a sheet. */
 export function PreviewLayout({ preview }: { preview: Preview }): ReactElement {
-  const colors = usePreviewColors();
+  const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
   const layout = useMemo(() => getPhoneLayout(width, height), [width, height]);
-  const [isAppReady, setIsAppReady] = useState(false);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const app = useMemo(
-    () => (
-      <App
-        services={preview.services}
-        nativeViews={PREVIEW_NATIVE_VIEWS}
-        onReady={() => setIsAppReady(true)}
-      />
-    ),
-    [preview],
-  );
 
   return (
-    <View style={[styles.page, { backgroundColor: colors.backdrop }]}>
-      <PhoneFrame layout={layout} clock={preview.time.clock} isBusy={!isAppReady}>
-        {app}
+    <View style={[styles.page, { backgroundColor: colors.track }]}>
+      <PhoneFrame layout={layout} clock={preview.time.clock}>
+        <App services={preview.services} nativeViews={PREVIEW_NATIVE_VIEWS} />
         <BackgroundCover appLifecycle={preview.device.appLifecycle} />
       </PhoneFrame>
       {layout.isFramed && (

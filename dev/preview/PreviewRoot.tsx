@@ -1,9 +1,10 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
+import { useTheme } from '@/ui/theme/useTheme';
+
 import type { Preview } from './createPreview';
 import { launchPreview } from './launchPreview';
-import { usePreviewColors } from './previewColors';
 import { PreviewLayout } from './PreviewLayout';
 
 const LOCK_HINT_DELAY_MS = 3000;
@@ -12,7 +13,7 @@ const LOCK_HINT_DELAY_MS = 3000;
 const previewPromise = launchPreview();
 
 export function PreviewRoot(): ReactElement {
-  const colors = usePreviewColors();
+  const { colors } = useTheme();
   const [preview, setPreview] = useState<Preview | null>(null);
   const [isLockHintVisible, setIsLockHintVisible] = useState(false);
 
@@ -24,9 +25,9 @@ export function PreviewRoot(): ReactElement {
 
   if (preview) return <PreviewLayout preview={preview} />;
   return (
-    <View style={[styles.page, { backgroundColor: colors.backdrop }]}>
+    <View style={[styles.page, { backgroundColor: colors.track }]}>
       {isLockHintVisible && (
-        <Text style={[styles.hint, { color: colors.text }]}>
+        <Text style={[styles.hint, { color: colors.textPrimary }]}>
           The preview is open in another tab. Close that tab to continue here.
         </Text>
       )}

@@ -1,7 +1,8 @@
 import { reloadAppAsync } from 'expo';
+import { deleteDatabaseAsync } from 'expo-sqlite';
 import { Platform } from 'react-native';
 
-import { createPreview, type Preview } from './createPreview';
+import { createPreview, PREVIEW_DATABASE_FILE_NAME, type Preview } from './createPreview';
 import { waitUntilFilesUnlocked } from './waitUntilFilesUnlocked';
 
 export async function launchPreview(): Promise<Preview> {
@@ -12,11 +13,24 @@ export async function launchPreview(): Promise<Preview> {
   return preview;
 }
 
-/** Ends the JavaScript runtime without notice to the app, and launches it `deadTimeMs` later at its first screen. */
-export async function restartPreview(preview: Preview, deadTimeMs: number): Promise<void> {
-  await preview.time.stopUntilLaunch(deadTimeMs);
+/** Ends the JavaScript runtime without notice to the app, and launches the app at its first screen. */
+async function relaunchApp(): Promise<never> {
   if (Platform.OS === 'web') window.location.replace('/');
   else await reloadAppAsync();
   // Stays pending, so that the panel is busy until the runtime ends.
-  await new Promise(() => {});
+  return new Promise(() => {});
+}
+
+export async function restartApp({ time }: Preview, deadTimeMs: number): Promise<void> {
+  await time.stopUntilLaunch(deadTimeMs);
+  await relaunchApp();
+}
+
+/** Deletes the database and the fake phone's state, including the clock's offset. */
+export async function reinstallApp({ services, storage, time }: Preview): Promise<void> {
+  await time.stopUntilLaunch(0);
+  await services.context.database.destroy();
+  await deleteDatabaseAsync(PREVIEW_DATABASE_FILE_NAME);
+  storage.clearFields();
+  await relaunchApp();
 }

@@ -46,7 +46,7 @@ function transformPath(path: readonly Position[], scale: number, rotation: numbe
 export function createHackPath(lengthM: number, random: SeededRandom): Position[] {
   const harmonics = HACK_HARMONICS.map((frequency) => ({
     frequency,
-    amplitude: random.getNumber(0.15, 0.45) / frequency ** 1.15,
+    amplitude: random.getNumber(0.2, 0.6) / frequency ** 1.2,
     phase: random.getNumber(0, FULL_TURN),
   }));
   const aspectRatio = random.getNumber(1.3, 1.8);

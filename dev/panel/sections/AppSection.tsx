@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { restartPreview } from '../../preview/launchPreview';
+import { reinstallApp, restartApp } from '../../preview/launchPreview';
 import { PanelButton, PanelDurationButton } from '../PanelButton';
 import { PanelChoice } from '../PanelChoice';
 import { usePanel } from '../PanelContext';
@@ -27,9 +27,10 @@ export function AppSection(): ReactElement {
       <PanelDurationButton label={`Background for ${minutesText} min`} onPress={backgroundApp} />
       <PanelDurationButton
         label={`Kill for ${minutesText} min`}
-        onPress={(deadTimeMs) => restartPreview(preview, deadTimeMs)}
+        onPress={(deadTimeMs) => restartApp(preview, deadTimeMs)}
       />
-      <PanelButton label="Restart" onPress={() => restartPreview(preview, 0)} />
+      <PanelButton label="Restart" onPress={() => restartApp(preview, 0)} />
+      <PanelButton label="Erase and reinstall" onPress={() => reinstallApp(preview)} />
     </PanelSection>
   );
 }

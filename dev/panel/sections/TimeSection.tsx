@@ -2,14 +2,15 @@ import { format } from 'date-fns';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, TextInput } from 'react-native';
 
-import { usePreviewColors } from '../../preview/previewColors';
+import { useTheme } from '@/ui/theme/useTheme';
+
 import { PanelDurationButton } from '../PanelButton';
 import { PanelChoice } from '../PanelChoice';
 import { usePanel } from '../PanelContext';
 import { PanelSection, PanelText } from '../PanelSection';
 
 export function TimeSection(): ReactElement {
-  const colors = usePreviewColors();
+  const { colors } = useTheme();
   const { preview, durationMs, minutesText, setMinutesText } = usePanel();
   const { time } = preview;
   return (
@@ -20,13 +21,13 @@ export function TimeSection(): ReactElement {
         value={time.rate}
         onChange={(rate) => Object.assign(time, { rate })}
       />
-      <Text style={[styles.label, { color: colors.secondaryText }]}>Minutes</Text>
+      <Text style={[styles.label, { color: colors.textSecondary }]}>Minutes</Text>
       <TextInput
         aria-label="Minutes"
         inputMode="decimal"
         value={minutesText}
         onChangeText={setMinutesText}
-        style={[styles.input, { backgroundColor: colors.control, color: colors.text }]}
+        style={[styles.input, { backgroundColor: colors.track, color: colors.textPrimary }]}
       />
       <PanelDurationButton label="Skip ahead" onPress={(skippedMs) => time.skipTime(skippedMs)} />
       {durationMs === null && <PanelText>Enter a number of minutes above 0, up to 100,000.</PanelText>}
