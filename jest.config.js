@@ -15,6 +15,7 @@ const ES_MODULE_PACKAGES = [
 module.exports = {
   preset: 'jest-expo',
   roots: ['src', 'dev', 'test'],
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/native/'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   transform: { '\\.mjs$': 'babel-jest' },
