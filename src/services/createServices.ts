@@ -2,12 +2,16 @@ import { createDatabase } from '@/database/createDatabase';
 import type { Adapters } from '@/ports/Adapters';
 
 import { ChangeNotifier } from './ChangeNotifier';
+import { RideRecorder } from './recorder/RideRecorder';
+import { RideService } from './RideService';
 import type { ServiceContext } from './ServiceContext';
 import { SettingsService } from './SettingsService';
 import { StableService } from './StableService';
 
 export interface Services {
   context: ServiceContext;
+  recorder: RideRecorder;
+  rides: RideService;
   settings: SettingsService;
   stable: StableService;
 }
@@ -21,5 +25,7 @@ export function createServices(adapters: Adapters): Services {
   };
   const settings = new SettingsService(context);
   const stable = new StableService(context);
-  return { context, settings, stable };
+  const recorder = new RideRecorder(context, settings);
+  const rides = new RideService(context);
+  return { context, recorder, rides, settings, stable };
 }

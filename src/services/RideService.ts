@@ -1,0 +1,91 @@
+import { selectRideInputs } from '@/database/rideAnalysisRepository';
+import {
+  deleteFinishedRide,
+  selectLastRideChoices,
+  selectNextRideGoal,
+  selectRide,
+  selectRideKey,
+  selectRidePage,
+  updateRideDetails,
+  type RideDetailChanges,
+} from '@/database/rideRepository';
+import { selectWeather } from '@/database/weatherRepository';
+import { analyzeRide } from '@/domain/ride/analyzeRide';
+import type { Ride } from '@/domain/ride/ride';
+import type { RideAnalysis } from '@/domain/ride/rideAnalysis';
+import type { RideInputs } from '@/domain/ride/rideInputs';
+import type { RideCursor, RideFilter, RidePage } from '@/domain/ride/rideList';
+import { buildRouteLines } from '@/domain/ride/routeLines';
+import { EMPTY_STABLE_SELECTION, type StableSelection } from '@/domain/stable/stable';
+import type { RouteLine } from '@/domain/track/track';
+import type { Weather } from '@/domain/weather/weather';
+
+import type { ServiceContext } from './ServiceContext';
+
+const RIDE_PAGE_SIZE = 20;
+
+export interface RideTrack {
+  inputs: RideInputs;
+  analysis: RideAnalysis;
+  routeLines: readonly RouteLine[];
+}
+
+function trimOptionalText(text: string | null | undefined): string | null | undefined {
+  return typeof text === 'string' ? text.trim() || null : text;
+}
+
+/** Reads and changes finished rides. The getters resolve to `null` for an unknown or open ride. */
+export class RideService {
+  constructor(private readonly context: ServiceContext) {}
+
+  listRides({
+    cursor = null,
+    filter = {},
+  }: { cursor?: RideCursor | null; filter?: RideFilter } = {}): Promise<RidePage> {
+    return selectRidePage(this.context.database, filter, cursor, RIDE_PAGE_SIZE);
+  }
+
+  getRide(rideId: string): Promise<Ride | null> {
+    return selectRide(this.context.database, rideId);
+  }
+
+  async getRideTrack(rideId: string): Promise<RideTrack | null> {
+    const inputs = await this.context.database.transaction().execute(async (transaction) => {
+      const rideKey = await selectRideKey(transaction, rideId);
+      return rideKey === null ? null : selectRideInputs(transaction, rideKey);
+    });
+    if (!inputs || inputs.recordingRange.endTimestampMs === Infinity) return null;
+    const analysis = analyzeRide(inputs);
+    return { inputs, analysis, routeLines: buildRouteLines(analysis) };
+  }
+
+  getWeather(rideId: string): Promise<Weather | null> {
+    return selectWeather(this.context.database, rideId);
+  }
+
+  /** Changes the given fields only. Text is trimmed, and blank text is stored as `null`. */
+  async updateRide(rideId: string, changes: RideDetailChanges): Promise<void> {
+    await updateRideDetails(this.context.database, rideId, {
+      ...changes,
+      notes: trimOptionalText(changes.notes),
+      nextRideGoal: trimOptionalText(changes.nextRideGoal),
+    });
+    this.context.changeNotifier.publishChange('rides');
+  }
+
+  async deleteRide(rideId: string): Promise<void> {
+    await deleteFinishedRide(this.context.database, rideId);
+    this.context.changeNotifier.publishChange('rides', 'tracks', 'lessons');
+  }
+
+  /** What the Start screen preselects. Deleted items and archived horses come back as `null`. */
+  async getLastRideChoices(): Promise<StableSelection & { isIndoor: boolean }> {
+    return (
+      (await selectLastRideChoices(this.context.database)) ?? { ...EMPTY_STABLE_SELECTION, isIndoor: false }
+    );
+  }
+
+  getNextRideGoal(horseId: string | null): Promise<string | null> {
+    return selectNextRideGoal(this.context.database, horseId);
+  }
+}
