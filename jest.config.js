@@ -14,6 +14,7 @@ const ES_MODULE_PACKAGES = [
 
 module.exports = {
   preset: 'jest-expo',
+  resolver: 'react-native-worklets/jest/resolver',
   roots: ['src', 'dev', 'test'],
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/native/'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],

@@ -1,1 +1,1 @@
-export { HomeScreen as default } from '@/features/shell/HomeScreen';
+export { RidesScreen as default } from '@/features/rides/RidesScreen';

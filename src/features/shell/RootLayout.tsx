@@ -1,13 +1,44 @@
-import { Stack } from 'expo-router';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { ToastHost } from '@/ui/feedback/Toast';
+import { SheetHost } from '@/ui/sheet/SheetHost';
+import { useTheme } from '@/ui/theme/useTheme';
 
 import { useNativeViews } from '../common/AppEnvironment';
+import { StartupGate } from './StartupGate';
 
 export function RootLayout(): ReactNode {
   const { SafeAreaProvider } = useNativeViews();
+  const { colors } = useTheme();
   return (
-    <SafeAreaProvider>
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <StatusBar style="auto" />
+          <StartupGate>
+            <ToastHost>
+              <SheetHost>
+                <RootStack />
+              </SheetHost>
+            </ToastHost>
+          </StartupGate>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+/** Every screen is a card: a native modal would cover the sheets, the lock and the app-switcher blur. */
+function RootStack(): ReactNode {
+  const { colorScheme, colors } = useTheme();
+  const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
+  return (
+    <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}>
       <Stack screenOptions={{ headerShown: false }} />
-    </SafeAreaProvider>
+    </ThemeProvider>
   );
 }

@@ -1,0 +1,1 @@
+export { StableItemScreen as default } from '@/features/stable/StableItemScreen';

@@ -1,0 +1,1 @@
+export { StableListScreen as default } from '@/features/stable/StableListScreen';

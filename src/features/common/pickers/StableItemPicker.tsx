@@ -1,0 +1,104 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+
+import { getItemName, getStableItems, type StableItem, type StableItemKind } from '@/domain/stable/stable';
+import { Chip, ChipGroup } from '@/ui/controls/Chip';
+import { Icon } from '@/ui/icons/Icon';
+import { Section } from '@/ui/layout/Section';
+
+import { useStable } from '../baseQueries';
+import { StableHorseAvatar } from '../StableHorseAvatar';
+import { STABLE_LABELS } from '../stableLabels';
+import { HORSE_OPTION_AVATAR_SIZE, HorseOption } from './HorseOption';
+import { StableItemSheet } from './StableItemSheet';
+import { useAddStableItem } from './useAddStableItem';
+
+/** A longer list shows one item fewer than this, and an option that opens all of it. */
+const MAX_INLINE_ITEM_COUNT = 7;
+
+interface StableItemPickerProps {
+  kind: StableItemKind;
+  selectedId: string | null;
+  onChange: (id: string | null) => void;
+}
+
+/** The selected id is always included, also when its item is archived, deleted or late in a long list. */
+function getInlineIds(items: readonly StableItem[], selectedId: string | null): string[] {
+  const inlineCount = items.length > MAX_INLINE_ITEM_COUNT ? MAX_INLINE_ITEM_COUNT - 1 : items.length;
+  const ids = items.slice(0, inlineCount).map((item) => item.id);
+  if (selectedId === null || ids.includes(selectedId)) return ids;
+  return [selectedId, ...ids.slice(0, inlineCount < items.length ? -1 : undefined)];
+}
+
+/** An optional choice from one list. Pressing the selected item clears the choice. */
+export function StableItemPicker({ kind, selectedId, onChange }: StableItemPickerProps): ReactNode {
+  const stable = useStable();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const openEditor = useAddStableItem(kind, onChange);
+
+  const allItems = getStableItems(stable, kind);
+  const offeredItems = kind === 'horse' ? stable.horses.filter((horse) => !horse.isArchived) : allItems;
+  const itemOptions = getInlineIds(offeredItems, selectedId).map((id) => ({
+    id,
+    label: getItemName(allItems, id) ?? '',
+    isSelected: id === selectedId,
+    onPress: () => onChange(id === selectedId ? null : id),
+  }));
+  const showAllOption = {
+    label: `All ${offeredItems.length}`,
+    accessibilityLabel: `All ${offeredItems.length} ${kind}s`,
+    icon: Ellipsis,
+    onPress: () => setIsSheetOpen(true),
+  };
+  const addOption = {
+    label: 'Add new',
+    accessibilityLabel: `Add new ${kind}`,
+    icon: Plus,
+    onPress: openEditor,
+  };
+  const actionOptions =
+    offeredItems.length > MAX_INLINE_ITEM_COUNT ? [showAllOption, addOption] : [addOption];
+
+  function selectFromSheet(id: string): void {
+    setIsSheetOpen(false);
+    onChange(id);
+  }
+
+  return (
+    <Section label={STABLE_LABELS[kind].singular}>
+      {kind === 'horse' ? (
+        <ChipGroup label={STABLE_LABELS[kind].singular}>
+          {itemOptions.map(({ id, ...option }) => (
+            <HorseOption key={id} {...option}>
+              <StableHorseAvatar horseId={id} size={HORSE_OPTION_AVATAR_SIZE} />
+            </HorseOption>
+          ))}
+          {actionOptions.map(({ icon, ...option }) => (
+            <HorseOption key={option.label} {...option}>
+              <Icon icon={icon} color="textSecondary" />
+            </HorseOption>
+          ))}
+        </ChipGroup>
+      ) : (
+        <ChipGroup label={STABLE_LABELS[kind].singular}>
+          {itemOptions.map(({ id, ...option }) => (
+            <Chip key={id} {...option} />
+          ))}
+          {actionOptions.map((option) => (
+            <Chip key={option.label} {...option} />
+          ))}
+        </ChipGroup>
+      )}
+      {isSheetOpen && (
+        <StableItemSheet
+          kind={kind}
+          items={offeredItems}
+          selectedId={selectedId}
+          onSelect={selectFromSheet}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </Section>
+  );
+}
