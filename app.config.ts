@@ -75,6 +75,7 @@ const appConfig: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   primaryColor: ACCENT_COLOR,
+  updates: { enabled: false },
   ios: {
     bundleIdentifier: APP_ID,
     appleTeamId: APPLE_TEAM_ID,
