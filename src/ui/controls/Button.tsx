@@ -72,7 +72,9 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       isDisabled={isDisabled}
-      onPress={isBusy ? undefined : onPress}
+      onPress={() => {
+        if (!isBusy) onPress();
+      }}
       style={[
         styles.button,
         styles[size],

@@ -28,7 +28,25 @@ export function Trail({ legs }: { legs: TrailLegs }): ReactElement {
   );
 }
 
-interface GlyphProps {
+/** A striped show-jumping pole along the SVG path `path`. */
+export function Pole({ path, gait }: { path: string; gait: SegmentGait }): ReactElement {
+  const { colors, gaitColors } = useTheme();
+  return (
+    <>
+      <Path d={path} stroke={gaitColors[gait]} strokeWidth={11} />
+      <Path
+        d={path}
+        stroke={colors.surface}
+        strokeWidth={7}
+        strokeDasharray="12 12"
+        strokeDashoffset={12}
+        strokeLinecap="butt"
+      />
+    </>
+  );
+}
+
+interface PositionedGlyphProps {
   /** A path on a 24 x 24 grid. */
   path: string;
   centerX: number;
@@ -37,7 +55,7 @@ interface GlyphProps {
   color?: string;
 }
 
-export function Glyph({ path, centerX, centerY, size, color }: GlyphProps): ReactElement {
+export function Glyph({ path, centerX, centerY, size, color }: PositionedGlyphProps): ReactElement {
   const { colors } = useTheme();
   const transform = `translate(${centerX - size / 2} ${centerY - size / 2}) scale(${size / 24})`;
   return <Path d={path} transform={transform} fill={color ?? colors.accent} />;

@@ -4,7 +4,7 @@ import { Circle, Path, Rect } from 'react-native-svg';
 import { HORSE_AND_RIDER_PATH, HORSE_PATH, HORSESHOE_PATH } from '../icons/horsePaths';
 import { EndDot, StartRing } from '../route/RouteEndpoints';
 import { useTheme } from '../theme/useTheme';
-import { Glyph, Trail } from './primitives';
+import { Glyph, Pole, Trail } from './primitives';
 
 export function RidesScene(): ReactElement {
   return (
@@ -56,14 +56,14 @@ export function LessonsScene(): ReactElement {
 
 export function StatsScene(): ReactElement {
   const { colors, gaitColors } = useTheme();
-  const outline = { rx: 6, width: 30, stroke: colors.surface, strokeWidth: 3 };
+  const outline = { rx: 6, stroke: colors.surface, strokeWidth: 3 };
   return (
     <>
-      <Rect x={45} y={130} height={18} fill={gaitColors.halt} {...outline} />
-      <Rect x={78} y={114} height={34} fill={gaitColors.walk} {...outline} />
-      <Rect x={111} y={96} height={52} fill={gaitColors.trot} {...outline} />
-      <Rect x={144} y={72} height={76} fill={gaitColors.canter} {...outline} />
-      <Glyph path={HORSE_AND_RIDER_PATH} centerX={88} centerY={66} size={62} />
+      <Rect x={42} y={136} width={26} height={16} fill={gaitColors.halt} {...outline} />
+      <Rect x={70} y={120} width={26} height={32} fill={gaitColors.walk} {...outline} />
+      <Rect x={98} y={104} width={26} height={48} fill={gaitColors.trot} {...outline} />
+      <Rect x={126} y={86} width={50} height={66} fill={gaitColors.canter} {...outline} />
+      <Glyph path={HORSE_AND_RIDER_PATH} centerX={149} centerY={59} size={62} />
     </>
   );
 }
@@ -116,7 +116,7 @@ export function InstructorsScene(): ReactElement {
 }
 
 export function DisciplinesScene(): ReactElement {
-  const { colors, gaitColors } = useTheme();
+  const { colors } = useTheme();
   return (
     <>
       <Trail
@@ -128,21 +128,8 @@ export function DisciplinesScene(): ReactElement {
       />
       <StartRing x={28} y={118} />
       <EndDot x={192} y={118} />
-      <Path d="M74 106h72M74 126h72" stroke={colors.surface} strokeWidth={9} />
-      <Path
-        d="M86 106h60"
-        stroke={gaitColors.canter}
-        strokeWidth={9}
-        strokeDasharray="10 9"
-        strokeLinecap="butt"
-      />
-      <Path
-        d="M86 126h60"
-        stroke={gaitColors.walk}
-        strokeWidth={9}
-        strokeDasharray="10 9"
-        strokeLinecap="butt"
-      />
+      <Pole path="M80 108h60" gait="canter" />
+      <Pole path="M80 128h60" gait="walk" />
       <Path d="M74 92v56M146 92v56M64 149h20M136 149h20" stroke={colors.accent} strokeWidth={7} />
       <Glyph path={HORSESHOE_PATH} centerX={110} centerY={75} size={32} />
     </>

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Circle, Path, Rect } from 'react-native-svg';
 
-import { HORSE_AND_RIDER_PATH, HORSESHOE_PATH } from '../icons/horsePaths';
+import { HORSESHOE_PATH } from '../icons/horsePaths';
 import { EndDot, StartRing } from '../route/RouteEndpoints';
 import { useTheme } from '../theme/useTheme';
-import { Glyph, Trail } from './primitives';
+import { Glyph, Pole, Trail } from './primitives';
 
 export function NothingFoundScene(): ReactElement {
   const { colors } = useTheme();
@@ -51,14 +51,7 @@ export function ErrorScene(): ReactElement {
   const { colors, gaitColors } = useTheme();
   return (
     <>
-      <Path d="M62 80L152 136" stroke={colors.surface} strokeWidth={11} />
-      <Path
-        d="M73 86.8L146 132.3"
-        stroke={gaitColors.canter}
-        strokeWidth={11}
-        strokeDasharray="13 11"
-        strokeLinecap="butt"
-      />
+      <Pole path="M64 84L144 136" gait="canter" />
       <Path d="M60 62v78M164 62v78M48 141h24M152 141h24M164 80h-9" stroke={colors.accent} strokeWidth={8} />
       <Circle cx={112} cy={56} r={18} fill={gaitColors.trot} stroke={colors.surface} strokeWidth={3} />
       <Path d="M112 47v10M112 65v.1" stroke={colors.surface} strokeWidth={4.5} />
@@ -126,30 +119,34 @@ export function WatchScene(): ReactElement {
   );
 }
 
+/** A file that holds a route. */
 export function BackupScene(): ReactElement {
   const { colors } = useTheme();
   return (
     <>
-      <Trail
-        legs={[
-          ['walk', 'M50 66C58 46 72 40 84 48'],
-          ['trot', 'M84 48C96 56 100 34 118 34'],
-          ['canter', 'M118 34C140 34 138 56 126 64C120 68 112 70 110 86'],
-        ]}
+      <Path
+        d="M76 36h46l30 30v76a12 12 0 0 1-12 12H76a12 12 0 0 1-12-12V48a12 12 0 0 1 12-12Z"
+        fill={colors.surface}
+        stroke={colors.accent}
+        strokeWidth={6}
       />
-      <StartRing x={50} y={66} />
-      <Rect x={68} y={96} width={84} height={58} rx={12} fill={colors.accent} />
-      <Rect
-        x={59}
-        y={82}
-        width={102}
-        height={22}
-        rx={8}
+      <Path
+        d="M122 36v20a10 10 0 0 0 10 10h20Z"
         fill={colors.accent}
-        stroke={colors.surface}
+        stroke={colors.accent}
         strokeWidth={4}
       />
-      <Glyph path={HORSE_AND_RIDER_PATH} centerX={110} centerY={129} size={38} color={colors.onAccent} />
+      <Trail
+        legs={[
+          ['walk', 'M85 134C102 136 116 130 114 118'],
+          ['trot', 'M114 118C112 106 84 114 83 96'],
+          ['canter', 'M83 96C83 76 108 80 126 88'],
+        ]}
+      />
+      <StartRing x={85} y={134} />
+      <EndDot x={126} y={88} />
+      <Circle cx={156} cy={136} r={24} fill={colors.accent} stroke={colors.surface} strokeWidth={4} />
+      <Path d="M146 137l7 7l13-15" stroke={colors.onAccent} strokeWidth={5} />
     </>
   );
 }

@@ -1,19 +1,22 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
+import { Button } from '../controls/Button';
 import { Text } from '../Text';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../theme/tokens';
 
 interface CardProps {
   title?: string;
-  /** Shown opposite `title`. A text button here does not add to the card's height. */
+  /** A text button opposite `title`. */
+  action?: { label: string; onPress: () => void; accessibilityLabel?: string };
+  /** Other content opposite `title`. It does not add to the card's height. */
   accessory?: ReactNode;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
-export function Card({ title, accessory, style, children }: CardProps): ReactElement {
+export function Card({ title, action, accessory, style, children }: CardProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.card, styles.padded, style]}>
@@ -23,6 +26,7 @@ export function Card({ title, accessory, style, children }: CardProps): ReactEle
             {title}
           </Text>
           {accessory ? <View style={styles.accessory}>{accessory}</View> : null}
+          {action && <Button variant="text" style={styles.action} {...action} />}
         </View>
       )}
       {children}
@@ -62,5 +66,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   title: { flex: 1 },
   accessory: { marginVertical: -13, flexShrink: 1 },
+  action: { marginVertical: -13, justifyContent: 'flex-end' },
   divider: { height: 1, marginHorizontal: SPACING.lg, backgroundColor: colors.border },
 }));

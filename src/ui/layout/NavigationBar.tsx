@@ -1,14 +1,23 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Button } from '../controls/Button';
 import { Touchable } from '../controls/Touchable';
 import { Icon } from '../icons/Icon';
 import { Text } from '../Text';
 import { SPACING, TOUCH_TARGET } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
 
 const SIDE_MIN_WIDTH = 56;
+const MAX_FONT_SCALE = 1.4;
+
+interface BarActionProps {
+  label: string;
+  onPress: () => void;
+  /** Replaces the label with a spinner and ignores presses. */
+  isBusy?: boolean;
+  isDisabled?: boolean;
+}
 
 export interface NavigationBarProps {
   title?: string;
@@ -17,7 +26,7 @@ export interface NavigationBarProps {
   /** Shows "Cancel", for a form. */
   onCancel?: () => void;
   /** The text button at the end of the bar, such as Save or Edit. */
-  action?: { label: string; onPress: () => void; isBusy?: boolean; isDisabled?: boolean };
+  action?: BarActionProps;
   /** Icon buttons at the end of the bar. */
   trailing?: ReactNode;
 }
@@ -30,18 +39,18 @@ export function NavigationBar({
   trailing,
 }: NavigationBarProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const sideSize = { minWidth: SIDE_MIN_WIDTH * fontScale };
+  const sideSize = { minWidth: SIDE_MIN_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) };
   return (
     <View style={styles.bar}>
       <View style={[styles.side, sideSize]}>
         {onBack && (
-          <Touchable aria-label="Back" onPress={onBack} style={[styles.leadingButton, styles.backButton]}>
+          <Touchable aria-label="Back" onPress={onBack} style={[styles.button, styles.backButton]}>
             <Icon icon={ChevronLeft} size={26} color="accent" />
           </Touchable>
         )}
         {onCancel && (
-          <Touchable aria-label="Cancel" onPress={onCancel} style={styles.leadingButton}>
-            <Text color="accent" maxFontSizeMultiplier={1.4}>
+          <Touchable aria-label="Cancel" onPress={onCancel} style={styles.button}>
+            <Text color="accent" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               Cancel
             </Text>
           </Touchable>
@@ -52,7 +61,7 @@ export function NavigationBar({
           role="heading"
           variant="cardTitle"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.title}
         >
           {title}
@@ -60,9 +69,30 @@ export function NavigationBar({
       ) : null}
       <View style={[styles.side, styles.endSide, sideSize]}>
         {trailing}
-        {action && <Button variant="text" style={styles.action} {...action} />}
+        {action && <BarAction {...action} />}
       </View>
     </View>
+  );
+}
+
+function BarAction({ label, onPress, isBusy = false, isDisabled }: BarActionProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isBusy}
+      isDisabled={isDisabled || isBusy}
+      onPress={() => onPress()}
+      style={[styles.button, styles.action]}
+    >
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={colors.accent} />
+      ) : (
+        <Text variant="bodyStrong" color="accent" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {label}
+        </Text>
+      )}
+    </Touchable>
   );
 }
 
@@ -78,12 +108,12 @@ const styles = StyleSheet.create({
   // Sides of equal width center the title.
   side: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   endSide: { justifyContent: 'flex-end' },
-  leadingButton: {
+  button: {
     minWidth: TOUCH_TARGET.regular,
     minHeight: TOUCH_TARGET.regular,
     justifyContent: 'center',
   },
   backButton: { marginLeft: -SPACING.sm },
-  action: { justifyContent: 'flex-end' },
+  action: { alignItems: 'flex-end' },
   title: { flexShrink: 1, textAlign: 'center' },
 });

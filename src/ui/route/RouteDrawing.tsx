@@ -18,6 +18,7 @@ import { RouteStrokes } from './RouteStrokes';
 /** A route within this extent is an arena, and is drawn thinner so that its laps stay apart. */
 const MAX_ARENA_EXTENT_M = 110;
 const ARENA_STROKE_FACTOR = 0.45;
+const HIGHLIGHT_STROKE_FACTOR = 1.3;
 const DIMMED_OPACITY = 0.3;
 
 interface RouteDrawingProps {
@@ -50,6 +51,7 @@ export function RouteDrawing({
   const bounds = mergeBounds(geometries);
   const { scale, offset } = fitBounds(bounds, viewport);
   const isArena = Math.max(bounds.right - bounds.left, bounds.bottom - bounds.top) <= MAX_ARENA_EXTENT_M;
+  const strokeWidthM = (strokeWidth * (isArena ? ARENA_STROKE_FACTOR : 1)) / scale;
   const hasHighlight = highlightedLines !== undefined && highlightedLines.length > 0;
 
   const getViewPoint = (coordinate: Coordinate): Point => {
@@ -62,15 +64,12 @@ export function RouteDrawing({
     <>
       <G transform={`translate(${offset.x} ${offset.y}) scale(${scale})`}>
         <G opacity={hasHighlight ? DIMMED_OPACITY : 1}>
-          <RouteStrokes
-            geometries={geometries}
-            strokeWidth={(strokeWidth * (isArena ? ARENA_STROKE_FACTOR : 1)) / scale}
-          />
+          <RouteStrokes geometries={geometries} strokeWidth={strokeWidthM} />
         </G>
         {hasHighlight && (
           <RouteStrokes
             geometries={[getRouteGeometry(highlightedLines, start)]}
-            strokeWidth={(strokeWidth * (isArena ? 0.8 : 1.2)) / scale}
+            strokeWidth={strokeWidthM * HIGHLIGHT_STROKE_FACTOR}
           />
         )}
       </G>

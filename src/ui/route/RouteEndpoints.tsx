@@ -6,33 +6,14 @@ import { useTheme } from '../theme/useTheme';
 interface EndpointProps {
   x: number;
   y: number;
-  scale?: number;
 }
 
-export function StartRing({ x, y, scale = 1 }: EndpointProps): ReactElement {
+export function StartRing({ x, y }: EndpointProps): ReactElement {
   const { colors } = useTheme();
-  return (
-    <Circle
-      cx={x}
-      cy={y}
-      r={6 * scale}
-      fill={colors.surface}
-      stroke={colors.textPrimary}
-      strokeWidth={3 * scale}
-    />
-  );
+  return <Circle cx={x} cy={y} r={6} fill={colors.surface} stroke={colors.textPrimary} strokeWidth={3} />;
 }
 
-export function EndDot({ x, y, scale = 1 }: EndpointProps): ReactElement {
+export function EndDot({ x, y }: EndpointProps): ReactElement {
   const { colors } = useTheme();
-  return (
-    <Circle
-      cx={x}
-      cy={y}
-      r={6.5 * scale}
-      fill={colors.textPrimary}
-      stroke={colors.surface}
-      strokeWidth={2.5 * scale}
-    />
-  );
+  return <Circle cx={x} cy={y} r={6.5} fill={colors.textPrimary} stroke={colors.surface} strokeWidth={2.5} />;
 }

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
-import { BackHandler, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeOut, SlideInDown, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +11,7 @@ import { Text } from '../Text';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { MOTION_DURATION_MS, RADIUS, SPACING } from '../theme/tokens';
 import { SheetPortal } from './SheetHost';
+import { useBackButton } from './useBackButton';
 
 interface SheetProps {
   isOpen: boolean;
@@ -46,15 +47,7 @@ function SheetPanel({
   const insets = useSafeAreaInsets();
   useAnnouncement(title);
 
-  // The newest listener runs first, so subscribing once keeps the top sheet ahead of the others.
-  const handleBackPress = useEffectEvent(() => {
-    onClose?.();
-    return true;
-  });
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
+  useBackButton(() => onClose?.());
 
   return (
     <>
@@ -62,14 +55,13 @@ function SheetPanel({
         entering={FadeIn.duration(MOTION_DURATION_MS)}
         exiting={FadeOut.duration(MOTION_DURATION_MS)}
         style={styles.scrim}
-      >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-      </Animated.View>
+      />
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.frame, { paddingTop: insets.top + SPACING.lg }]}
       >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <Animated.View
           role="dialog"
           aria-modal
@@ -79,21 +71,21 @@ function SheetPanel({
           exiting={SlideOutDown.duration(MOTION_DURATION_MS)}
           style={[styles.panel, { paddingBottom: insets.bottom + SPACING.md }]}
         >
+          <View style={styles.header}>
+            <Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>
+              {title}
+            </Text>
+            {onClose && hasCloseButton && (
+              <View style={styles.closeButton}>
+                <IconButton icon={X} label="Close" onPress={onClose} />
+              </View>
+            )}
+          </View>
           <ScrollView
             keyboardShouldPersistTaps="handled"
             style={styles.scroller}
             contentContainerStyle={styles.content}
           >
-            <View style={styles.header}>
-              <Text role="heading" variant="heading" style={styles.title}>
-                {title}
-              </Text>
-              {onClose && hasCloseButton && (
-                <View style={styles.closeButton}>
-                  <IconButton icon={X} label="Close" onPress={onClose} />
-                </View>
-              )}
-            </View>
             {children}
           </ScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
@@ -105,7 +97,7 @@ function SheetPanel({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
-  frame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  frame: { flex: 1, justifyContent: 'flex-end' },
   panel: {
     flexShrink: 1,
     borderTopLeftRadius: RADIUS.xl,
@@ -118,10 +110,16 @@ const useStyles = createThemedStyles(({ colors }) => ({
   content: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.xl,
+    paddingTop: SPACING.xs,
     paddingBottom: SPACING.md,
   },
-  header: { flexDirection: 'row', gap: SPACING.md },
+  header: {
+    flexDirection: 'row',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xl,
+    paddingBottom: SPACING.sm,
+  },
   title: { flex: 1 },
   closeButton: { marginTop: -6, marginBottom: -2 },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
