@@ -3,10 +3,12 @@ import type { ComponentType } from 'react';
 import { AppSection } from './sections/AppSection';
 import { GpsSection } from './sections/GpsSection';
 import { LocationAccessSection } from './sections/LocationAccessSection';
+import { SampleDataSection } from './sections/SampleDataSection';
 import { TimeSection } from './sections/TimeSection';
 import { WeatherSection } from './sections/WeatherSection';
 
 export const PANEL_SECTIONS: readonly ComponentType[] = [
+  SampleDataSection,
   TimeSection,
   GpsSection,
   AppSection,

@@ -36,9 +36,16 @@ function persistPhoneState({ device, gps, storage, weatherSource }: Preview): vo
   storage.persistFields('weather', weatherSource, ['isFailing']);
 }
 
-async function deliverFixes({ device, gps }: Preview, range: TimeRange): Promise<void> {
-  const latestFix = gps.getFixes(range, null).at(-1);
-  if (latestFix) device.locationSource.emitPosition(latestFix);
+/** Plays the part of the location task and of the position watcher. */
+async function deliverFixes({ device, gps, services }: Preview, range: TimeRange): Promise<void> {
+  const rideStartTimestampMs = services.recorder.status.getSnapshot()?.startTimestampMs ?? null;
+  const fixes = gps.getFixes(range, rideStartTimestampMs);
+  const latestFix = fixes.at(-1);
+  if (!latestFix) return;
+  device.locationSource.emitPosition(latestFix);
+  if (device.locationSource.areUpdatesStarted && rideStartTimestampMs !== null) {
+    await services.recorder.recordLocations(fixes);
+  }
 }
 
 export function createPreview(): Preview {

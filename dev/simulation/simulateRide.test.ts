@@ -1,17 +1,13 @@
 import fc from 'fast-check';
 
 import { GAITS } from '@/domain/gait/gait';
+import { getDistanceM } from '@/domain/track/geodesy';
 
 import { simulateRide } from './simulateRide';
 
 const HACK = { kind: 'hack', seed: 1, startTimestampMs: 0, durationSec: 2880 } as const;
 const NO_NOISE = { positionM: 0, speedMps: 0 };
-const METERS_PER_DEGREE = 111_195;
 const EQUATOR = { latitude: 0, longitude: 0 };
-
-function measureOffsetM(from, to) {
-  return Math.hypot(to.latitude - from.latitude, to.longitude - from.longitude) * METERS_PER_DEGREE;
-}
 
 test('gives an equal ride for an equal seed', () => {
   expect(simulateRide(HACK)).toEqual(simulateRide(HACK));
@@ -62,7 +58,7 @@ test('moves at the given gait speed', () => {
 test('covers the reported distance when there is no noise', () => {
   const { fixes, distanceM } = simulateRide({ ...HACK, origin: EQUATOR, noise: NO_NOISE });
 
-  const trackLengthM = fixes.slice(1).reduce((sum, fix, index) => sum + measureOffsetM(fixes[index], fix), 0);
+  const trackLengthM = fixes.slice(1).reduce((sum, fix, index) => sum + getDistanceM(fixes[index], fix), 0);
 
   expect(trackLengthM / distanceM).toBeCloseTo(1, 2);
 });
@@ -70,11 +66,11 @@ test('covers the reported distance when there is no noise', () => {
 test('ends a hack near its start', () => {
   const { fixes } = simulateRide({ ...HACK, origin: EQUATOR });
 
-  expect(measureOffsetM(EQUATOR, fixes.at(-1))).toBeLessThan(200);
+  expect(getDistanceM(EQUATOR, fixes.at(-1))).toBeLessThan(200);
 });
 
 test('keeps an arena lesson within 60 m of its start', () => {
   const { fixes } = simulateRide({ ...HACK, kind: 'arena', origin: EQUATOR, noise: NO_NOISE });
 
-  expect(fixes.filter((fix) => measureOffsetM(EQUATOR, fix) > 60.1)).toEqual([]);
+  expect(fixes.filter((fix) => getDistanceM(EQUATOR, fix) > 60.1)).toEqual([]);
 });

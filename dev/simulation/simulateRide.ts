@@ -1,5 +1,6 @@
 import type { Gait } from '@/domain/gait/gait';
 import { MS_PER_SECOND } from '@/domain/time/duration';
+import { getMetersPerLongitudeDegree, METERS_PER_LATITUDE_DEGREE } from '@/domain/track/geodesy';
 import type { Coordinate, LocationFix } from '@/domain/track/track';
 
 import { CorrelatedNoise } from './CorrelatedNoise';
@@ -43,7 +44,6 @@ const DEFAULT_NOISE: GpsNoise = { positionM: 1.5, speedMps: 0.15 };
 /** Open heath in the New Forest, England. */
 const DEFAULT_ORIGIN: Coordinate = { latitude: 50.8453, longitude: -1.6312 };
 
-const METERS_PER_DEGREE = 111_195;
 const MAX_ACCELERATION_MPS2 = 1.2;
 /** The horse's own change of pace within a gait, as a fraction of the gait's speed. */
 const PACE_DEVIATION = 0.05;
@@ -93,7 +93,7 @@ export function simulateRide({
   const eastNoise = new CorrelatedNoise(random, noise.positionM, 60);
   const northNoise = new CorrelatedNoise(random, noise.positionM, 60);
   const speedNoise = new CorrelatedNoise(random, noise.speedMps, 2);
-  const metersPerLongitudeDegree = METERS_PER_DEGREE * Math.cos((origin.latitude * Math.PI) / 180);
+  const metersPerLongitudeDegree = getMetersPerLongitudeDegree(origin.latitude);
 
   const fixes: LocationFix[] = [];
   // Each speed belongs to the second before its fix, so the first fix is at the origin.
@@ -105,7 +105,7 @@ export function simulateRide({
     if (second % sampleIntervalSec !== 0) continue;
     fixes.push({
       timestampMs: startTimestampMs + second * MS_PER_SECOND,
-      latitude: origin.latitude + (position.northM + northErrorM) / METERS_PER_DEGREE,
+      latitude: origin.latitude + (position.northM + northErrorM) / METERS_PER_LATITUDE_DEGREE,
       longitude: origin.longitude + (position.eastM + eastErrorM) / metersPerLongitudeDegree,
       accuracyM: MIN_ACCURACY_M + Math.hypot(eastErrorM, northErrorM),
       speedMps: Math.abs(speedMps + speedErrorMps),

@@ -28,7 +28,7 @@ export const test = baseTest.extend<Fixtures>({
     page.on('pageerror', (error) => errorMessages.push(error.stack ?? error.message));
     page.on('console', (message) => {
       if (message.type() === 'error' && !expectedErrorPattern?.test(message.text())) {
-        errorMessages.push(message.text());
+        errorMessages.push(`${message.text()} (${message.location().url})`);
       }
     });
     // Seeds the state that dev/preview/PreviewTime.ts persists.

@@ -8,14 +8,14 @@ import path from 'node:path';
 
 import sirv from 'sirv';
 
-const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
+const DEV_DIRECTORY = path.resolve(__dirname, '../../dev');
 
 function buildPreview(outputDirectory: string): void {
   execFileSync(
     'npx',
-    ['expo', 'export', 'dev', '--platform', 'web', '--no-minify', '--output-dir', outputDirectory],
+    ['expo', 'export', '--platform', 'web', '--no-minify', '--output-dir', outputDirectory],
     {
-      cwd: PROJECT_DIRECTORY,
+      cwd: DEV_DIRECTORY,
       env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
       stdio: ['ignore', 'ignore', 'inherit'],
     },

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import { clearSampleData, loadSampleData } from '../../samples/sampleData';
+import { PanelButton } from '../PanelButton';
+import { usePanel } from '../PanelContext';
+import { PanelSection } from '../PanelSection';
+
+export function SampleDataSection(): ReactElement {
+  const { context } = usePanel().preview.services;
+  return (
+    <PanelSection title="Sample data">
+      <PanelButton label="Load a year of rides" onPress={() => loadSampleData(context)} />
+      <PanelButton label="Clear samples" onPress={() => clearSampleData(context)} />
+    </PanelSection>
+  );
+}
