@@ -7,7 +7,7 @@ import { Chip, ChipGroup } from '@/ui/controls/Chip';
 
 import { FormTextField } from '../common/FormTextField';
 
-const COMMON_COAT_COLORS = ['Bay', 'Chestnut', 'Grey', 'Black', 'Dun', 'Palomino', 'Piebald'];
+const COMMON_COAT_COLORS = ['Bay', 'Chestnut', 'Grey', 'Black', 'Dun', 'Palomino'];
 
 /** The fields that only a horse has. */
 export function HorseFields({
