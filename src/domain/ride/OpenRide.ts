@@ -185,12 +185,12 @@ export class OpenRide {
 
   /** The time since an interruption becomes a pause, unless `wasRiding`. */
   resume(timestampMs: number, wasRiding: boolean): void {
-    if (this.isInterrupted) this.pause(wasRiding ? timestampMs : this.lastActivityTimestampMs);
+    if (this.isInterrupted && !wasRiding) this.pause(this.lastActivityTimestampMs);
+    this.registerActivity(timestampMs);
     const pause = this.getOpenPause();
     if (!pause) return;
     pause.endTimestampMs = timestampMs;
     this.unsavedChanges.pauses.push(pause);
-    this.registerActivity(timestampMs);
   }
 
   private registerActivity(timestampMs: number): void {

@@ -8,7 +8,7 @@ import type { AnalyzedPoint, RideAnalysis } from './rideAnalysis';
 
 /** Each colored span adds up to two points to `maxPointCount`. */
 const MAP_LIMITS = { maxPointCount: 5000, maxSpanCount: 600 };
-const THUMBNAIL_LIMITS = { maxPointCount: 200, maxSpanCount: 40 };
+const THUMBNAIL_LIMITS = { maxPointCount: 200, maxSpanCount: 100 };
 
 interface ColoredSpan extends TimeRange {
   gait: SegmentGait;

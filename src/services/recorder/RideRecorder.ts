@@ -177,7 +177,11 @@ export class RideRecorder {
   }
 
   private handleLifecycleChange(state: AppLifecycleState): void {
-    this.session?.clock.readTimestampMs();
+    if (this.session) {
+      this.session.clock.readTimestampMs();
+      // A ride without fixes has no next batch that would retry a failed write.
+      void this.runOperation(async (session) => session && this.saveChanges(session));
+    }
     if (state !== 'active') return;
     this.hasBeenVisible = true;
     if (this.session) this.syncLocationUpdates();
