@@ -11,11 +11,13 @@ import { SystemBars } from './SystemBars';
 interface PhoneFrameProps {
   layout: PhoneLayout;
   clock: Clock;
+  /** True until the app has drawn its first screen. */
+  isBusy: boolean;
   children: ReactNode;
 }
 
 /** Renders the same elements framed and unframed, so that resizing the window keeps the app's state. */
-export function PhoneFrame({ layout, clock, children }: PhoneFrameProps): ReactElement {
+export function PhoneFrame({ layout, clock, isBusy, children }: PhoneFrameProps): ReactElement {
   const { colors } = useTheme();
   const { isFramed, metrics } = layout;
   const framedRadius = metrics.insets.bottom > 0 ? 46 : 14;
@@ -26,6 +28,7 @@ export function PhoneFrame({ layout, clock, children }: PhoneFrameProps): ReactE
     <View style={isFramed && [styles.bezel, { borderRadius: borderRadius + BEZEL_WIDTH }]}>
       <View
         testID="phone-screen"
+        aria-busy={isBusy}
         style={[styles.screen, { width, height, borderRadius, backgroundColor: colors.background }]}
       >
         <View style={styles.content}>

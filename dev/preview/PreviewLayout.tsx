@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { App } from '@/App';
@@ -17,12 +17,14 @@ export function PreviewLayout({ preview }: { preview: Preview }): ReactElement {
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
   const layout = useMemo(() => getPhoneLayout(width, height), [width, height]);
+  const [isAppReady, setIsAppReady] = useState(false);
+  const handleAppReady = useCallback(() => setIsAppReady(true), []);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
     <View style={[styles.page, { backgroundColor: colors.track }]}>
-      <PhoneFrame layout={layout} clock={preview.time.clock}>
-        <App services={preview.services} nativeViews={PREVIEW_NATIVE_VIEWS} />
+      <PhoneFrame layout={layout} clock={preview.time.clock} isBusy={!isAppReady}>
+        <App services={preview.services} nativeViews={PREVIEW_NATIVE_VIEWS} onReady={handleAppReady} />
         <BackgroundCover appLifecycle={preview.device.appLifecycle} />
       </PhoneFrame>
       {layout.isFramed && (

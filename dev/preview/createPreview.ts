@@ -43,9 +43,9 @@ async function deliverFixes({ device, gps, services }: Preview, range: TimeRange
   const latestFix = fixes.at(-1);
   if (!latestFix) return;
   device.locationSource.emitPosition(latestFix);
-  if (device.locationSource.areUpdatesStarted && rideStartTimestampMs !== null) {
-    await services.recorder.recordLocations(fixes);
-  }
+  if (!device.locationSource.areUpdatesStarted) return;
+  // Before the recorder has restored its ride, the position is unknown. An empty batch makes it restore.
+  await services.recorder.recordLocations(rideStartTimestampMs === null ? [] : fixes);
 }
 
 export function createPreview(): Preview {

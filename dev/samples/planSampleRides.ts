@@ -82,7 +82,7 @@ const SCHOOLING: RideType = {
 };
 
 const SEED = 7;
-const DAY_COUNT = 365;
+
 const RIDE_PROBABILITY_PER_DAY = 0.3;
 /** Repeated entries weight the random choice. */
 const RIDE_TYPES = [HACK, HACK, HACK, DRESSAGE_LESSON, JUMPING_LESSON, SCHOOLING];
@@ -116,11 +116,11 @@ function planRide(nowMs: number, daysAgo: number, type: RideType, horseName: str
   };
 }
 
-/** About two rides a week for the year before `nowMs`, newest first. Only their dates depend on `nowMs`. */
-export function planSampleRides(nowMs: number): SampleRide[] {
+/** About two rides a week for `dayCount` days before `nowMs`, newest first. Only their dates depend on `nowMs`. */
+export function planSampleRides(nowMs: number, dayCount: number): SampleRide[] {
   const rides = RECENT_RIDES.map(({ daysAgo, type, horseName }) => planRide(nowMs, daysAgo, type, horseName));
   const random = new SeededRandom(SEED);
-  for (let daysAgo = FIRST_RANDOM_DAYS_AGO; daysAgo <= DAY_COUNT; daysAgo++) {
+  for (let daysAgo = FIRST_RANDOM_DAYS_AGO; daysAgo <= dayCount; daysAgo++) {
     if (!random.getBoolean(RIDE_PROBABILITY_PER_DAY)) continue;
     rides.push(planRide(nowMs, daysAgo, random.getElement(RIDE_TYPES), random.getElement(HORSE_NAMES)));
   }

@@ -9,7 +9,7 @@ async function getHorseNames(services) {
 test('starts the list with a hack, an indoor lesson and an arena lesson', async () => {
   const { services } = createTestServices();
 
-  await loadSampleData(services.context);
+  await loadSampleData(services.context, 7);
 
   const rides = await services.context.database
     .selectFrom('rides')
@@ -28,7 +28,7 @@ test('starts the list with a hack, an indoor lesson and an arena lesson', async 
 test("uses the rider's horse of the same name, and keeps it when clearing", async () => {
   const { services } = createTestServices();
   await services.stable.addItem('horse', { name: 'biscuit' });
-  await loadSampleData(services.context);
+  await loadSampleData(services.context, 7);
 
   await clearSampleData(services.context);
 
@@ -37,7 +37,7 @@ test("uses the rider's horse of the same name, and keeps it when clearing", asyn
 
 test("clearing keeps the rider's own ride and its sample horse", async () => {
   const { services } = createTestServices();
-  await loadSampleData(services.context);
+  await loadSampleData(services.context, 7);
   const [biscuit] = (await services.stable.getStable()).horses;
   const rideId = await insertTestRide(services, { horseId: biscuit.id });
 

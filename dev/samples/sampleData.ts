@@ -48,12 +48,15 @@ async function deleteSampleRides(database: Database): Promise<void> {
 }
 
 /** Replaces any earlier sample rides. */
-export async function loadSampleData({ database, clock, changeNotifier }: ServiceContext): Promise<void> {
+export async function loadSampleData(
+  { database, clock, changeNotifier }: ServiceContext,
+  dayCount = 365,
+): Promise<void> {
   const nowMs = clock.getTimeMs();
   await database.transaction().execute(async (transaction) => {
     await deleteSampleRides(transaction);
     const idsByName = await insertSampleStable(transaction, nowMs);
-    for (const [index, ride] of planSampleRides(nowMs).entries()) {
+    for (const [index, ride] of planSampleRides(nowMs, dayCount).entries()) {
       await insertSampleRide(transaction, ride, {
         id: createSampleId(index),
         horseId: idsByName.get(ride.horseName) ?? null,

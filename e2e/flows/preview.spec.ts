@@ -2,8 +2,17 @@ import { expect } from '@playwright/test';
 
 import { test } from '../support/fixtures';
 
-test('launches at the Rides screen', async ({ app }) => {
-  await expect(app.getByText('Rides').first()).toBeVisible();
+test('launches at the Rides tab', async ({ app }) => {
+  await expect(app.getByRole('tab', 'Rides')).toHaveAttribute('aria-selected', 'true');
+});
+
+test('keeps the sample horses across a reload', async ({ app, panel }) => {
+  await panel.loadSampleRides();
+  await app.openRoute('/stable/horse');
+
+  await app.reloadPage();
+
+  await expect(app.getByText('Biscuit')).toBeVisible();
 });
 
 test('keeps the location permission across a reload', async ({ app, panel }) => {

@@ -26,7 +26,7 @@ export class AppDriver {
   }
 
   async waitUntilReady(): Promise<void> {
-    await expect(this.screen).toBeVisible({ timeout: LAUNCH_TIMEOUT_MS });
+    await expect(this.screen).toHaveAttribute('aria-busy', 'false', { timeout: LAUNCH_TIMEOUT_MS });
   }
 
   getByRole(role: Role, name: string | RegExp): Locator {

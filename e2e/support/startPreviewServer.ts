@@ -6,9 +6,11 @@ import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { expect } from '@playwright/test';
 import sirv from 'sirv';
 
 const DEV_DIRECTORY = path.resolve(__dirname, '../../dev');
+const SERVER_TIMEOUT_MS = 60_000;
 
 function buildPreview(outputDirectory: string): void {
   execFileSync(
@@ -22,9 +24,16 @@ function buildPreview(outputDirectory: string): void {
   );
 }
 
+async function waitUntilServed(url: string): Promise<void> {
+  await expect(() => fetch(url), `No server at PREVIEW_URL=${url}`).toPass({ timeout: SERVER_TIMEOUT_MS });
+}
+
 /** Builds the preview, serves it on a free port and sets `PREVIEW_URL`, unless that is set. Returns the teardown. */
 export default async function startPreviewServer(): Promise<() => void> {
-  if (process.env.PREVIEW_URL) return () => {};
+  if (process.env.PREVIEW_URL) {
+    await waitUntilServed(process.env.PREVIEW_URL);
+    return () => {};
+  }
 
   const outputDirectory = mkdtempSync(path.join(tmpdir(), 'horse-riding-log-preview-'));
   buildPreview(outputDirectory);
