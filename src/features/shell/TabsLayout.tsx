@@ -1,11 +1,23 @@
-import { Tabs } from 'expo-router/js-tabs';
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 
+import { OpenRideBar } from '../recording/OpenRideBar';
+import { useReopenRecording } from '../recording/useReopenRecording';
 import { TabBar, TABS } from './TabBar';
 
-export function TabsLayout(): ReactNode {
+function renderTabBar(props: BottomTabBarProps): ReactNode {
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <>
+      <OpenRideBar />
+      <TabBar {...props} />
+    </>
+  );
+}
+
+export function TabsLayout(): ReactNode {
+  useReopenRecording();
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
       {TABS.map(({ routeName, label }) => (
         <Tabs.Screen key={routeName} name={routeName} options={{ title: label }} />
       ))}

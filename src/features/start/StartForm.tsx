@@ -1,0 +1,83 @@
+import { useQuery } from '@tanstack/react-query';
+import Play from 'lucide-react-native/icons/play';
+import { useState, type ReactNode } from 'react';
+
+import type { RideChoices } from '@/domain/ride/OpenRide';
+import { clearUnavailableItems } from '@/domain/stable/stable';
+import { findAccessProblem } from '@/services/recorder/LocationUpdates';
+import { Button } from '@/ui/controls/Button';
+import { SwitchRow } from '@/ui/controls/SwitchRow';
+import { Banner } from '@/ui/feedback/Banner';
+import { Callout } from '@/ui/feedback/Callout';
+import { ListCard } from '@/ui/layout/Card';
+import { StackScreen } from '@/ui/layout/StackScreen';
+import { Text } from '@/ui/Text';
+import { SPACING } from '@/ui/theme/tokens';
+
+import { useServices } from '../common/AppEnvironment';
+import { useStable } from '../common/baseQueries';
+import { LocationProblemBanner } from '../common/LocationProblemBanner';
+import { navigateBack } from '../common/navigateBack';
+import { StablePickers } from '../common/pickers/StablePickers';
+import { GpsReadiness } from './GpsReadiness';
+import { useLocationAccess } from './useLocationAccess';
+import { useStartRide } from './useStartRide';
+
+const START_FAILURE_MESSAGE =
+  'The ride couldn’t start. Check that your phone has free space, then try again.';
+
+function RideGoal({ horseId }: { horseId: string | null }): ReactNode {
+  const { rides } = useServices();
+  const { data: goal } = useQuery({
+    queryKey: ['nextRideGoal', horseId],
+    queryFn: () => rides.getNextRideGoal(horseId),
+    meta: { dataTopics: ['rides'] },
+  });
+  return goal ? <Callout label="Work on today" text={goal} /> : null;
+}
+
+export function StartForm({ initialChoices }: { initialChoices: RideChoices }): ReactNode {
+  const [editedChoices, setEditedChoices] = useState(initialChoices);
+  const choices = { ...editedChoices, ...clearUnavailableItems(useStable(), editedChoices) };
+  const access = useLocationAccess();
+  const startRide = useStartRide();
+  // An undetermined permission is no problem yet: Start asks for it.
+  const isAwaitingPermission = access?.permission === 'undetermined' && access.areServicesEnabled;
+  const problem = access && !isAwaitingPermission && !choices.isIndoor ? findAccessProblem(access) : null;
+
+  function changeChoices(changes: Partial<RideChoices>): void {
+    setEditedChoices((previousChoices) => ({ ...previousChoices, ...changes }));
+  }
+
+  const footer = (
+    <>
+      {startRide.error && <Banner tone="error" message={START_FAILURE_MESSAGE} />}
+      <GpsReadiness isIndoor={choices.isIndoor} access={access} problem={problem} />
+      <Button
+        label="Start"
+        icon={Play}
+        size="saddle"
+        isBusy={startRide.isPending}
+        onPress={() => startRide.runAction(choices)}
+      />
+    </>
+  );
+  return (
+    <StackScreen onCancel={navigateBack} footer={footer}>
+      <Text role="heading" variant="title" style={{ marginTop: -SPACING.xs }}>
+        Start a ride
+      </Text>
+      {problem && <LocationProblemBanner problem={problem} />}
+      <StablePickers selection={choices} onChange={changeChoices} />
+      <ListCard style={{ marginTop: SPACING.xs }}>
+        <SwitchRow
+          title="Indoor arena"
+          subtitle="Records time without GPS"
+          value={choices.isIndoor}
+          onChange={(isIndoor) => changeChoices({ isIndoor })}
+        />
+      </ListCard>
+      <RideGoal horseId={choices.horseId} />
+    </StackScreen>
+  );
+}
