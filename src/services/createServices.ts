@@ -2,6 +2,8 @@ import { createDatabase } from '@/database/createDatabase';
 import type { Adapters } from '@/ports/Adapters';
 
 import { ChangeNotifier } from './ChangeNotifier';
+import { DiaryService } from './DiaryService';
+import { PastRideService } from './PastRideService';
 import { RideRecorder } from './recorder/RideRecorder';
 import { RideService } from './RideService';
 import type { ServiceContext } from './ServiceContext';
@@ -10,6 +12,8 @@ import { StableService } from './StableService';
 
 export interface Services {
   context: ServiceContext;
+  diary: DiaryService;
+  pastRides: PastRideService;
   recorder: RideRecorder;
   rides: RideService;
   settings: SettingsService;
@@ -27,5 +31,7 @@ export function createServices(adapters: Adapters): Services {
   const stable = new StableService(context);
   const recorder = new RideRecorder(context, settings);
   const rides = new RideService(context);
-  return { context, recorder, rides, settings, stable };
+  const diary = new DiaryService(context, rides);
+  const pastRides = new PastRideService(context);
+  return { context, diary, pastRides, recorder, rides, settings, stable };
 }

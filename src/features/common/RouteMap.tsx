@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -10,7 +9,7 @@ import { createThemedStyles } from '@/ui/theme/createThemedStyles';
 import { RADIUS, SPACING } from '@/ui/theme/tokens';
 
 import { useNativeViews, useServices } from './AppEnvironment';
-import { useIsAppActive } from './useIsAppActive';
+import { useIsScreenVisible } from './useIsScreenVisible';
 
 const MAP_LOAD_TIMEOUT_MS = 8000;
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
@@ -39,12 +38,11 @@ export function RouteMap({
 }: RouteMapProps): ReactNode {
   const styles = useStyles();
   const { map } = useNativeViews();
-  const isFocused = useIsFocused();
-  const isAppActive = useIsAppActive();
+  const isScreenVisible = useIsScreenVisible();
   const route = { ...lineProps, isInteractive, padding };
   const placeholder = <MapPlaceholder route={route} distanceM={distanceM} />;
   // On Android, a map that changes while its screen or activity is paused keeps stale lines.
-  const canMountMap = map !== null && isFocused && isAppActive;
+  const canMountMap = map !== null && isScreenVisible;
   const hasRoute = route.chunks.some((chunk) => chunk.lines.length > 0);
   return (
     <View style={[styles.frame, style]}>

@@ -1,15 +1,47 @@
+import { router } from 'expo-router';
+import Play from 'lucide-react-native/icons/play';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
+import { Button } from '@/ui/controls/Button';
+import { IconButton } from '@/ui/controls/IconButton';
 import { EmptyState } from '@/ui/feedback/EmptyState';
+import { FLOATING_ACTION_CLEARANCE } from '@/ui/layout/Screen';
 import { TabScreen } from '@/ui/layout/TabScreen';
 
+import { useRideList } from '../common/rides/rideQueries';
+import { useHasOpenRide } from '../common/useHasOpenRide';
+import { RideList } from './RideList';
+
+const START_ACTION = { label: 'Start ride', icon: Play, onPress: () => router.navigate('/start') };
+const PAST_RIDE_ACTION = { label: 'Add a past ride', onPress: () => router.navigate('/ride/new') };
+
 export function RidesScreen(): ReactNode {
+  const query = useRideList({});
+  const hasRides = query.data !== undefined && query.data.length > 0;
+  const hasOpenRide = useHasOpenRide();
+  // The empty state has its own Start button, and an open ride has its bar above the tabs.
+  const hasFloatingStart = (hasRides || query.isError) && !hasOpenRide;
   return (
-    <TabScreen title="Rides">
-      <EmptyState
-        illustration="rides"
-        title="No rides yet"
-        message="Press Start, pocket your phone, and see every walk, trot and canter afterwards."
+    <TabScreen
+      title="Rides"
+      actions={<IconButton icon={Plus} {...PAST_RIDE_ACTION} />}
+      floatingAction={hasFloatingStart && <Button size="floating" {...START_ACTION} />}
+      isScrollable={false}
+    >
+      <RideList
+        query={query}
+        isNewestFeatured
+        bottomPadding={hasFloatingStart ? FLOATING_ACTION_CLEARANCE : 0}
+        emptyState={
+          <EmptyState
+            illustration="rides"
+            title="No rides yet"
+            message="Press Start, pocket your phone, and see every walk, trot and canter afterwards."
+            action={START_ACTION}
+            secondaryActions={[PAST_RIDE_ACTION]}
+          />
+        }
       />
     </TabScreen>
   );

@@ -1,0 +1,1 @@
+export { EditPastRideScreen as default } from '@/features/past-ride/EditPastRideScreen';

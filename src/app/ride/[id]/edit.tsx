@@ -1,0 +1,1 @@
+export { RideEditScreen as default } from '@/features/ride-detail/RideEditScreen';

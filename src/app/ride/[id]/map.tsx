@@ -1,0 +1,1 @@
+export { RideMapScreen as default } from '@/features/ride-detail/RideMapScreen';

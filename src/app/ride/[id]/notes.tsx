@@ -1,0 +1,1 @@
+export { RideNotesScreen as default } from '@/features/ride-detail/diary/RideNotesScreen';

@@ -1,0 +1,1 @@
+export { RideSummaryScreen as default } from '@/features/ride-detail/diary/RideSummaryScreen';

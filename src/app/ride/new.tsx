@@ -1,0 +1,1 @@
+export { NewPastRideScreen as default } from '@/features/past-ride/NewPastRideScreen';

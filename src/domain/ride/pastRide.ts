@@ -1,0 +1,46 @@
+import { DEFAULT_GAIT_THRESHOLDS } from '../gait/gait';
+import type { StableSelection } from '../stable/stable';
+import { MS_PER_MINUTE } from '../time/duration';
+import { analyzeRide } from './analyzeRide';
+import type { RideAnalysis } from './rideAnalysis';
+import { RECORDED_MAX_GAP_MS, type RideInputs } from './rideInputs';
+
+/** A ride that the rider types in. */
+export interface PastRide extends StableSelection {
+  startTimestampMs: number;
+  utcOffsetMin: number;
+  durationMin: number;
+  /** 0 when none was given. */
+  distanceM: number;
+  notes: string | null;
+  lessonId: string | null;
+}
+
+/** A past ride is one `unknown` segment, which carries the typed distance. */
+export function analyzePastRide({ startTimestampMs, durationMin, distanceM }: PastRide): {
+  inputs: RideInputs;
+  analysis: RideAnalysis;
+} {
+  const range = {
+    startTimestampMs,
+    endTimestampMs: startTimestampMs + Math.round(durationMin * MS_PER_MINUTE),
+  };
+  const inputs: RideInputs = {
+    recordingRange: range,
+    trimRange: range,
+    points: [],
+    pauses: [],
+    buttonPresses: [],
+    relabels: [],
+    thresholds: DEFAULT_GAIT_THRESHOLDS,
+    maxGapMs: RECORDED_MAX_GAP_MS,
+  };
+  const { segments, totals } = analyzeRide(inputs);
+  const analysis: RideAnalysis = {
+    points: [],
+    hasTrack: false,
+    segments: segments.map((segment) => ({ ...segment, distanceM })),
+    totals: { ...totals, distanceM, distanceMByGait: { ...totals.distanceMByGait, unknown: distanceM } },
+  };
+  return { inputs, analysis };
+}

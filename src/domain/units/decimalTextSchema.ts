@@ -1,0 +1,17 @@
+import { z } from 'zod';
+
+import { parseDecimal } from './parseDecimal';
+
+/** Validates a typed number in `min`..`max`. `message` is shown for any other text. */
+export function createDecimalTextSchema(
+  min: number,
+  max: number,
+  message: string,
+): z.ZodType<number, string> {
+  return z.string().transform((text, context) => {
+    const value = parseDecimal(text);
+    if (value !== null && value >= min && value <= max) return value;
+    context.addIssue({ code: 'custom', message });
+    return z.NEVER;
+  });
+}

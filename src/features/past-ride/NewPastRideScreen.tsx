@@ -1,0 +1,60 @@
+import { useQuery } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import type { PastRideValues } from '@/domain/ride/pastRideSchema';
+import { clearUnavailableItems } from '@/domain/stable/stable';
+import { ErrorState } from '@/ui/feedback/ErrorState';
+import { LoadingState } from '@/ui/feedback/LoadingState';
+import { StackScreen } from '@/ui/layout/StackScreen';
+
+import { useServices } from '../common/AppEnvironment';
+import { useStable } from '../common/baseQueries';
+import { navigateBack } from '../common/navigateBack';
+import { PastRideForm } from './PastRideForm';
+
+const TITLE = 'Add a past ride';
+
+/** The optional `lessonId` parameter fills the form from that lesson, and links the ride to it. */
+export function NewPastRideScreen(): ReactNode {
+  const { context, pastRides } = useServices();
+  const stable = useStable();
+  const lessonId = useLocalSearchParams<{ lessonId?: string }>().lessonId ?? null;
+  // One id for the life of the form, so that a repeated save cannot add a second ride.
+  const [rideId] = useState(() => context.idGenerator.generateId());
+  const {
+    data: defaults,
+    isError,
+    refetch,
+  } = useQuery({
+    queryKey: ['pastRideDefaults', rideId, lessonId],
+    queryFn: () => pastRides.getDefaults(lessonId),
+  });
+
+  function saveRide({ selection, ...values }: PastRideValues): Promise<void> {
+    const utcOffsetMin = context.clock.getUtcOffsetMin(values.startTimestampMs);
+    return pastRides.savePastRide(rideId, { ...values, ...selection, utcOffsetMin, lessonId });
+  }
+
+  if (!defaults) {
+    return (
+      <StackScreen title={TITLE} onCancel={navigateBack}>
+        {isError ? <ErrorState onRetry={() => refetch()} /> : <LoadingState />}
+      </StackScreen>
+    );
+  }
+  return (
+    <PastRideForm
+      title={TITLE}
+      defaultValues={{
+        startTimestampMs: defaults.startTimestampMs,
+        duration: String(defaults.durationMin),
+        distance: '',
+        selection: clearUnavailableItems(stable, defaults),
+        notes: '',
+      }}
+      onSave={saveRide}
+      onComplete={() => router.replace(`/ride/${rideId}`)}
+    />
+  );
+}

@@ -1,0 +1,106 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { endOfDay } from 'date-fns';
+import type { ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { createPastRideSchema, type PastRideInput, type PastRideValues } from '@/domain/ride/pastRideSchema';
+import { Card } from '@/ui/layout/Card';
+import { SPACING } from '@/ui/theme/tokens';
+
+import { useServices } from '../common/AppEnvironment';
+import { useSettings } from '../common/baseQueries';
+import { SAVE_FAILURE_MESSAGE } from '../common/failureMessages';
+import { FormDateTimeField } from '../common/FormDateTimeField';
+import { FormScreen } from '../common/FormScreen';
+import { FormTextField } from '../common/FormTextField';
+import { StablePickers } from '../common/pickers/StablePickers';
+import { useAction } from '../common/useAction';
+import { useCurrentTimeMs } from '../common/useCurrentTimeMs';
+
+interface PastRideFormProps {
+  title: string;
+  defaultValues: PastRideInput;
+  /** Added to the phone's time, for a ride in another time zone whose local time the form shows. */
+  zoneShiftMs?: number;
+  onSave: (values: PastRideValues) => Promise<void>;
+  /** Replaces going back after a save. */
+  onComplete?: () => void;
+}
+
+export function PastRideForm({
+  title,
+  defaultValues,
+  zoneShiftMs = 0,
+  onSave,
+  onComplete,
+}: PastRideFormProps): ReactNode {
+  const { clock } = useServices().context;
+  const { distanceUnit } = useSettings();
+  const nowMs = useCurrentTimeMs();
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(createPastRideSchema(distanceUnit, () => clock.getTimeMs() + zoneShiftMs)),
+    defaultValues,
+  });
+  const save = useAction(onSave);
+
+  return (
+    <FormScreen
+      title={title}
+      isDirty={formState.isDirty}
+      isSaving={save.isPending}
+      saveError={save.error && SAVE_FAILURE_MESSAGE}
+      isComplete={save.isSuccess}
+      onSave={handleSubmit((values) => save.runAction(values))}
+      onComplete={onComplete}
+    >
+      <Card>
+        <FormDateTimeField
+          control={control}
+          name="startTimestampMs"
+          label="Started"
+          maximumDate={endOfDay(nowMs + zoneShiftMs)}
+        />
+        <View style={styles.numberRow}>
+          <FormTextField
+            control={control}
+            name="duration"
+            label="Length"
+            unit="min"
+            inputMode="numeric"
+            selectTextOnFocus
+            style={styles.numberField}
+          />
+          <FormTextField
+            control={control}
+            name="distance"
+            label="Distance"
+            unit={distanceUnit}
+            placeholder="Optional"
+            inputMode="decimal"
+            style={styles.numberField}
+          />
+        </View>
+      </Card>
+      <Controller
+        control={control}
+        name="selection"
+        render={({ field }) => <StablePickers selection={field.value} onChange={field.onChange} />}
+      />
+      <FormTextField
+        control={control}
+        name="notes"
+        label="Notes"
+        placeholder="Optional"
+        multiline
+        style={styles.notes}
+      />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  numberRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  numberField: { flexGrow: 1, flexBasis: 136 },
+  notes: { paddingTop: SPACING.xs },
+});

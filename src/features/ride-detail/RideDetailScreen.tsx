@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactNode } from 'react';
+
+import type { Ride } from '@/domain/ride/ride';
+import { IconButton } from '@/ui/controls/IconButton';
+import { Banner } from '@/ui/feedback/Banner';
+
+import { useStable } from '../common/baseQueries';
+import { getRideTitle, hasKnownGait } from '../common/rides/rideLabels';
+import { RideLoader } from '../common/rides/RideLoader';
+import { useRideTrack } from '../common/rides/rideQueries';
+import { DeleteRideButton } from './DeleteRideButton';
+import { DiarySaveBanner } from './diary/DiarySaveBanner';
+import { GaitsCard } from './GaitsCard';
+import { HighlightsCard } from './HighlightsCard';
+import { NotesCard } from './NotesCard';
+import { RideDetailLayout } from './RideDetailLayout';
+import { RideHeading } from './RideHeading';
+import { RideMapHeader } from './RideMapHeader';
+import { WeatherCard } from './weather/WeatherCard';
+
+export function RideDetailScreen(): ReactNode {
+  return <RideLoader>{(ride) => <RideDetail ride={ride} />}</RideLoader>;
+}
+
+function RideDetail({ ride }: { ride: Ride }): ReactNode {
+  const stable = useStable();
+  const trackQuery = useRideTrack(ride.id);
+  const track = trackQuery.data ?? null;
+  const [cursorTimestampMs, setCursorTimestampMs] = useState<number | null>(null);
+  const isManual = ride.source === 'manual';
+  const editPath = isManual ? `/ride/${ride.id}/edit-past` : `/ride/${ride.id}/edit`;
+
+  return (
+    <RideDetailLayout
+      title={getRideTitle(ride, stable)}
+      actions={<IconButton icon={Pencil} label="Edit ride" onPress={() => router.navigate(editPath)} />}
+      map={
+        ride.hasTrack ? (
+          <RideMapHeader ride={ride} track={track} cursorTimestampMs={cursorTimestampMs} />
+        ) : null
+      }
+    >
+      <RideHeading ride={ride} />
+      <DiarySaveBanner rideId={ride.id} />
+      {trackQuery.isError && (
+        <Banner
+          tone="error"
+          message="The route and timeline didn’t load. They are still saved."
+          action={{ label: 'Try again', onPress: () => trackQuery.refetch() }}
+        />
+      )}
+      {!isManual && (
+        <GaitsCard
+          ride={ride}
+          track={track}
+          cursorTimestampMs={cursorTimestampMs}
+          onCursorChange={setCursorTimestampMs}
+        />
+      )}
+      <NotesCard ride={ride} />
+      {hasKnownGait(ride) && <HighlightsCard ride={ride} />}
+      <WeatherCard ride={ride} />
+      <DeleteRideButton ride={ride} />
+    </RideDetailLayout>
+  );
+}

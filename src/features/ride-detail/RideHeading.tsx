@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Ride } from '@/domain/ride/ride';
+import { getItemName } from '@/domain/stable/stable';
+import { StatusPill } from '@/ui/feedback/StatusPill';
+import { useFormatter } from '@/ui/format/FormatterProvider';
+import { Metric, MetricRow } from '@/ui/metric/Metric';
+import { Text } from '@/ui/Text';
+import { SPACING } from '@/ui/theme/tokens';
+
+import { useStable } from '../common/baseQueries';
+import { getMissingTrackLabel, getRideSubtitle, getRideTitle, hasDistance } from '../common/rides/rideLabels';
+import { StableHorseAvatar } from '../common/StableHorseAvatar';
+import { useCurrentTimeMs } from '../common/useCurrentTimeMs';
+
+const AVATAR_SIZE = 48;
+
+/** Who, what and when, and the ride's main figures. */
+export function RideHeading({ ride }: { ride: Ride }): ReactNode {
+  const stable = useStable();
+  const formatter = useFormatter();
+  const dateText = formatter.formatDateTime(ride.startTimestampMs, useCurrentTimeMs(), ride.utcOffsetMin);
+  const instructorName = getItemName(stable.instructors, ride.instructorId);
+  const missingTrackLabel = getMissingTrackLabel(ride);
+  const { rideDurationSec, distanceM } = ride.totals;
+  return (
+    <View style={styles.heading}>
+      {missingTrackLabel !== null && (
+        <View style={styles.pill}>
+          <StatusPill label={missingTrackLabel} />
+        </View>
+      )}
+      <View style={styles.titleRow}>
+        <View style={styles.names}>
+          <Text role="heading" variant="title">
+            {getRideTitle(ride, stable)}
+          </Text>
+          <Text variant="secondary" color="textSecondary">
+            {getRideSubtitle(ride, stable, dateText)}
+          </Text>
+          {instructorName !== null && (
+            <Text variant="secondary" color="textSecondary">
+              With {instructorName}
+            </Text>
+          )}
+        </View>
+        {ride.horseId !== null && <StableHorseAvatar horseId={ride.horseId} size={AVATAR_SIZE} />}
+      </View>
+      <MetricRow>
+        <Metric label="Ride time" size="medium" value={formatter.getDurationParts(rideDurationSec)} />
+        {hasDistance(ride) && (
+          <>
+            <Metric label="Distance" size="medium" value={formatter.getDistanceParts(distanceM)} />
+            <Metric
+              label="Avg speed"
+              size="medium"
+              value={formatter.getSpeedParts(rideDurationSec > 0 ? distanceM / rideDurationSec : 0)}
+            />
+          </>
+        )}
+      </MetricRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: SPACING.md, paddingBottom: SPACING.xs },
+  pill: { flexDirection: 'row', marginTop: SPACING.xs, marginBottom: -SPACING.xs },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  names: { flex: 1 },
+});

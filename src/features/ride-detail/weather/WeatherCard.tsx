@@ -1,0 +1,62 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Ride } from '@/domain/ride/ride';
+import type { Weather } from '@/domain/weather/weather';
+import { Banner } from '@/ui/feedback/Banner';
+import { useFormatter } from '@/ui/format/FormatterProvider';
+import { Icon } from '@/ui/icons/Icon';
+import { Card } from '@/ui/layout/Card';
+import { Metric, MetricRow } from '@/ui/metric/Metric';
+import { Text } from '@/ui/Text';
+import { SPACING } from '@/ui/theme/tokens';
+
+import { useRideWeather } from './useRideWeather';
+import { WEATHER_ICONS } from './weatherIcons';
+
+export function WeatherCard({ ride }: { ride: Ride }): ReactNode {
+  const { formatDate } = useFormatter();
+  const { data: weather, isError, refetch } = useRideWeather(ride.id);
+  return (
+    <Card title="Weather">
+      {isError && (
+        <Banner
+          tone="error"
+          message="The weather didn’t load."
+          action={{ label: 'Try again', onPress: () => refetch() }}
+        />
+      )}
+      {weather && <WeatherMetrics weather={weather} />}
+      {weather?.origin === 'typical' && (
+        <Text variant="secondary" color="textSecondary">
+          Typical for {formatDate(ride.localDate, 'month')}
+        </Text>
+      )}
+      {weather === null && (
+        <View style={styles.iconRow}>
+          <Icon icon={CloudOff} color="textSecondary" />
+          <Text color="textSecondary">Weather unavailable</Text>
+        </View>
+      )}
+    </Card>
+  );
+}
+
+function WeatherMetrics({ weather }: { weather: Weather }): ReactNode {
+  const { formatNumber, getTemperatureParts, getWindParts } = useFormatter();
+  return (
+    <MetricRow>
+      <View style={styles.iconRow}>
+        <Icon icon={WEATHER_ICONS[weather.condition]} size={36} />
+        <Metric label={weather.condition} value={getTemperatureParts(weather.temperatureC)} />
+      </View>
+      <Metric label="Wind" value={getWindParts(weather.windSpeedMps)} />
+      <Metric label="Humidity" value={[{ value: formatNumber(weather.humidityPercent), unit: '%' }]} />
+    </MetricRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  iconRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+});
