@@ -1,5 +1,6 @@
 import type { Selectable } from 'kysely';
 
+import type { GaitThresholds } from '@/domain/gait/gait';
 import type { Horse, Stable, StableItem, StableItemKind, StableItemUsage } from '@/domain/stable/stable';
 import type { StableItemFields } from '@/domain/stable/stableItemSchema';
 import { foldText } from '@/domain/text/foldText';
@@ -97,4 +98,21 @@ export async function selectHorsePhoto(database: Database, horseId: string): Pro
     .where('horseId', '=', horseId)
     .executeTakeFirst();
   return row?.jpegBase64 ?? null;
+}
+
+/** `null` clears the horse's own thresholds. Does nothing for a deleted horse. */
+export async function updateHorseThresholds(
+  database: Database,
+  horseId: string,
+  thresholds: GaitThresholds | null,
+): Promise<void> {
+  await database
+    .updateTable('horses')
+    .set({
+      haltMaxSpeedMps: thresholds?.haltMaxSpeedMps ?? null,
+      walkMaxSpeedMps: thresholds?.walkMaxSpeedMps ?? null,
+      trotMaxSpeedMps: thresholds?.trotMaxSpeedMps ?? null,
+    })
+    .where('id', '=', horseId)
+    .execute();
 }

@@ -4,10 +4,12 @@ import {
   selectItemIdByName,
   selectItemUsage,
   selectStable,
+  updateHorseThresholds,
   upsertStableItem,
 } from '@/database/stableRepository';
 import { truncateWriteAheadLog } from '@/database/truncateWriteAheadLog';
 import { DuplicateNameError } from '@/domain/errors';
+import type { GaitThresholds } from '@/domain/gait/gait';
 import type { Stable, StableItemKind, StableItemUsage } from '@/domain/stable/stable';
 import { createStableItemSchema, type StableItemInput } from '@/domain/stable/stableItemSchema';
 
@@ -49,6 +51,12 @@ export class StableService {
       await upsertStableItem(transaction, kind, { ...fields, id, createdAtMs: clock.getTimeMs() });
     });
     changeNotifier.publishChange('stable');
+  }
+
+  /** Applies to the horse's later rides only. `null` returns it to the thresholds from Settings. */
+  async setHorseThresholds(horseId: string, thresholds: GaitThresholds | null): Promise<void> {
+    await updateHorseThresholds(this.context.database, horseId, thresholds);
+    this.context.changeNotifier.publishChange('stable');
   }
 
   /** Erases the item. Its rides and lessons keep the id, and show "(deleted)". */
