@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import type { LocationAccess } from '@/ports/LocationSource';
 import { applyTimeout } from '@/services/applyTimeout';
 import type { ServiceContext } from '@/services/ServiceContext';
 
 import { useServices } from '../common/AppEnvironment';
-import { useIsAppActive } from '../common/useIsAppActive';
 
 const ACCESS_TIMEOUT_MS = 2000;
 
@@ -20,12 +20,19 @@ export function isLocationPermitted({ permission }: LocationAccess): boolean {
 /** Read again on each return to the app, as from the phone's settings. `null` until the platform answers. */
 export function useLocationAccess(): LocationAccess | null {
   const { context } = useServices();
-  const { data } = useQuery({
+  const { data, refetch } = useQuery({
     queryKey: ['locationAccess'],
     queryFn: () => readLocationAccess(context),
-    enabled: useIsAppActive(),
-    staleTime: 0,
     gcTime: 0,
   });
+
+  useEffect(
+    () =>
+      context.appLifecycle.subscribe((state) => {
+        if (state === 'active') void refetch();
+      }),
+    [context, refetch],
+  );
+
   return data ?? null;
 }
