@@ -6,6 +6,14 @@ test('launches at the Rides tab', async ({ app }) => {
   await expect(app.getByRole('tab', 'Rides')).toHaveAttribute('aria-selected', 'true');
 });
 
+test('shows the sample horses as soon as they are loaded', async ({ app, panel }) => {
+  await app.openRoute('/stable/horse');
+
+  await panel.loadSampleRides();
+
+  await expect(app.getByText('Biscuit')).toBeVisible();
+});
+
 test('keeps the sample horses across a reload', async ({ app, panel }) => {
   await panel.loadSampleRides();
   await app.openRoute('/stable/horse');
