@@ -57,7 +57,7 @@ test('indoor ride', async ({ app, panel, scenes }) => {
   await app.openRoute('/start');
   await app.getByRole('switch', /Indoor arena/).click();
   await app.pressButton('Start');
-  await expect(app.getByText('Indoor')).toBeVisible();
+  await expect(app.getByText('Tap a gait')).toBeVisible();
   await scenes.captureScene('indoor', { includeSmall: true });
 
   await app.getByRole('radio', 'Trot').click();

@@ -1,15 +1,18 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { HorseAndRiderIcon } from '@/ui/icons/HorseIcons';
 import { Text } from '@/ui/Text';
 import { RADIUS, SPACING } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
 
 import type { GaitPanelContent } from './gaitPanelContent';
 
+const GLYPH_SIZE = 88;
+
 interface GaitPanelProps extends GaitPanelContent {
   isCompact: boolean;
-  /** Takes the room of the map, in a ride that has none. */
+  /** Takes the height of the map, in a ride that has none. */
   isExpanded: boolean;
 }
 
@@ -34,6 +37,11 @@ export const GaitPanel = memo(function GaitPanel({
         { backgroundColor: gait ? gaitColors[gait] : colors.track },
       ]}
     >
+      {isExpanded && (
+        <View aria-hidden>
+          <HorseAndRiderIcon size={GLYPH_SIZE} color={textStyle.color} />
+        </View>
+      )}
       <Text variant="liveGait" numberOfLines={1} style={textStyle}>
         {title}
       </Text>

@@ -19,7 +19,7 @@ import { RideButtons } from './RideButtons';
 import { UnlockButton } from './UnlockButton';
 import { useTouchLock } from './useTouchLock';
 
-/** Below this window height the map moves under the gait buttons, so that those need no scrolling. */
+/** Below this window height the map and location banner move under the gait buttons, so that those need no scrolling. */
 const COMPACT_WINDOW_HEIGHT = 740;
 
 /** A ride that is recording or paused. Its memoized children take primitives, so a fix renders only what changed. */
@@ -30,8 +30,13 @@ export function LiveRide({ status }: { status: RecordingStatus }): ReactNode {
   const openFinishSheet = useCallback(() => setIsFinishing(true), []);
   const isCompact = useSafeAreaFrame().height < COMPACT_WINDOW_HEIGHT;
   const hasTrack = status.distanceM > 0 || (!isIndoor && locationProblem === null);
-  const map = hasTrack && <LiveMap distanceM={status.distanceM} />;
 
+  const locationContent = (
+    <>
+      {locationProblem && <LocationProblemBanner problem={locationProblem} />}
+      {hasTrack && <LiveMap distanceM={status.distanceM} />}
+    </>
+  );
   const header = (
     <RecordingHeader
       horseId={status.horseId}
@@ -57,12 +62,15 @@ export function LiveRide({ status }: { status: RecordingStatus }): ReactNode {
               message="It’s still recording and nothing is lost yet. Keep the app running and free up some space."
             />
           )}
-          <GaitPanel {...getGaitPanelContent(status)} isCompact={isCompact} isExpanded={!hasTrack} />
+          <GaitPanel
+            {...getGaitPanelContent(status)}
+            isCompact={isCompact}
+            isExpanded={!hasTrack && !isCompact}
+          />
           <LiveFigures status={status} hasTrack={hasTrack} isCompact={isCompact} />
-          {locationProblem && <LocationProblemBanner problem={locationProblem} />}
-          {!isCompact && map}
+          {!isCompact && locationContent}
           <GaitControls manualGait={status.manualGait} isIndoor={isIndoor} isDisabled={isLocked} />
-          {isCompact && map}
+          {isCompact && locationContent}
         </View>
       </ScrollView>
       {isFinishing && <FinishSheet status={status} onClose={() => setIsFinishing(false)} />}

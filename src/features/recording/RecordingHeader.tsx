@@ -22,7 +22,7 @@ const PILL_BY_SIGNAL: Record<Signal, { label: string; tone: Tone }> = {
   good: { label: 'GPS good', tone: 'info' },
   weak: { label: 'GPS weak', tone: 'warning' },
   lost: { label: 'GPS lost', tone: 'error' },
-  indoor: { label: 'GPS off', tone: 'neutral' },
+  indoor: { label: 'Indoor', tone: 'neutral' },
   unavailable: { label: 'Time only', tone: 'warning' },
 };
 
