@@ -2,6 +2,7 @@ import { FakeAppLifecycle } from './FakeAppLifecycle';
 import { FakeHaptics } from './FakeHaptics';
 import { FakeLocaleSource } from './FakeLocaleSource';
 import { FakeLocationSource } from './FakeLocationSource';
+import { FakePhotoPicker } from './FakePhotoPicker';
 import { FakeSystemSettings } from './FakeSystemSettings';
 
 /** The fakes that the dev entry, the tests and the Node tools have in common. */
@@ -10,6 +11,7 @@ export interface FakeDevice {
   haptics: FakeHaptics;
   localeSource: FakeLocaleSource;
   locationSource: FakeLocationSource;
+  photoPicker: FakePhotoPicker;
   systemSettings: FakeSystemSettings;
 }
 
@@ -19,6 +21,7 @@ export function createFakeDevice(): FakeDevice {
     haptics: new FakeHaptics(),
     localeSource: new FakeLocaleSource(),
     locationSource: new FakeLocationSource(),
+    photoPicker: new FakePhotoPicker(),
     systemSettings: new FakeSystemSettings(),
   };
 }

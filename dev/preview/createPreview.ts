@@ -2,6 +2,7 @@ import { ClimateWeatherSource } from '@/adapters/climate/ClimateWeatherSource';
 import { ConsoleLogger } from '@/adapters/ConsoleLogger';
 import { ExpoIdGenerator } from '@/adapters/ExpoIdGenerator';
 import { ExpoLocaleSource } from '@/adapters/ExpoLocaleSource';
+import { ExpoPhotoPicker } from '@/adapters/ExpoPhotoPicker';
 import { ExpoSqliteDriver } from '@/adapters/ExpoSqliteDriver';
 import type { TimeRange } from '@/domain/time/duration';
 import { createServices, type Services } from '@/services/createServices';
@@ -59,6 +60,7 @@ export function createPreview(): Preview {
     idGenerator: new ExpoIdGenerator(),
     localeSource: new ExpoLocaleSource(),
     logger: new ConsoleLogger(),
+    photoPicker: new ExpoPhotoPicker(),
     sqliteDriver: new ExpoSqliteDriver(PREVIEW_DATABASE_FILE_NAME),
     weatherSource,
   });

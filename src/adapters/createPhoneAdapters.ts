@@ -5,6 +5,7 @@ import { ConsoleLogger } from './ConsoleLogger';
 import { ExpoHaptics } from './ExpoHaptics';
 import { ExpoIdGenerator } from './ExpoIdGenerator';
 import { ExpoLocaleSource } from './ExpoLocaleSource';
+import { ExpoPhotoPicker } from './ExpoPhotoPicker';
 import { ExpoSqliteDriver } from './ExpoSqliteDriver';
 import { LinkingSystemSettings } from './LinkingSystemSettings';
 import { ExpoLocationSource } from './location/ExpoLocationSource';
@@ -25,6 +26,7 @@ export function createPhoneAdapters(): Adapters {
     localeSource: new ExpoLocaleSource(),
     locationSource: new ExpoLocationSource(appLifecycle),
     logger,
+    photoPicker: new ExpoPhotoPicker(),
     sqliteDriver: new ExpoSqliteDriver(DATABASE_FILE_NAME),
     systemSettings: new LinkingSystemSettings(),
     weatherSource: new ClimateWeatherSource(clock),

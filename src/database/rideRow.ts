@@ -3,7 +3,7 @@ import type { Selectable, Updateable } from 'kysely';
 import { SEGMENT_GAITS, type GaitThresholds, type GaitTotals } from '@/domain/gait/gait';
 import type { Ride, RideTotals } from '@/domain/ride/ride';
 
-import type { RidesTable } from './schema';
+import type { GaitTotalColumn, RidesTable } from './schema';
 
 type RideRow = Selectable<RidesTable>;
 
@@ -15,7 +15,10 @@ export function readThresholds({
   return { haltMaxSpeedMps, walkMaxSpeedMps, trotMaxSpeedMps };
 }
 
-function readGaitTotals(row: RideRow, suffix: 'DurationSec' | 'DistanceM'): GaitTotals {
+export function readGaitTotals(
+  row: Record<GaitTotalColumn, number>,
+  suffix: 'DurationSec' | 'DistanceM',
+): GaitTotals {
   return {
     halt: row[`halt${suffix}`],
     walk: row[`walk${suffix}`],

@@ -48,7 +48,8 @@ interface CalendarEventsTable {
   contentHash: string | null;
 }
 
-type GaitTotalColumns = Record<`${SegmentGait}DurationSec` | `${SegmentGait}DistanceM`, Generated<number>>;
+export type GaitTotalColumn = `${SegmentGait}DurationSec` | `${SegmentGait}DistanceM`;
+type GaitTotalColumns = Record<GaitTotalColumn, Generated<number>>;
 
 export interface RidesTable extends StableSelection, GaitThresholds, GaitTotalColumns, RideDiary {
   /** The compact key that child tables refer to. It is local to one database; `id` is global. */

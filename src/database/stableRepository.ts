@@ -116,3 +116,31 @@ export async function updateHorseThresholds(
     .where('id', '=', horseId)
     .execute();
 }
+
+export async function updateHorseArchived(
+  database: Database,
+  horseId: string,
+  isArchived: boolean,
+): Promise<void> {
+  await database
+    .updateTable('horses')
+    .set({ isArchived: isArchived ? 1 : 0 })
+    .where('id', '=', horseId)
+    .execute();
+}
+
+export async function upsertHorsePhoto(
+  database: Database,
+  horseId: string,
+  jpegBase64: string,
+): Promise<void> {
+  await database
+    .insertInto('horsePhotos')
+    .values({ horseId, jpegBase64 })
+    .onConflict((conflict) => conflict.column('horseId').doUpdateSet({ jpegBase64 }))
+    .execute();
+}
+
+export async function deleteHorsePhoto(database: Database, horseId: string): Promise<void> {
+  await database.deleteFrom('horsePhotos').where('horseId', '=', horseId).execute();
+}

@@ -5,6 +5,7 @@ import type { IdGenerator } from './IdGenerator';
 import type { LocaleSource } from './LocaleSource';
 import type { LocationSource } from './LocationSource';
 import type { Logger } from './Logger';
+import type { PhotoPicker } from './PhotoPicker';
 import type { SqliteDriver } from './SqliteDriver';
 import type { SystemSettings } from './SystemSettings';
 import type { WeatherSource } from './WeatherSource';
@@ -18,6 +19,7 @@ export interface Adapters {
   localeSource: LocaleSource;
   locationSource: LocationSource;
   logger: Logger;
+  photoPicker: PhotoPicker;
   sqliteDriver: SqliteDriver;
   systemSettings: SystemSettings;
   weatherSource: WeatherSource;

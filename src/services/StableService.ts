@@ -1,10 +1,13 @@
 import {
+  deleteHorsePhoto,
   deleteStableItem,
   selectHorsePhoto,
   selectItemIdByName,
   selectItemUsage,
   selectStable,
+  updateHorseArchived,
   updateHorseThresholds,
+  upsertHorsePhoto,
   upsertStableItem,
 } from '@/database/stableRepository';
 import { truncateWriteAheadLog } from '@/database/truncateWriteAheadLog';
@@ -14,6 +17,9 @@ import type { Stable, StableItemKind, StableItemUsage } from '@/domain/stable/st
 import { createStableItemSchema, type StableItemInput } from '@/domain/stable/stableItemSchema';
 
 import type { ServiceContext } from './ServiceContext';
+
+/** Sharp on the horse page at a pixel ratio of 3. */
+const HORSE_PHOTO_SIZE_PX = 480;
 
 type NewItemInput = Pick<StableItemInput, 'name'> & Partial<StableItemInput>;
 
@@ -57,6 +63,28 @@ export class StableService {
   async setHorseThresholds(horseId: string, thresholds: GaitThresholds | null): Promise<void> {
     await updateHorseThresholds(this.context.database, horseId, thresholds);
     this.context.changeNotifier.publishChange('stable');
+  }
+
+  /** An archived horse is hidden from the pickers, and keeps its name on rides and lessons. */
+  async setHorseArchived(horseId: string, isArchived: boolean): Promise<void> {
+    await updateHorseArchived(this.context.database, horseId, isArchived);
+    this.context.changeNotifier.publishChange('stable');
+  }
+
+  /** Opens the phone's photo library. A cancelled choice keeps the current photo. */
+  async chooseHorsePhoto(horseId: string): Promise<void> {
+    const { database, photoPicker, changeNotifier } = this.context;
+    const jpegBase64 = await photoPicker.pickSquarePhoto(HORSE_PHOTO_SIZE_PX);
+    if (jpegBase64 === null) return;
+    await upsertHorsePhoto(database, horseId, jpegBase64);
+    changeNotifier.publishChange('stable');
+  }
+
+  async removeHorsePhoto(horseId: string): Promise<void> {
+    const { database, changeNotifier } = this.context;
+    await deleteHorsePhoto(database, horseId);
+    changeNotifier.publishChange('stable');
+    await truncateWriteAheadLog(database);
   }
 
   /** Erases the item. Its rides and lessons keep the id, and show "(deleted)". */

@@ -9,6 +9,7 @@ import { RideService } from './RideService';
 import type { ServiceContext } from './ServiceContext';
 import { SettingsService } from './SettingsService';
 import { StableService } from './StableService';
+import { StatsService } from './StatsService';
 
 export interface Services {
   context: ServiceContext;
@@ -18,6 +19,7 @@ export interface Services {
   rides: RideService;
   settings: SettingsService;
   stable: StableService;
+  stats: StatsService;
 }
 
 /** Performs no I/O: the first query opens the database. */
@@ -33,5 +35,6 @@ export function createServices(adapters: Adapters): Services {
   const rides = new RideService(context);
   const diary = new DiaryService(context, rides);
   const pastRides = new PastRideService(context);
-  return { context, diary, pastRides, recorder, rides, settings, stable };
+  const stats = new StatsService(context);
+  return { context, diary, pastRides, recorder, rides, settings, stable, stats };
 }

@@ -1,0 +1,65 @@
+import type { Database } from '@/database/createDatabase';
+import {
+  selectBreakdown,
+  selectDatedTotals,
+  selectHorseTotals,
+  selectPersonalBest,
+  selectRangeTotals,
+  selectRideDateBounds,
+} from '@/database/statsRepository';
+import { splitRange, type DateRange } from '@/domain/stats/dateRange';
+import { getComparisonRange, getLatestDate, getPeriod, type PeriodRequest } from '@/domain/stats/period';
+import {
+  BEST_MEASURES,
+  buildBars,
+  sumTotals,
+  type DatedTotals,
+  type Stats,
+  type StatsTotals,
+} from '@/domain/stats/stats';
+
+import type { ServiceContext } from './ServiceContext';
+
+async function loadStats(database: Database, request: PeriodRequest): Promise<Stats> {
+  const rideDateBounds = await selectRideDateBounds(database);
+  const period = getPeriod(request, rideDateBounds);
+  const comparisonRange = getComparisonRange(period, getLatestDate(request.today, rideDateBounds));
+  const hasEarlierRides = rideDateBounds !== null && rideDateBounds.firstDate < period.startDate;
+  const datedTotals = await selectDatedTotals(database, period, period.barUnit);
+  const bests = await Promise.all(
+    BEST_MEASURES.map((measure) => selectPersonalBest(database, period, measure)),
+  );
+  return {
+    period,
+    rideDateBounds,
+    totals: sumTotals(datedTotals),
+    previousTotals:
+      comparisonRange && hasEarlierRides ? await selectRangeTotals(database, comparisonRange) : null,
+    bars: buildBars(splitRange(period, period.barUnit, request.firstWeekday), datedTotals),
+    breakdowns: {
+      horse: await selectBreakdown(database, period, 'horse'),
+      instructor: await selectBreakdown(database, period, 'instructor'),
+      discipline: await selectBreakdown(database, period, 'discipline'),
+    },
+    bests: bests.filter((best) => best !== null),
+  };
+}
+
+/** Sums the totals stored on finished rides. A ride counts on the date where it was ridden. */
+export class StatsService {
+  constructor(private readonly context: ServiceContext) {}
+
+  /** Reads in one transaction, so that the bars and breakdowns agree with the totals. */
+  getStats(request: PeriodRequest): Promise<Stats> {
+    return this.context.database.transaction().execute((transaction) => loadStats(transaction, request));
+  }
+
+  /** The days in `range` that have rides. */
+  getRidingDays(range: DateRange): Promise<DatedTotals[]> {
+    return selectDatedTotals(this.context.database, range, 'day');
+  }
+
+  getHorseTotals(horseId: string): Promise<StatsTotals> {
+    return selectHorseTotals(this.context.database, horseId);
+  }
+}
