@@ -186,7 +186,7 @@ describe('Finish', () => {
     await pressButton('Finish');
     await pressButton('Save ride');
 
-    expect(getPathname()).toBe(`/ride/${rideId}`);
+    expect(getPathname()).toBe(`/ride/${rideId}/summary`);
   });
 
   test('continues on "Keep riding"', async () => {
@@ -237,7 +237,7 @@ describe('Finish', () => {
 
     await runOutsideUi(() => recorder.finishRide());
 
-    expect(getPathname()).toBe(`/ride/${rideId}`);
+    expect(getPathname()).toBe(`/ride/${rideId}/summary`);
   });
 
   test('confirms gait, pause and finish with haptics', async () => {

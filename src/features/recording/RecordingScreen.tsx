@@ -26,7 +26,7 @@ function useLeaveWhenClosed(openRideId: string | null): void {
       .catch((error: unknown) => context.logger.logError(`getRide failed for rideId=${shownRideId}`, error))
       .then((ride) => {
         if (isCanceled) return;
-        if (ride) router.replace(`/ride/${ride.id}`);
+        if (ride) router.replace(`/ride/${ride.id}/summary`);
         else navigateBack();
       });
     return () => {
