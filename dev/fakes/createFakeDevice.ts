@@ -1,16 +1,20 @@
 import { FakeAppLifecycle } from './FakeAppLifecycle';
+import { FakeCalendar } from './FakeCalendar';
 import { FakeHaptics } from './FakeHaptics';
 import { FakeLocaleSource } from './FakeLocaleSource';
 import { FakeLocationSource } from './FakeLocationSource';
+import { FakeNotifier } from './FakeNotifier';
 import { FakePhotoPicker } from './FakePhotoPicker';
 import { FakeSystemSettings } from './FakeSystemSettings';
 
 /** The fakes that the dev entry, the tests and the Node tools have in common. */
 export interface FakeDevice {
   appLifecycle: FakeAppLifecycle;
+  calendar: FakeCalendar;
   haptics: FakeHaptics;
   localeSource: FakeLocaleSource;
   locationSource: FakeLocationSource;
+  notifier: FakeNotifier;
   photoPicker: FakePhotoPicker;
   systemSettings: FakeSystemSettings;
 }
@@ -18,9 +22,11 @@ export interface FakeDevice {
 export function createFakeDevice(): FakeDevice {
   return {
     appLifecycle: new FakeAppLifecycle(),
+    calendar: new FakeCalendar(),
     haptics: new FakeHaptics(),
     localeSource: new FakeLocaleSource(),
     locationSource: new FakeLocationSource(),
+    notifier: new FakeNotifier(),
     photoPicker: new FakePhotoPicker(),
     systemSettings: new FakeSystemSettings(),
   };

@@ -18,7 +18,8 @@ function toEventDetails(content: CalendarEventContent): Partial<LegacyCalendar.E
     startDate: new Date(startTimestampMs),
     endDate: new Date(endTimestampMs),
     allDay: false,
-    alarms: alarmMin === null ? [] : [{ relativeOffset: -alarmMin, method: LegacyCalendar.AlarmMethod.ALERT }],
+    alarms:
+      alarmMin === null ? [] : [{ relativeOffset: -alarmMin, method: LegacyCalendar.AlarmMethod.ALERT }],
   };
 }
 
@@ -54,7 +55,8 @@ export class ExpoCalendar implements Calendar {
 
     // Android has no default calendar.
     const visibleCalendars = calendars.filter((calendar) => calendar.isVisible);
-    return (visibleCalendars.find((calendar) => calendar.isPrimary) ?? visibleCalendars[0] ?? firstCalendar).id;
+    return (visibleCalendars.find((calendar) => calendar.isPrimary) ?? visibleCalendars[0] ?? firstCalendar)
+      .id;
   }
 
   async getEvent(eventId: string): Promise<StoredCalendarEvent | null> {

@@ -20,7 +20,10 @@ const ANDROID_12_API_LEVEL = 31;
 /** Android 13 shows its permission dialog only once a channel exists. iOS ignores channels. */
 async function registerChannelsAndCategory(): Promise<void> {
   const importance = Notifications.AndroidImportance.HIGH;
-  await Notifications.setNotificationChannelAsync(LESSON_CHANNEL_ID, { name: 'Lesson reminders', importance });
+  await Notifications.setNotificationChannelAsync(LESSON_CHANNEL_ID, {
+    name: 'Lesson reminders',
+    importance,
+  });
   await Notifications.setNotificationChannelAsync(RIDE_CHANNEL_ID, { name: 'Ride alerts', importance });
   await Notifications.setNotificationCategoryAsync(LESSON_CATEGORY_ID, [
     // iOS treats an action without opensAppToForeground as a background action.
@@ -78,7 +81,13 @@ export class ExpoNotifier implements Notifier {
     await this.ensureRegistered();
     await Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, sound: true, categoryIdentifier: LESSON_CATEGORY_ID, data: { route, lessonId } },
+      content: {
+        title,
+        body,
+        sound: true,
+        categoryIdentifier: LESSON_CATEGORY_ID,
+        data: { route, lessonId },
+      },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
         date: timestampMs,

@@ -2,9 +2,11 @@ import type { Adapters } from '@/ports/Adapters';
 
 import { ClimateWeatherSource } from './climate/ClimateWeatherSource';
 import { ConsoleLogger } from './ConsoleLogger';
+import { ExpoCalendar } from './ExpoCalendar';
 import { ExpoHaptics } from './ExpoHaptics';
 import { ExpoIdGenerator } from './ExpoIdGenerator';
 import { ExpoLocaleSource } from './ExpoLocaleSource';
+import { ExpoNotifier } from './ExpoNotifier';
 import { ExpoPhotoPicker } from './ExpoPhotoPicker';
 import { ExpoSqliteDriver } from './ExpoSqliteDriver';
 import { LinkingSystemSettings } from './LinkingSystemSettings';
@@ -20,12 +22,14 @@ export function createPhoneAdapters(): Adapters {
   const logger = new ConsoleLogger();
   return {
     appLifecycle,
+    calendar: new ExpoCalendar(),
     clock,
     haptics: new ExpoHaptics(logger),
     idGenerator: new ExpoIdGenerator(),
     localeSource: new ExpoLocaleSource(),
     locationSource: new ExpoLocationSource(appLifecycle),
     logger,
+    notifier: new ExpoNotifier(logger),
     photoPicker: new ExpoPhotoPicker(),
     sqliteDriver: new ExpoSqliteDriver(DATABASE_FILE_NAME),
     systemSettings: new LinkingSystemSettings(),

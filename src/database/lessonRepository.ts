@@ -15,7 +15,12 @@ export async function selectLesson(database: Database, id: string): Promise<Less
 
 /** Earliest first. */
 export async function selectLessons(database: Database): Promise<Lesson[]> {
-  const rows = await database.selectFrom('lessons').selectAll().orderBy('startTimestampMs').orderBy('id').execute();
+  const rows = await database
+    .selectFrom('lessons')
+    .selectAll()
+    .orderBy('startTimestampMs')
+    .orderBy('id')
+    .execute();
   return rows.map(toLesson);
 }
 
@@ -40,7 +45,11 @@ export async function selectPendingLessons(database: Database, timeMs: number): 
   const rows = await database
     .selectFrom('lessons')
     .selectAll()
-    .where((builder) => builder('startTimestampMs', '+', builder('durationMin', '*', MS_PER_MINUTE)), '>', timeMs)
+    .where(
+      (builder) => builder('startTimestampMs', '+', builder('durationMin', '*', MS_PER_MINUTE)),
+      '>',
+      timeMs,
+    )
     .where(({ not, exists, selectFrom }) =>
       not(
         exists(

@@ -1,10 +1,12 @@
 import type { AppLifecycle } from './AppLifecycle';
+import type { Calendar } from './Calendar';
 import type { Clock } from './Clock';
 import type { Haptics } from './Haptics';
 import type { IdGenerator } from './IdGenerator';
 import type { LocaleSource } from './LocaleSource';
 import type { LocationSource } from './LocationSource';
 import type { Logger } from './Logger';
+import type { Notifier } from './Notifier';
 import type { PhotoPicker } from './PhotoPicker';
 import type { SqliteDriver } from './SqliteDriver';
 import type { SystemSettings } from './SystemSettings';
@@ -13,12 +15,14 @@ import type { WeatherSource } from './WeatherSource';
 /** One implementation of each port. Each entry point builds its own set. */
 export interface Adapters {
   appLifecycle: AppLifecycle;
+  calendar: Calendar;
   clock: Clock;
   haptics: Haptics;
   idGenerator: IdGenerator;
   localeSource: LocaleSource;
   locationSource: LocationSource;
   logger: Logger;
+  notifier: Notifier;
   photoPicker: PhotoPicker;
   sqliteDriver: SqliteDriver;
   systemSettings: SystemSettings;

@@ -3,6 +3,7 @@ import type { Adapters } from '@/ports/Adapters';
 
 import { ChangeNotifier } from './ChangeNotifier';
 import { DiaryService } from './DiaryService';
+import { LessonService } from './lessons/LessonService';
 import { PastRideService } from './PastRideService';
 import { RideRecorder } from './recorder/RideRecorder';
 import { RideService } from './RideService';
@@ -15,6 +16,7 @@ export interface Services {
   context: ServiceContext;
   diary: DiaryService;
   pastRides: PastRideService;
+  lessons: LessonService;
   recorder: RideRecorder;
   rides: RideService;
   settings: SettingsService;
@@ -32,9 +34,10 @@ export function createServices(adapters: Adapters): Services {
   const settings = new SettingsService(context);
   const stable = new StableService(context);
   const recorder = new RideRecorder(context, settings);
+  const lessons = new LessonService(context);
   const rides = new RideService(context);
   const diary = new DiaryService(context, rides);
   const pastRides = new PastRideService(context);
   const stats = new StatsService(context);
-  return { context, diary, pastRides, recorder, rides, settings, stable, stats };
+  return { context, diary, pastRides, lessons, recorder, rides, settings, stable, stats };
 }
