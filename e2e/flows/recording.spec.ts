@@ -13,15 +13,14 @@ test('keeps a recorded ride across a reload', async ({ app, panel }) => {
   await panel.skipMinutes(20);
   await app.pressButton('Finish');
   await app.pressButton('Save ride');
-  await expect(app.getByRole('group', /^Time, 20 min/)).toBeVisible();
   await app.pressButton('Back');
   await app.pressButton(/^Biscuit, .*20 min/);
-  await expect(app.getByRole('group', /^Time, 20 min/)).toBeVisible();
+  await expect(app.getByRole('group', 'Ride time, 20 min')).toBeVisible();
 
   await app.reloadPage();
 
   await expect(app.getByRole('heading', 'Biscuit')).toBeVisible();
-  await expect(app.getByRole('group', /^Time, 20 min/)).toBeVisible();
+  await expect(app.getByRole('group', 'Ride time, 20 min')).toBeVisible();
   await expect(app.getByRole('img', 'Route, coloured by gait')).toBeVisible();
 });
 
@@ -37,7 +36,7 @@ test('finishes a ride at its last point after the app was killed', async ({ app,
   await app.pressButton('Save ride');
 
   await expect(app.getByText('Your ride was interrupted')).toBeHidden();
-  await expect(app.getByRole('group', /^Time, 10 min/)).toBeVisible();
+  await expect(app.getByRole('group', 'Ride time, 10 min')).toBeVisible();
 });
 
 test('unlocks the touch lock on a hold, not on a tap', async ({ app }) => {

@@ -35,7 +35,7 @@ export function FinishSheet({ status, endTimestampMs, onClose }: FinishSheetProp
   const isInterrupted = endTimestampMs !== undefined;
   const sharedProps = {
     isOpen: true,
-    cancelLabel: isInterrupted ? 'Go back' : 'Keep riding',
+    cancelLabel: status.phase === 'recording' ? 'Keep riding' : 'Go back',
     buttonSize: 'saddle',
     onCancel: onClose,
   } as const;
@@ -48,7 +48,7 @@ export function FinishSheet({ status, endTimestampMs, onClose }: FinishSheetProp
         message={
           isInterrupted
             ? 'Less than a minute was recorded. If you rode for longer, go back and set the time you finished.'
-            : 'This ride is under a minute long. Keep riding, or discard it.'
+            : 'A ride needs at least a minute of riding to be saved.'
         }
         confirmLabel="Discard"
         isDestructive

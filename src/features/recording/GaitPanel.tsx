@@ -42,7 +42,7 @@ export const GaitPanel = memo(function GaitPanel({
           <HorseAndRiderIcon size={GLYPH_SIZE} color={textStyle.color} />
         </View>
       )}
-      <Text variant="liveGait" numberOfLines={1} style={textStyle}>
+      <Text variant="liveGait" numberOfLines={1} style={[textStyle, isCompact && styles.compactTitle]}>
         {title}
       </Text>
       {caption !== '' && (
@@ -71,6 +71,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.xl,
   },
   compact: { minHeight: 82, paddingHorizontal: SPACING.lg },
+  compactTitle: { fontSize: 44, lineHeight: 54 },
   expanded: { flexGrow: 1, flexDirection: 'column', justifyContent: 'center' },
   caption: { flexShrink: 1 },
 });

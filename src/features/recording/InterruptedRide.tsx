@@ -15,10 +15,12 @@ import { FinishSheet } from './FinishSheet';
 import { LiveMap } from './LiveMap';
 import { RideButtons } from './RideButtons';
 import { RideSummary } from './RideSummary';
+import { useIsCompactWindow } from './useIsCompactWindow';
 
 /** Offers Resume or Finish for a ride whose process died. */
 export function InterruptedRide({ status }: { status: RecordingStatus }): ReactNode {
   const { formatTime } = useFormatter();
+  const isCompact = useIsCompactWindow();
   const [endDate, setEndDate] = useState(() => new Date(status.lastActivityTimestampMs));
   const [wasRiding, setWasRiding] = useState(false);
   const [isFinishing, setIsFinishing] = useState(false);
@@ -45,7 +47,7 @@ export function InterruptedRide({ status }: { status: RecordingStatus }): ReactN
       <Text color="textSecondary">
         The app was closed while recording. Everything up to {lastActivityText} is safe.
       </Text>
-      {status.distanceM > 0 && <LiveMap distanceM={status.distanceM} />}
+      {status.distanceM > 0 && !isCompact && <LiveMap />}
       <Card>
         <RideSummary status={status} />
       </Card>

@@ -7,16 +7,17 @@ import { RADIUS, SPACING } from '@/ui/theme/tokens';
 
 import { useServices } from '../common/AppEnvironment';
 import { RouteMap } from '../common/RouteMap';
+import { useIsCompactWindow } from './useIsCompactWindow';
 import { useVisibleSnapshot } from './useVisibleSnapshot';
 
 /** The route of the open ride. It takes the height that the screen has left. */
-export const LiveMap = memo(function LiveMap({ distanceM }: { distanceM: number }): ReactNode {
+export const LiveMap = memo(function LiveMap(): ReactNode {
   const styles = useStyles();
   const chunks = useVisibleSnapshot(useServices().recorder.route);
-  const hasRoute = chunks.length > 0;
+  const isCompact = useIsCompactWindow();
   return (
-    <RouteMap chunks={chunks} distanceM={hasRoute ? distanceM : undefined} style={styles.map}>
-      {!hasRoute && (
+    <RouteMap chunks={chunks} style={[styles.map, isCompact && styles.scrolledMap]}>
+      {chunks.length === 0 && (
         <View style={styles.hint}>
           <Text variant="secondary" color="textSecondary" align="center">
             Your route appears here as you ride
@@ -29,6 +30,7 @@ export const LiveMap = memo(function LiveMap({ distanceM }: { distanceM: number 
 
 const useStyles = createThemedStyles(({ colors }) => ({
   map: { flexGrow: 1, minHeight: 84, justifyContent: 'center', borderRadius: RADIUS.lg },
+  scrolledMap: { minHeight: 200 },
   hint: {
     alignSelf: 'center',
     margin: SPACING.md,

@@ -1,6 +1,5 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { RecordingStatus } from '@/domain/ride/recordingStatus';
 import { Banner } from '@/ui/feedback/Banner';
@@ -17,10 +16,8 @@ import { LiveMap } from './LiveMap';
 import { RecordingHeader } from './RecordingHeader';
 import { RideButtons } from './RideButtons';
 import { UnlockButton } from './UnlockButton';
+import { useIsCompactWindow } from './useIsCompactWindow';
 import { useTouchLock } from './useTouchLock';
-
-/** Below this window height the map and location banner move under the gait buttons, so that those need no scrolling. */
-const COMPACT_WINDOW_HEIGHT = 740;
 
 /** A ride that is recording or paused. Its memoized children take primitives, so a fix renders only what changed. */
 export function LiveRide({ status }: { status: RecordingStatus }): ReactNode {
@@ -28,13 +25,14 @@ export function LiveRide({ status }: { status: RecordingStatus }): ReactNode {
   const { isLocked, lockScreen, unlockScreen } = useTouchLock();
   const [isFinishing, setIsFinishing] = useState(false);
   const openFinishSheet = useCallback(() => setIsFinishing(true), []);
-  const isCompact = useSafeAreaFrame().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsCompactWindow();
   const hasTrack = status.distanceM > 0 || (!isIndoor && locationProblem === null);
 
+  // A compact window has these under the gait buttons, so that the buttons need no scrolling.
   const locationContent = (
     <>
       {locationProblem && <LocationProblemBanner problem={locationProblem} />}
-      {hasTrack && <LiveMap distanceM={status.distanceM} />}
+      {hasTrack && <LiveMap />}
     </>
   );
   const header = (

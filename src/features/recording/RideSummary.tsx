@@ -9,7 +9,7 @@ export function RideSummary({ status }: { status: RecordingStatus }): ReactNode 
   const formatter = useFormatter();
   return (
     <MetricRow>
-      <Metric label="Time" value={formatter.getDurationParts(status.rideDurationSec)} />
+      <Metric label="Ride time" value={formatter.getDurationParts(status.rideDurationSec)} />
       {status.distanceM > 0 && (
         <Metric label="Distance" value={formatter.getDistanceParts(status.distanceM)} />
       )}

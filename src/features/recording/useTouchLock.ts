@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { useFocusEffect, useNavigation } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 
 import { useServices } from '../common/AppEnvironment';
@@ -16,6 +16,8 @@ export function useTouchLock(): TouchLock {
   const [isLocked, setIsLocked] = useState(false);
 
   useEffect(() => navigation.setOptions({ gestureEnabled: !isLocked }), [navigation, isLocked]);
+  // A deep link can cover this screen, and the lock would then swallow the other screen's back button.
+  useFocusEffect(useCallback(() => () => setIsLocked(false), []));
 
   const lockScreen = useCallback(() => {
     haptics.playFeedback('impact');
