@@ -28,6 +28,7 @@ test('with last choices', async ({ app, panel, scenes }) => {
   await expect(app.getByText('GPS ready')).toBeVisible();
   await scenes.captureScene('ready', { includeSmall: true });
 
+  await app.getByRole('radio', 'Juniper').click();
   await app.getByRole('switch', /Indoor arena/).click();
   await scenes.captureScene('indoor');
 });
