@@ -1,4 +1,5 @@
 import { selectSettings, upsertSettings } from '@/database/settingsRepository';
+import { gaitThresholdsSchema } from '@/domain/gait/thresholdRules';
 import { createDefaultSettings, type Settings } from '@/domain/settings/settings';
 
 import type { ServiceContext } from './ServiceContext';
@@ -12,6 +13,7 @@ export class SettingsService {
   }
 
   async updateSettings(changes: Partial<Settings>): Promise<void> {
+    if (changes.thresholds) gaitThresholdsSchema.parse(changes.thresholds);
     await upsertSettings(this.context.database, changes);
     this.context.changeNotifier.publishChange('settings');
   }

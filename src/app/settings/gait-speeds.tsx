@@ -1,0 +1,1 @@
+export { GaitSpeedsScreen as default } from '@/features/settings/GaitSpeedsScreen';
