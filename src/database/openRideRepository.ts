@@ -38,7 +38,13 @@ export async function selectOpenRide(database: Database): Promise<StoredOpenRide
     .innerJoin('rides', 'rides.rideKey', 'openRide.rideKey')
     .leftJoin('weatherSnapshots', 'weatherSnapshots.rideKey', 'openRide.rideKey')
     .select(['rides.rideKey', 'id', 'horseId', 'instructorId', 'disciplineId', 'lessonId', 'isIndoor'])
-    .select(['clockOffsetMs', 'fixOffsetMs', 'weatherAttemptTimestampMs', 'weatherSnapshots.origin'])
+    .select([
+      'clockOffsetMs',
+      'fixOffsetMs',
+      'weatherAttemptTimestampMs',
+      'haltReminderTimestampMs',
+      'weatherSnapshots.origin',
+    ])
     .select((builder) =>
       builder
         .selectFrom('heartRateSamples')
@@ -57,6 +63,7 @@ export async function selectOpenRide(database: Database): Promise<StoredOpenRide
     clockOffsetMs,
     fixOffsetMs,
     weatherAttemptTimestampMs,
+    haltReminderTimestampMs,
   } = row;
   const inputs = await selectRideInputs(database, row.rideKey);
   return {
@@ -67,7 +74,7 @@ export async function selectOpenRide(database: Database): Promise<StoredOpenRide
     lastEventTimestampMs: getLastEventTimestampMs(inputs),
     lastHeartRateTimestampMs: row.lastHeartRateTimestampMs,
     hasWeather: row.origin !== null,
-    recorderState: { clockOffsetMs, fixOffsetMs, weatherAttemptTimestampMs },
+    recorderState: { clockOffsetMs, fixOffsetMs, weatherAttemptTimestampMs, haltReminderTimestampMs },
   };
 }
 

@@ -6,6 +6,7 @@ import { DiaryService } from './DiaryService';
 import { LessonService } from './lessons/LessonService';
 import { PastRideService } from './PastRideService';
 import { RideRecorder } from './recorder/RideRecorder';
+import { RideEditor } from './RideEditor';
 import { RideService } from './RideService';
 import type { ServiceContext } from './ServiceContext';
 import { SettingsService } from './SettingsService';
@@ -18,6 +19,7 @@ export interface Services {
   pastRides: PastRideService;
   lessons: LessonService;
   recorder: RideRecorder;
+  rideEditor: RideEditor;
   rides: RideService;
   settings: SettingsService;
   stable: StableService;
@@ -35,9 +37,10 @@ export function createServices(adapters: Adapters): Services {
   const stable = new StableService(context);
   const recorder = new RideRecorder(context, settings);
   const lessons = new LessonService(context);
+  const rideEditor = new RideEditor(context);
   const rides = new RideService(context);
   const diary = new DiaryService(context, rides);
   const pastRides = new PastRideService(context);
   const stats = new StatsService(context);
-  return { context, diary, pastRides, lessons, recorder, rides, settings, stable, stats };
+  return { context, diary, pastRides, lessons, recorder, rideEditor, rides, settings, stable, stats };
 }

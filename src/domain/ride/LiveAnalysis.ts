@@ -4,6 +4,7 @@ import { LiveRoute } from '../track/LiveRoute';
 import type { RouteChunk } from '../track/track';
 import { TrackMeasurer, type MeasuredPoint } from '../track/TrackMeasurer';
 import type { TrackPoint } from '../track/trackPoint';
+import { HaltTimer, type Halt } from './HaltTimer';
 import { findManualGait, type RideInputs } from './rideInputs';
 
 type LiveInputs = Pick<RideInputs, 'pauses' | 'buttonPresses' | 'thresholds' | 'maxGapMs'>;
@@ -11,13 +12,17 @@ type LiveInputs = Pick<RideInputs, 'pauses' | 'buttonPresses' | 'thresholds' | '
 /** Runs the stages of `analyzeRide` one point at a time. It keeps a few seconds of points, and the drawn route. */
 export class LiveAnalysis {
   private readonly route = new LiveRoute();
+  private readonly haltTimer = new HaltTimer();
   private readonly measurer: TrackMeasurer;
   private readonly detector: GaitDetector;
   private speedMps: number | null = null;
 
   /** The caller appends to `inputs.pauses` and `inputs.buttonPresses` as the ride goes on. */
   constructor(private readonly inputs: LiveInputs) {
-    this.detector = new GaitDetector(inputs.thresholds, (point, stepGait) => this.drawStep(point, stepGait));
+    this.detector = new GaitDetector(inputs.thresholds, (point, stepGait) => {
+      this.drawStep(point, stepGait);
+      this.haltTimer.addStep(point, stepGait);
+    });
     this.measurer = new TrackMeasurer(inputs.maxGapMs, (point) => {
       this.speedMps = point.speedMps;
       this.detector.addPoint(point);
@@ -31,6 +36,10 @@ export class LiveAnalysis {
 
   getDetectedGait(): Gait {
     return this.detector.getGait();
+  }
+
+  getHalt(): Readonly<Halt> | null {
+    return this.haltTimer.getHalt();
   }
 
   getDistanceM(): number {

@@ -39,6 +39,7 @@ export interface RecorderState {
   clockOffsetMs: number;
   fixOffsetMs: number;
   weatherAttemptTimestampMs: number | null;
+  haltReminderTimestampMs: number | null;
 }
 
 export interface LabeledPoint {

@@ -1,7 +1,7 @@
 import type { SegmentGait } from '../gait/gait';
 import type { TimeRange } from '../time/duration';
 import { findCoordinate, findPointIndex } from '../track/pointSearch';
-import { simplifyRoute, type RoutePath } from '../track/simplifyRoute';
+import { simplifyRoute, type RoutePath, type RoutePoint } from '../track/simplifyRoute';
 import type { Coordinate, RouteLine } from '../track/track';
 import type { GaitSegment } from './ride';
 import type { AnalyzedPoint, RideAnalysis } from './rideAnalysis';
@@ -79,7 +79,7 @@ function colorPaths(
 }
 
 /** The shape of the route for the map. It stays valid when gaits change, but not when the trim range does. */
-export function buildRoutePaths(points: readonly AnalyzedPoint[]): RoutePath[] {
+export function buildRoutePaths(points: readonly RoutePoint[]): RoutePath[] {
   return simplifyRoute(points, MAP_LIMITS.maxPointCount);
 }
 

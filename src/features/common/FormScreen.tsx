@@ -17,6 +17,8 @@ interface FormScreenProps {
   onSave: () => void;
   /** Replaces going back when `isComplete` is set. */
   onComplete?: () => void;
+  /** Pinned at the bottom, under `saveError`. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -29,6 +31,7 @@ export function FormScreen({
   isComplete,
   onSave,
   onComplete = navigateBack,
+  footer,
   children,
 }: FormScreenProps): ReactNode {
   // Closing in an effect lets the guard see `isComplete` first.
@@ -42,7 +45,14 @@ export function FormScreen({
       title={title}
       onCancel={navigateBack}
       action={{ label: 'Save', onPress: onSave, isBusy: isSaving || isComplete }}
-      footer={saveError && <Banner tone="error" message={saveError} />}
+      footer={
+        (saveError || footer) && (
+          <>
+            {saveError ? <Banner tone="error" message={saveError} /> : null}
+            {footer}
+          </>
+        )
+      }
     >
       {children}
       <UnsavedChangesGuard hasUnsavedChanges={isDirty && !isComplete} />

@@ -9,6 +9,7 @@ import type { LocationFix } from '@/domain/track/track';
 import { createTrackPoints } from '@/domain/track/trackPoint';
 
 import type { ServiceContext } from '../ServiceContext';
+import { HaltReminder } from './HaltReminder';
 import { RecordingClock } from './RecordingClock';
 import { RideWeather } from './RideWeather';
 
@@ -22,6 +23,7 @@ export class RecordingSession {
   readonly choices: RideChoices;
   readonly ride: OpenRide;
   readonly clock: RecordingClock;
+  readonly haltReminder: HaltReminder;
   private readonly dateFilter: PointDateFilter;
   private readonly signal: GpsSignal;
   private readonly weather: RideWeather;
@@ -40,6 +42,7 @@ export class RecordingSession {
     this.ride = new OpenRide(storedRide, this.clock.readTimestampMs());
     this.dateFilter = new PointDateFilter(storedRide.recorderState.fixOffsetMs);
     this.signal = new GpsSignal(this.ride.getLastPoint()?.timestampMs ?? null);
+    this.haltReminder = new HaltReminder(context, storedRide.recorderState.haltReminderTimestampMs);
     this.weather = new RideWeather(context, storedRide);
   }
 
@@ -56,7 +59,11 @@ export class RecordingSession {
     this.signal.addBatch(fixes, datedPoints.length > 0, timestampMs);
 
     const lastPoint = this.ride.getLastPoint();
-    if (lastPoint) this.weather.requestWeatherIfDue(lastPoint, timestampMs);
+    if (lastPoint) {
+      this.weather.requestWeatherIfDue(lastPoint, timestampMs);
+      this.haltReminder.requestPermissionOnce();
+      this.haltReminder.showReminderIfDue(this.ride.analysis.getHalt(), lastPoint.timestampMs);
+    }
     return datedPoints.length > 0;
   }
 
@@ -127,11 +134,13 @@ export class RecordingSession {
       clockOffsetMs: this.clock.getOffsetMs(),
       fixOffsetMs: this.dateFilter.getOffsetMs(),
       weatherAttemptTimestampMs: this.weather.getAttemptTimestampMs(),
+      haltReminderTimestampMs: this.haltReminder.getReminderTimestampMs(),
     };
     const isUnchanged =
       state.clockOffsetMs === this.savedState.clockOffsetMs &&
       state.fixOffsetMs === this.savedState.fixOffsetMs &&
-      state.weatherAttemptTimestampMs === this.savedState.weatherAttemptTimestampMs;
+      state.weatherAttemptTimestampMs === this.savedState.weatherAttemptTimestampMs &&
+      state.haltReminderTimestampMs === this.savedState.haltReminderTimestampMs;
     return isUnchanged ? null : state;
   }
 }

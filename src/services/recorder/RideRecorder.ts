@@ -159,6 +159,7 @@ export class RideRecorder {
   }
 
   private closeSession(): void {
+    this.session?.haltReminder.dismissReminder();
     this.session = null;
     this.syncLocationUpdates();
     this.context.changeNotifier.publishChange('rides', 'tracks', 'lessons');

@@ -1,0 +1,1 @@
+export { GaitEditorScreen as default } from '@/features/gait-editor/GaitEditorScreen';

@@ -1,0 +1,99 @@
+import { useState, type ReactNode } from 'react';
+
+import { areEditsEqual, getDetectedEdits } from '@/domain/editing/rideEdits';
+import type { TimeRange } from '@/domain/time/duration';
+import type { EditableRide } from '@/services/RideEditor';
+import { SegmentedControl } from '@/ui/controls/SegmentedControl';
+import { useToast } from '@/ui/feedback/Toast';
+
+import { useServices } from '../common/AppEnvironment';
+import { useStable } from '../common/baseQueries';
+import { SAVE_FAILURE_MESSAGE } from '../common/failureMessages';
+import { FormScreen } from '../common/FormScreen';
+import { useAction } from '../common/useAction';
+import { EditorFooter } from './EditorFooter';
+import { EditorMap } from './EditorMap';
+import { RelabelPanel } from './relabel/RelabelPanel';
+import { resolveSelection } from './relabel/selection';
+import { LearnButton } from './speeds/LearnButton';
+import { RememberSwitch } from './speeds/RememberSwitch';
+import { SpeedsPanel } from './speeds/SpeedsPanel';
+import { TrimPanel } from './trim/TrimPanel';
+import { useRideDraft } from './useRideDraft';
+
+const MODE_OPTIONS = [
+  { value: 'relabel', label: 'Relabel' },
+  { value: 'speeds', label: 'Speeds' },
+  { value: 'trim', label: 'Trim' },
+] as const;
+
+interface GaitEditorProps extends EditableRide {
+  initialMode: string | undefined;
+  hasSuggestedTrim: boolean;
+}
+
+export function GaitEditor({ ride, inputs, initialMode, hasSuggestedTrim }: GaitEditorProps): ReactNode {
+  const { rideEditor } = useServices();
+  const showToast = useToast();
+  const horse = useStable().horses.find(({ id }) => id === ride.horseId);
+  const draft = useRideDraft(inputs, hasSuggestedTrim);
+  const { hasTrack } = draft.untrimmedAnalysis;
+  const modeOptions = MODE_OPTIONS.filter(({ value }) => hasTrack || value !== 'speeds');
+  const [mode, setMode] = useState(
+    modeOptions.find(({ value }) => value === initialMode)?.value ?? 'relabel',
+  );
+  const [chosenRange, setChosenRange] = useState<TimeRange | null>(null);
+  const [shouldRemember, setShouldRemember] = useState(false);
+  const selection = resolveSelection(chosenRange, draft.analysis.segments, draft.inputs.trimRange);
+  const isDirty = shouldRemember || !areEditsEqual(draft.edits, inputs);
+
+  const save = useAction(async () => {
+    if (!isDirty) return;
+    await rideEditor.saveEdits(ride.id, draft.edits, { shouldRememberThresholds: shouldRemember });
+    showToast(
+      shouldRemember && horse ? `Ride updated, and speeds remembered for ${horse.name}` : 'Ride updated',
+    );
+  });
+
+  const rememberSwitch = horse && (
+    <RememberSwitch horseName={horse.name} value={shouldRemember} onChange={setShouldRemember} />
+  );
+  const hasCorrections = draft.edits.relabels.length > 0 || inputs.buttonPresses.length > 0;
+
+  return (
+    <FormScreen
+      title="Edit gaits"
+      isDirty={isDirty}
+      isSaving={save.isPending}
+      saveError={save.error && SAVE_FAILURE_MESSAGE}
+      isComplete={save.isSuccess}
+      onSave={save.runAction}
+      footer={<EditorFooter draft={draft} detectedEdits={getDetectedEdits(inputs)} />}
+    >
+      <SegmentedControl label="Editing tool" options={modeOptions} value={mode} onChange={setMode} />
+      {hasTrack && (
+        <EditorMap
+          analysis={mode === 'trim' ? draft.untrimmedAnalysis : draft.analysis}
+          measuredPoints={draft.measuredPoints}
+          shownRange={mode === 'trim' ? inputs.recordingRange : draft.inputs.trimRange}
+          highlightedRange={{ relabel: selection, speeds: null, trim: draft.inputs.trimRange }[mode]}
+          action={
+            hasCorrections && mode !== 'trim' ? (
+              <LearnButton draft={draft} onApply={() => setMode('speeds')} />
+            ) : null
+          }
+        />
+      )}
+      {mode === 'relabel' && (
+        <RelabelPanel
+          draft={draft}
+          selection={selection}
+          onSelect={setChosenRange}
+          isGpsExpected={!ride.isIndoor}
+        />
+      )}
+      {mode === 'speeds' && <SpeedsPanel draft={draft} rememberSwitch={rememberSwitch} />}
+      {mode === 'trim' && <TrimPanel draft={draft} ride={ride} />}
+    </FormScreen>
+  );
+}

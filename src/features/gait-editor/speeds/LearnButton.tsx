@@ -1,0 +1,57 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useMemo, useState, type ReactNode } from 'react';
+
+import { collectLabeledSpeeds } from '@/domain/editing/labeledSpeeds';
+import { suggestThresholds } from '@/domain/editing/suggestThresholds';
+import { Button } from '@/ui/controls/Button';
+import { ConfirmSheet } from '@/ui/sheet/ConfirmSheet';
+
+import type { RideDraft } from '../useRideDraft';
+import { SuggestionTable } from './SuggestionTable';
+
+interface LearnButtonProps {
+  draft: RideDraft;
+  onApply: () => void;
+}
+
+/** Appears when other thresholds fit the rider's labels better, and previews them before applying. */
+export function LearnButton({ draft, onApply }: LearnButtonProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  const { measuredPoints } = draft;
+  const { relabels, buttonPresses, trimRange, thresholds } = draft.inputs;
+  const labeledSpeeds = useMemo(
+    () => collectLabeledSpeeds({ relabels, buttonPresses, trimRange }, measuredPoints),
+    [relabels, buttonPresses, trimRange, measuredPoints],
+  );
+  const suggestion = useMemo(() => suggestThresholds(labeledSpeeds, thresholds), [labeledSpeeds, thresholds]);
+  if (!suggestion) return null;
+
+  const currentPercent = Math.round(suggestion.currentAgreement * 100);
+  const suggestedPercent = Math.round(suggestion.suggestedAgreement * 100);
+  return (
+    <>
+      <Button
+        label="Learn"
+        accessibilityLabel="Learn from your corrections"
+        icon={Sparkles}
+        size="compact"
+        onPress={() => setIsOpen(true)}
+      />
+      <ConfirmSheet
+        isOpen={isOpen}
+        title="Learn from your corrections"
+        message={`These speeds match ${suggestedPercent}% of the riding you labelled. The current ones match ${currentPercent}%.`}
+        confirmLabel="Use these speeds"
+        cancelLabel="Not now"
+        onCancel={() => setIsOpen(false)}
+        onConfirm={() => {
+          setIsOpen(false);
+          draft.changeEdits({ thresholds: suggestion.thresholds });
+          onApply();
+        }}
+      >
+        <SuggestionTable draft={draft} suggestedThresholds={suggestion.thresholds} />
+      </ConfirmSheet>
+    </>
+  );
+}

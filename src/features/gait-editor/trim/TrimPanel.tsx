@@ -1,0 +1,82 @@
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { areRangesEqual } from '@/domain/editing/rideEdits';
+import { MIN_TRIMMED_DURATION_MS, suggestTrim } from '@/domain/editing/suggestTrim';
+import type { Ride } from '@/domain/ride/ride';
+import { MS_PER_SECOND } from '@/domain/time/duration';
+import { Button } from '@/ui/controls/Button';
+import { useFormatter } from '@/ui/format/FormatterProvider';
+import { Card } from '@/ui/layout/Card';
+import { Metric, MetricRow } from '@/ui/metric/Metric';
+import { Text } from '@/ui/Text';
+import { TOUCH_TARGET } from '@/ui/theme/tokens';
+
+import { TrimSuggestionBanner } from '../../common/rides/TrimSuggestionBanner';
+import { RangeEditor } from '../RangeEditor';
+import type { RideDraft } from '../useRideDraft';
+
+const TRIM_STEP_MS = 10 * MS_PER_SECOND;
+
+export function TrimPanel({ draft, ride }: { draft: RideDraft; ride: Ride }): ReactNode {
+  const { getDistanceParts, getDurationParts } = useFormatter();
+  const { inputs, analysis, untrimmedAnalysis, edits } = draft;
+  const suggestion = useMemo(() => suggestTrim(inputs, analysis), [inputs, analysis]);
+  const removedDurationSec = untrimmedAnalysis.totals.rideDurationSec - analysis.totals.rideDurationSec;
+
+  return (
+    <>
+      <RangeEditor
+        segments={untrimmedAnalysis.segments}
+        range={edits.trimRange}
+        stepMs={TRIM_STEP_MS}
+        minDurationMs={MIN_TRIMMED_DURATION_MS}
+        isGpsExpected={!ride.isIndoor}
+        onChange={(trimRange, bound) => draft.changeEdits({ trimRange }, bound)}
+        onDragEnd={draft.closeGroup}
+        header={
+          <>
+            <Text variant="secondary" color="textSecondary" style={styles.hint}>
+              Drag the ends in
+            </Text>
+            <Button
+              variant="text"
+              size="compact"
+              label="Keep it all"
+              isDisabled={areRangesEqual(edits.trimRange, inputs.recordingRange)}
+              onPress={() => draft.changeEdits({ trimRange: inputs.recordingRange })}
+              style={styles.restore}
+            />
+          </>
+        }
+      />
+      {suggestion && (
+        <TrimSuggestionBanner
+          suggestion={suggestion}
+          onTrim={() =>
+            draft.changeEdits({
+              trimRange: { ...edits.trimRange, endTimestampMs: suggestion.endTimestampMs },
+            })
+          }
+        />
+      )}
+      <Card>
+        <MetricRow>
+          <Metric label="Ride time" value={getDurationParts(analysis.totals.rideDurationSec)} />
+          {untrimmedAnalysis.hasTrack && (
+            <Metric label="Distance" value={getDistanceParts(analysis.totals.distanceM)} />
+          )}
+          <Metric label="Trimmed" value={getDurationParts(removedDurationSec)} />
+        </MetricRow>
+        <Text variant="secondary" color="textSecondary">
+          Nothing is deleted. You can bring trimmed time back whenever you like.
+        </Text>
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { flexShrink: 1 },
+  restore: { minHeight: TOUCH_TARGET.compact },
+});
