@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { GaitRows } from '@/ui/gait/GaitRows';
@@ -10,7 +11,14 @@ import { RideTimeline, type RideTimelineProps } from './timeline/RideTimeline';
 export function GaitsCard(timelineProps: RideTimelineProps): ReactNode {
   const { ride } = timelineProps;
   return (
-    <Card title="Gaits">
+    <Card
+      title="Gaits"
+      action={{
+        label: 'Edit',
+        accessibilityLabel: 'Edit gaits',
+        onPress: () => router.navigate(`/ride/${ride.id}/gaits`),
+      }}
+    >
       <RideTimeline {...timelineProps} />
       <GaitRows
         durationSecByGait={ride.totals.durationSecByGait}

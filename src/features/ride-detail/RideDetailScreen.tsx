@@ -10,6 +10,7 @@ import { useStable } from '../common/baseQueries';
 import { getRideTitle, hasKnownGait } from '../common/rides/rideLabels';
 import { RideLoader } from '../common/rides/RideLoader';
 import { useRideTrack } from '../common/rides/rideQueries';
+import { RideTrimSuggestion } from '../common/rides/RideTrimSuggestion';
 import { DeleteRideButton } from './DeleteRideButton';
 import { DiarySaveBanner } from './diary/DiarySaveBanner';
 import { GaitsCard } from './GaitsCard';
@@ -44,6 +45,7 @@ function RideDetail({ ride }: { ride: Ride }): ReactNode {
     >
       <RideHeading ride={ride} />
       <DiarySaveBanner rideId={ride.id} />
+      <RideTrimSuggestion rideId={ride.id} />
       {trackQuery.isError && (
         <Banner
           tone="error"

@@ -13,6 +13,7 @@ import { SPACING } from '@/ui/theme/tokens';
 import { RideCard } from '../../common/rides/RideCard';
 import { RideLoader } from '../../common/rides/RideLoader';
 import { useRideTrack } from '../../common/rides/rideQueries';
+import { RideTrimSuggestion } from '../../common/rides/RideTrimSuggestion';
 import { useCurrentTimeMs } from '../../common/useCurrentTimeMs';
 import { DiaryFields } from './DiaryFields';
 import { DiaryFooter } from './DiaryFooter';
@@ -40,6 +41,7 @@ function RideSummary({ ride }: { ride: Ride }): ReactNode {
         <IconButton icon={X} label="Close" onPress={openRide} />
       </View>
       <RideCard ride={ride} lines={track?.routeLines ?? []} dateText={dateText} />
+      <RideTrimSuggestion rideId={ride.id} />
       <DiaryFields ride={ride} />
     </Screen>
   );
