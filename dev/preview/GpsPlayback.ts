@@ -16,6 +16,9 @@ export class GpsPlayback {
   kind: SimulatedRideKind = 'hack';
   seed = 1;
   signal: GpsSignal = 'good';
+  /** Holds the last position. The playback jumps ahead to the ride's time when this ends. */
+  isStandingStill = false;
+  private lastFix: LocationFix | null = null;
   private cachedRide: { key: string; fixes: LocationFix[] } | null = null;
 
   constructor(private readonly locationSource: FakeLocationSource) {}
@@ -34,7 +37,9 @@ export class GpsPlayback {
       timestampMs += MS_PER_SECOND
     ) {
       const elapsedSec = Math.floor((timestampMs - (rideStartTimestampMs ?? timestampMs)) / MS_PER_SECOND);
-      const fix = this.getRideFix(elapsedSec);
+      const fix =
+        this.isStandingStill && this.lastFix ? { ...this.lastFix, speedMps: 0 } : this.getRideFix(elapsedSec);
+      this.lastFix = fix;
       if (fix) fixes.push({ ...fix, timestampMs, accuracyM: this.getAccuracyM(fix) });
     }
     return fixes;

@@ -22,6 +22,12 @@ export function GpsSection(): ReactElement {
         value={gps.signal}
         onChange={(signal) => Object.assign(gps, { signal })}
       />
+      <PanelChoice
+        label="Horse"
+        options={{ Moving: false, 'Standing still': true }}
+        value={gps.isStandingStill}
+        onChange={(isStandingStill) => Object.assign(gps, { isStandingStill })}
+      />
       <PanelButton
         label="New route"
         isDisabled={isPlaying}
