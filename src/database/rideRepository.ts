@@ -1,19 +1,15 @@
-import { foldText } from '@/domain/text/foldText';
 import type { Ride, RideDiary } from '@/domain/ride/ride';
-import type { RideCursor, RideFilter, RidePage } from '@/domain/ride/rideList';
+import { foldSearchText } from '@/domain/ride/rideSearch';
 import type { StableSelection } from '@/domain/stable/stable';
 
 import type { Database } from './createDatabase';
 import { readRide } from './rideRow';
 import { runInTransaction } from './runInTransaction';
-import { decodeThumbnail } from './thumbnailCodec';
-
-const SELECTION_COLUMNS = ['horseId', 'instructorId', 'disciplineId'] as const;
 
 export type RideDetailChanges = Partial<StableSelection & RideDiary>;
 
 export function createSearchText({ notes, nextRideGoal }: Partial<RideDiary>): string {
-  return foldText(`${notes ?? ''} ${nextRideGoal ?? ''}`);
+  return foldSearchText(`${notes ?? ''} ${nextRideGoal ?? ''}`);
 }
 
 /** Finds open rides too. */
@@ -34,47 +30,6 @@ export async function selectRide(database: Database, rideId: string): Promise<Ri
     .where('state', '=', 'finished')
     .executeTakeFirst();
   return row ? readRide(row) : null;
-}
-
-/** Finished rides, newest first. */
-export async function selectRidePage(
-  database: Database,
-  filter: RideFilter,
-  cursor: RideCursor | null,
-  pageSize: number,
-): Promise<RidePage> {
-  let query = database
-    .selectFrom('rides')
-    .leftJoin('routeThumbnails', 'routeThumbnails.rideKey', 'rides.rideKey')
-    .selectAll('rides')
-    .select('linesJson')
-    .where('state', '=', 'finished')
-    .orderBy('startTimestampMs', 'desc')
-    .orderBy('rides.rideKey', 'desc')
-    .limit(pageSize + 1);
-  for (const column of SELECTION_COLUMNS) {
-    const itemId = filter[column];
-    if (itemId !== undefined) query = query.where(column, 'is', itemId);
-  }
-  if (filter.startDate) query = query.where('localDate', '>=', filter.startDate);
-  if (filter.endDate) query = query.where('localDate', '<', filter.endDate);
-  if (cursor) {
-    query = query.where(({ eb, refTuple, tuple }) =>
-      eb(refTuple('startTimestampMs', 'rides.rideKey'), '<', tuple(cursor.startTimestampMs, cursor.rideKey)),
-    );
-  }
-
-  const rows = await query.execute();
-  const lastRow = rows.length > pageSize ? rows[pageSize - 1] : undefined;
-  return {
-    rides: rows
-      .slice(0, pageSize)
-      .map((row) => ({
-        ...readRide(row),
-        thumbnailLines: row.linesJson ? decodeThumbnail(row.linesJson) : [],
-      })),
-    nextCursor: lastRow ? { startTimestampMs: lastRow.startTimestampMs, rideKey: lastRow.rideKey } : null,
-  };
 }
 
 /** The choices of the latest ride that the app recorded, less the items deleted or archived since. */

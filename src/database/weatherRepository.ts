@@ -34,3 +34,12 @@ export function insertWeather(database: Database, rideId: string, weather: Weath
       .execute();
   });
 }
+
+/** Does nothing when the ride was deleted. */
+export function replaceWeather(database: Database, rideId: string, weather: Weather): Promise<void> {
+  return runInTransaction(database, async (transaction) => {
+    const rideKey = await selectRideKey(transaction, rideId);
+    await transaction.deleteFrom('weatherSnapshots').where('rideKey', '=', rideKey).execute();
+    await insertWeather(transaction, rideId, weather);
+  });
+}

@@ -112,7 +112,7 @@ describe('updateRide', () => {
     await phone.rides.updateRide(rideId, { nextRideGoal: 'Look Up' });
 
     const rows = await phone.context.database.selectFrom('rides').select('searchText').execute();
-    expect(rows).toEqual([{ searchText: 'épaule look up' }]);
+    expect(rows).toEqual([{ searchText: 'epaule look up' }]);
   });
 });
 

@@ -1,24 +1,25 @@
 import { selectRideInputs } from '@/database/rideAnalysisRepository';
+import { selectRideListTotals, selectRidePage } from '@/database/rideListRepository';
 import {
   deleteFinishedRide,
   selectLastRideChoices,
   selectNextRideGoal,
   selectRide,
   selectRideKey,
-  selectRidePage,
   updateRideDetails,
   type RideDetailChanges,
 } from '@/database/rideRepository';
-import { selectWeather } from '@/database/weatherRepository';
+import { replaceWeather, selectWeather } from '@/database/weatherRepository';
 import { analyzeRide } from '@/domain/ride/analyzeRide';
 import type { Ride } from '@/domain/ride/ride';
 import type { RideAnalysis } from '@/domain/ride/rideAnalysis';
 import type { RideInputs } from '@/domain/ride/rideInputs';
-import type { RideCursor, RideFilter, RidePage } from '@/domain/ride/rideList';
+import type { RideCursor, RideFilter, RideListTotals, RidePage } from '@/domain/ride/rideList';
 import { buildRouteLines } from '@/domain/ride/routeLines';
 import { EMPTY_STABLE_SELECTION, type StableSelection } from '@/domain/stable/stable';
 import type { RouteLine } from '@/domain/track/track';
 import type { Weather } from '@/domain/weather/weather';
+import type { WeatherCorrection } from '@/domain/weather/weatherCorrectionSchema';
 
 import type { ServiceContext } from './ServiceContext';
 
@@ -45,6 +46,10 @@ export class RideService {
     return selectRidePage(this.context.database, filter, cursor, RIDE_PAGE_SIZE);
   }
 
+  getRideListTotals(filter: RideFilter): Promise<RideListTotals> {
+    return selectRideListTotals(this.context.database, filter);
+  }
+
   getRide(rideId: string): Promise<Ride | null> {
     return selectRide(this.context.database, rideId);
   }
@@ -61,6 +66,18 @@ export class RideService {
 
   getWeather(rideId: string): Promise<Weather | null> {
     return selectWeather(this.context.database, rideId);
+  }
+
+  /** Replaces the ride's weather, or adds it, with what the rider reports. */
+  async correctWeather(rideId: string, correction: WeatherCorrection): Promise<void> {
+    const { changeNotifier, clock, database } = this.context;
+    await replaceWeather(database, rideId, {
+      ...correction,
+      timestampMs: clock.getTimeMs(),
+      description: correction.condition.toLowerCase(),
+      origin: 'rider',
+    });
+    changeNotifier.publishChange('rides');
   }
 
   /** Changes the given fields only. Text is trimmed, and blank text is stored as `null`. */

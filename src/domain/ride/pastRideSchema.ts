@@ -33,10 +33,7 @@ export function createPastRideSchema(
     .object({
       startTimestampMs: z
         .number()
-        .refine(
-          (timestampMs) => timestampMs <= getTimeMs(),
-          'That’s in the future. Choose when the ride began.',
-        ),
+        .refine((timestampMs) => timestampMs <= getTimeMs(), 'Choose a date and time that has passed.'),
       duration: createDecimalTextSchema(
         1,
         MAX_DURATION_MIN,

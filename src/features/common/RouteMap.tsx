@@ -103,9 +103,7 @@ function MapPlaceholder({ route, distanceM }: { route: RouteProps; distanceM?: n
       style={StyleSheet.absoluteFill}
     >
       {distanceM !== undefined && (
-        <View
-          style={[styles.distance, { left: padding.left + SPACING.lg, bottom: padding.bottom + SPACING.md }]}
-        >
+        <View style={[styles.distance, { bottom: padding.bottom + SPACING.md }]}>
           <Text variant="caption" color="textSecondary">
             {formatDistance(distanceM)}
           </Text>
@@ -119,6 +117,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   frame: { backgroundColor: colors.mapBackground, overflow: 'hidden' },
   distance: {
     position: 'absolute',
+    left: SPACING.lg,
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.pill,

@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { GaitRows } from '@/ui/gait/GaitRows';
 import { Card } from '@/ui/layout/Card';
+import { SPACING } from '@/ui/theme/tokens';
 
 import { isGpsExpected } from '../common/rides/rideLabels';
 import { RideTimeline, type RideTimelineProps } from './timeline/RideTimeline';
@@ -19,7 +21,9 @@ export function GaitsCard(timelineProps: RideTimelineProps): ReactNode {
         onPress: () => router.navigate(`/ride/${ride.id}/gaits`),
       }}
     >
-      <RideTimeline {...timelineProps} />
+      <View style={styles.timeline}>
+        <RideTimeline {...timelineProps} />
+      </View>
       <GaitRows
         durationSecByGait={ride.totals.durationSecByGait}
         distanceMByGait={ride.hasTrack ? ride.totals.distanceMByGait : undefined}
@@ -28,3 +32,8 @@ export function GaitsCard(timelineProps: RideTimelineProps): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // The timeline's readout serves as the card's subtitle.
+  timeline: { marginTop: -SPACING.sm },
+});

@@ -7,13 +7,21 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/ui/controls/IconButton';
 import { SPACING } from '@/ui/theme/tokens';
 
-import { BAR_HEIGHT, MAP_OVERLAP } from './RideDetailLayout';
+import { MAP_OVERLAP } from './RideDetailLayout';
 import { RideMap, type RideMapProps } from './RideMap';
+
+const SIDE_PADDING = 52;
 
 /** The still map at the top of a ride. Pressing it opens the full-screen map. */
 export function RideMapHeader(props: RideMapProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const padding = { top: insets.top + BAR_HEIGHT - SPACING.md, right: 0, bottom: MAP_OVERLAP, left: 0 };
+  // The side padding keeps the route clear of the buttons in the corners.
+  const padding = {
+    top: insets.top + SPACING.xxl,
+    right: SIDE_PADDING,
+    bottom: MAP_OVERLAP,
+    left: SIDE_PADDING,
+  };
 
   function openFullMap(): void {
     router.navigate(`/ride/${props.ride.id}/map`);

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/ui/controls/Button';
@@ -12,12 +13,14 @@ import { TabScreen } from '@/ui/layout/TabScreen';
 import { useRideList } from '../common/rides/rideQueries';
 import { useHasOpenRide } from '../common/useHasOpenRide';
 import { RideList } from './RideList';
+import { useWeekSummary } from './useWeekSummary';
 
 const START_ACTION = { label: 'Start ride', icon: Play, onPress: () => router.navigate('/start') };
 const PAST_RIDE_ACTION = { label: 'Add a past ride', onPress: () => router.navigate('/ride/new') };
 
 export function RidesScreen(): ReactNode {
   const query = useRideList({});
+  const weekSummary = useWeekSummary();
   const hasRides = query.data !== undefined && query.data.length > 0;
   const hasOpenRide = useHasOpenRide();
   // The empty state has its own Start button, and an open ride has its bar above the tabs.
@@ -25,7 +28,15 @@ export function RidesScreen(): ReactNode {
   return (
     <TabScreen
       title="Rides"
-      actions={<IconButton icon={Plus} {...PAST_RIDE_ACTION} />}
+      subtitle={hasRides ? weekSummary : undefined}
+      actions={
+        <>
+          {hasRides && (
+            <IconButton icon={Search} label="Search rides" onPress={() => router.navigate('/rides')} />
+          )}
+          <IconButton icon={Plus} {...PAST_RIDE_ACTION} />
+        </>
+      }
       floatingAction={hasFloatingStart && <Button size="floating" {...START_ACTION} />}
       isScrollable={false}
     >

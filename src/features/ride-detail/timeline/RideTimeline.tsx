@@ -15,7 +15,7 @@ import { isGpsExpected } from '../../common/rides/rideLabels';
 import { TimelineCursor } from './TimelineCursor';
 
 /** The height of the loaded timeline, so that the cards under it do not move when it appears. */
-const PLACEHOLDER_HEIGHT = 116;
+const PLACEHOLDER_HEIGHT = 120;
 
 export interface RideTimelineProps {
   ride: Ride;
@@ -78,6 +78,6 @@ export function RideTimeline({
 
 const styles = StyleSheet.create({
   placeholder: { height: PLACEHOLDER_HEIGHT },
-  timeline: { gap: SPACING.sm },
+  timeline: { gap: SPACING.md },
   readout: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

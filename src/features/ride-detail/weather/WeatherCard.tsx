@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -18,8 +19,16 @@ import { WEATHER_ICONS } from './weatherIcons';
 export function WeatherCard({ ride }: { ride: Ride }): ReactNode {
   const { formatDate } = useFormatter();
   const { data: weather, isError, refetch } = useRideWeather(ride.id);
+  const label = weather === null ? 'Add' : 'Edit';
   return (
-    <Card title="Weather">
+    <Card
+      title="Weather"
+      action={{
+        label,
+        accessibilityLabel: `${label} weather`,
+        onPress: () => router.navigate(`/ride/${ride.id}/weather`),
+      }}
+    >
       {isError && (
         <Banner
           tone="error"

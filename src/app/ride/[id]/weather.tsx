@@ -1,0 +1,1 @@
+export { WeatherEditScreen as default } from '@/features/ride-detail/weather/WeatherEditScreen';

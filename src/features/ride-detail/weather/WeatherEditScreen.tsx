@@ -1,0 +1,128 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { Platform } from 'react-native';
+
+import type { Ride } from '@/domain/ride/ride';
+import { convertFromCelsius, convertFromMps } from '@/domain/units/conversions';
+import { WEATHER_CONDITIONS, type Weather } from '@/domain/weather/weather';
+import {
+  createWeatherCorrectionSchema,
+  type WeatherCorrection,
+  type WeatherCorrectionInput,
+} from '@/domain/weather/weatherCorrectionSchema';
+import { Chip, ChipGroup } from '@/ui/controls/Chip';
+import { ErrorState } from '@/ui/feedback/ErrorState';
+import { LoadingState } from '@/ui/feedback/LoadingState';
+import type { Formatter } from '@/ui/format/createFormatter';
+import { useFormatter } from '@/ui/format/FormatterProvider';
+import { Card } from '@/ui/layout/Card';
+import { Section } from '@/ui/layout/Section';
+import { StackScreen } from '@/ui/layout/StackScreen';
+import { Text } from '@/ui/Text';
+
+import { useServices } from '../../common/AppEnvironment';
+import { SAVE_FAILURE_MESSAGE } from '../../common/failureMessages';
+import { FormScreen } from '../../common/FormScreen';
+import { FormTextField } from '../../common/FormTextField';
+import { navigateBack } from '../../common/navigateBack';
+import { RideLoader } from '../../common/rides/RideLoader';
+import { useAction } from '../../common/useAction';
+import { useRideWeather } from './useRideWeather';
+import { WEATHER_ICONS } from './weatherIcons';
+
+const TITLE = 'Weather';
+/** The iPhone's number pads have no minus sign. */
+const SIGNED_NUMBER_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+
+export function WeatherEditScreen(): ReactNode {
+  return <RideLoader>{(ride) => <WeatherLoader ride={ride} />}</RideLoader>;
+}
+
+function WeatherLoader({ ride }: { ride: Ride }): ReactNode {
+  const { data: weather, isError, refetch } = useRideWeather(ride.id);
+  if (weather !== undefined) return <WeatherForm ride={ride} weather={weather} />;
+  return (
+    <StackScreen title={TITLE} onCancel={navigateBack}>
+      {isError ? <ErrorState onRetry={() => refetch()} /> : <LoadingState />}
+    </StackScreen>
+  );
+}
+
+function createFormInput(weather: Weather | null, formatter: Formatter): WeatherCorrectionInput {
+  if (!weather) return { condition: 'Clear', temperature: '', windSpeed: '', humidity: '' };
+  const { formatInputNumber, temperatureUnit, distanceUnit } = formatter;
+  return {
+    condition: weather.condition,
+    temperature: formatInputNumber(convertFromCelsius(weather.temperatureC, temperatureUnit), 0),
+    windSpeed: formatInputNumber(convertFromMps(weather.windSpeedMps, distanceUnit), 0),
+    humidity: formatInputNumber(weather.humidityPercent, 0),
+  };
+}
+
+function WeatherForm({ ride, weather }: { ride: Ride; weather: Weather | null }): ReactNode {
+  const { rides } = useServices();
+  const formatter = useFormatter();
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(createWeatherCorrectionSchema(formatter)),
+    defaultValues: createFormInput(weather, formatter),
+  });
+  const save = useAction((correction: WeatherCorrection) => rides.correctWeather(ride.id, correction));
+  return (
+    <FormScreen
+      title={TITLE}
+      isDirty={formState.isDirty}
+      isSaving={save.isPending}
+      saveError={save.error && SAVE_FAILURE_MESSAGE}
+      isComplete={save.isSuccess}
+      onSave={handleSubmit((correction) => save.runAction(correction))}
+    >
+      <Text color="textSecondary">What was it really like? A rough guess is fine.</Text>
+      <Section label="Conditions">
+        <Controller
+          control={control}
+          name="condition"
+          render={({ field }) => (
+            <ChipGroup label="Conditions">
+              {WEATHER_CONDITIONS.map((condition) => (
+                <Chip
+                  key={condition}
+                  label={condition}
+                  icon={WEATHER_ICONS[condition]}
+                  isSelected={condition === field.value}
+                  onPress={() => field.onChange(condition)}
+                />
+              ))}
+            </ChipGroup>
+          )}
+        />
+      </Section>
+      <Card>
+        <FormTextField
+          control={control}
+          name="temperature"
+          label="Temperature"
+          unit={formatter.temperatureUnitLabel}
+          keyboardType={SIGNED_NUMBER_KEYBOARD}
+          selectTextOnFocus
+        />
+        <FormTextField
+          control={control}
+          name="windSpeed"
+          label="Wind"
+          unit={formatter.speedUnitLabel}
+          inputMode="decimal"
+          selectTextOnFocus
+        />
+        <FormTextField
+          control={control}
+          name="humidity"
+          label="Humidity"
+          unit="%"
+          inputMode="numeric"
+          selectTextOnFocus
+        />
+      </Card>
+    </FormScreen>
+  );
+}
