@@ -1,4 +1,7 @@
+import { FakeAppInfo } from './FakeAppInfo';
 import { FakeAppLifecycle } from './FakeAppLifecycle';
+import { FakeAppSwitcherProtection } from './FakeAppSwitcherProtection';
+import { FakeAuthenticator } from './FakeAuthenticator';
 import { FakeCalendar } from './FakeCalendar';
 import { FakeHaptics } from './FakeHaptics';
 import { FakeLocaleSource } from './FakeLocaleSource';
@@ -9,7 +12,10 @@ import { FakeSystemSettings } from './FakeSystemSettings';
 
 /** The fakes that the dev entry, the tests and the Node tools have in common. */
 export interface FakeDevice {
+  appInfo: FakeAppInfo;
   appLifecycle: FakeAppLifecycle;
+  appSwitcherProtection: FakeAppSwitcherProtection;
+  authenticator: FakeAuthenticator;
   calendar: FakeCalendar;
   haptics: FakeHaptics;
   localeSource: FakeLocaleSource;
@@ -21,7 +27,10 @@ export interface FakeDevice {
 
 export function createFakeDevice(): FakeDevice {
   return {
+    appInfo: new FakeAppInfo(),
     appLifecycle: new FakeAppLifecycle(),
+    appSwitcherProtection: new FakeAppSwitcherProtection(),
+    authenticator: new FakeAuthenticator(),
     calendar: new FakeCalendar(),
     haptics: new FakeHaptics(),
     localeSource: new FakeLocaleSource(),

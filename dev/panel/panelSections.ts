@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import { AppSection } from './sections/AppSection';
 import { GpsSection } from './sections/GpsSection';
 import { LocationAccessSection } from './sections/LocationAccessSection';
+import { LockSection } from './sections/LockSection';
 import { SampleDataSection } from './sections/SampleDataSection';
 import { TimeSection } from './sections/TimeSection';
 import { WeatherSection } from './sections/WeatherSection';
@@ -12,6 +13,7 @@ export const PANEL_SECTIONS: readonly ComponentType[] = [
   TimeSection,
   GpsSection,
   AppSection,
+  LockSection,
   LocationAccessSection,
   WeatherSection,
 ];

@@ -28,6 +28,7 @@ export interface Preview {
 
 /** Lists the state that a real phone keeps when the app restarts. */
 function persistPhoneState({ device, gps, storage, weatherSource }: Preview): void {
+  storage.persistFields('authenticator', device.authenticator, ['enrollment', 'result']);
   storage.persistFields('gps', gps, ['kind', 'seed', 'signal']);
   storage.persistFields('location', device.locationSource, [
     'access',

@@ -14,6 +14,8 @@ const MAX_BLUR_INTENSITY = 1;
 export class ExpoAppSwitcherProtection implements AppSwitcherProtection {
   setEnabled(isEnabled: boolean): Promise<void> {
     if (Platform.OS === 'android') return isEnabled ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
-    return isEnabled ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY) : disableAppSwitcherProtectionAsync();
+    return isEnabled
+      ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
+      : disableAppSwitcherProtectionAsync();
   }
 }

@@ -44,5 +44,8 @@ test('allows the passcode as a fallback', async () => {
 
   await new ExpoAuthenticator().authenticateRider('Unlock');
 
-  expect(authenticateAsync).toHaveBeenLastCalledWith({ promptMessage: 'Unlock', disableDeviceFallback: false });
+  expect(authenticateAsync).toHaveBeenLastCalledWith({
+    promptMessage: 'Unlock',
+    disableDeviceFallback: false,
+  });
 });

@@ -8,7 +8,11 @@ import {
 
 import type { AuthenticationResult, Authenticator, Enrollment } from '@/ports/Authenticator';
 
-const CANCELLATION_ERRORS: readonly LocalAuthenticationError[] = ['user_cancel', 'system_cancel', 'app_cancel'];
+const CANCELLATION_ERRORS: readonly LocalAuthenticationError[] = [
+  'user_cancel',
+  'system_cancel',
+  'app_cancel',
+];
 
 export class ExpoAuthenticator implements Authenticator {
   async getEnrollment(): Promise<Enrollment> {

@@ -2,6 +2,9 @@ import type { Adapters } from '@/ports/Adapters';
 
 import { ClimateWeatherSource } from './climate/ClimateWeatherSource';
 import { ConsoleLogger } from './ConsoleLogger';
+import { ExpoAppInfo } from './ExpoAppInfo';
+import { ExpoAppSwitcherProtection } from './ExpoAppSwitcherProtection';
+import { ExpoAuthenticator } from './ExpoAuthenticator';
 import { ExpoCalendar } from './ExpoCalendar';
 import { ExpoHaptics } from './ExpoHaptics';
 import { ExpoIdGenerator } from './ExpoIdGenerator';
@@ -21,7 +24,10 @@ export function createPhoneAdapters(): Adapters {
   const clock = new SystemClock();
   const logger = new ConsoleLogger();
   return {
+    appInfo: new ExpoAppInfo(),
     appLifecycle,
+    appSwitcherProtection: new ExpoAppSwitcherProtection(),
+    authenticator: new ExpoAuthenticator(),
     calendar: new ExpoCalendar(),
     clock,
     haptics: new ExpoHaptics(logger),

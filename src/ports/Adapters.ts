@@ -1,4 +1,7 @@
+import type { AppInfo } from './AppInfo';
 import type { AppLifecycle } from './AppLifecycle';
+import type { AppSwitcherProtection } from './AppSwitcherProtection';
+import type { Authenticator } from './Authenticator';
 import type { Calendar } from './Calendar';
 import type { Clock } from './Clock';
 import type { Haptics } from './Haptics';
@@ -14,7 +17,10 @@ import type { WeatherSource } from './WeatherSource';
 
 /** One implementation of each port. Each entry point builds its own set. */
 export interface Adapters {
+  appInfo: AppInfo;
   appLifecycle: AppLifecycle;
+  appSwitcherProtection: AppSwitcherProtection;
+  authenticator: Authenticator;
   calendar: Calendar;
   clock: Clock;
   haptics: Haptics;

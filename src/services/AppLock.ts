@@ -90,7 +90,9 @@ export class AppLock {
   /** Android's passcode screen puts the app in the background. The time spent there does not count. */
   private setUnlocked(): void {
     const isInBackground = this.context.appLifecycle.getState() === 'background';
-    this.stateStore.setSnapshot(isInBackground ? { phase: 'covered', backgroundStart: this.readClocks() } : { phase: 'unlocked' });
+    this.stateStore.setSnapshot(
+      isInBackground ? { phase: 'covered', backgroundStart: this.readClocks() } : { phase: 'unlocked' },
+    );
   }
 
   private handleLifecycleChange(lifecycleState: AppLifecycleState): void {
@@ -102,7 +104,10 @@ export class AppLock {
     } else if (lifecycleState === 'active' && state.phase === 'covered') {
       if (!hasLockTimeoutExpired(state.backgroundStart, this.readClocks())) return this.setUnlocked();
       // A prompt that Settings opened is still awaiting its result, and a second one would cancel it.
-      this.stateStore.setSnapshot({ phase: 'locked', attempt: this.isPromptOpen ? 'cancelled' : 'promptPending' });
+      this.stateStore.setSnapshot({
+        phase: 'locked',
+        attempt: this.isPromptOpen ? 'cancelled' : 'promptPending',
+      });
     }
   }
 

@@ -1,6 +1,7 @@
 import { createDatabase } from '@/database/createDatabase';
 import type { Adapters } from '@/ports/Adapters';
 
+import { AppLock } from './AppLock';
 import { ChangeNotifier } from './ChangeNotifier';
 import { DiaryService } from './DiaryService';
 import { LessonService } from './lessons/LessonService';
@@ -14,6 +15,7 @@ import { StableService } from './StableService';
 import { StatsService } from './StatsService';
 
 export interface Services {
+  appLock: AppLock;
   context: ServiceContext;
   diary: DiaryService;
   pastRides: PastRideService;
@@ -34,6 +36,7 @@ export function createServices(adapters: Adapters): Services {
     changeNotifier: new ChangeNotifier(),
   };
   const settings = new SettingsService(context);
+  const appLock = new AppLock(context, settings);
   const stable = new StableService(context);
   const recorder = new RideRecorder(context, settings);
   const lessons = new LessonService(context);
@@ -42,5 +45,17 @@ export function createServices(adapters: Adapters): Services {
   const diary = new DiaryService(context, rides);
   const pastRides = new PastRideService(context);
   const stats = new StatsService(context);
-  return { context, diary, pastRides, lessons, recorder, rideEditor, rides, settings, stable, stats };
+  return {
+    appLock,
+    context,
+    diary,
+    pastRides,
+    lessons,
+    recorder,
+    rideEditor,
+    rides,
+    settings,
+    stable,
+    stats,
+  };
 }

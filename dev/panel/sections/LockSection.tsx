@@ -8,7 +8,10 @@ import { PanelSection } from '../PanelSection';
 export function LockSection(): ReactElement {
   const { appLifecycle, appSwitcherProtection, authenticator } = usePanel().preview.device;
   return (
-    <PanelSection title="Lock" detail={`App switcher ${appSwitcherProtection.isEnabled ? 'hidden' : 'visible'}`}>
+    <PanelSection
+      title="Lock"
+      detail={`App switcher ${appSwitcherProtection.isEnabled ? 'hidden' : 'visible'}`}
+    >
       <PanelChoice
         label="Scan"
         options={{ Succeeds: 'success', Fails: 'failed', Cancelled: 'cancelled' } as const}

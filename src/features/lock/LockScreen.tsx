@@ -47,7 +47,10 @@ export function LockScreen({ state }: { state: LockState }): ReactNode {
   const footer = (
     <>
       {attempt === 'failed' && (
-        <Banner tone="error" message="You weren’t recognised. Try again, or use your passcode when it’s offered." />
+        <Banner
+          tone="error"
+          message="You weren’t recognised. Try again, or use your passcode when it’s offered."
+        />
       )}
       <Button
         label="Unlock"

@@ -13,7 +13,11 @@ export function AboutScreen(): ReactNode {
   const { appInfo } = useServices().context;
   return (
     <StackScreen title="About" onBack={navigateBack}>
-      <PageIntroduction illustration="rides" title="Horse Riding Log" message={`Version ${appInfo.getVersion()}`} />
+      <PageIntroduction
+        illustration="rides"
+        title="Horse Riding Log"
+        message={`Version ${appInfo.getVersion()}`}
+      />
       <Section label="Credits">
         <ListCard>
           <ListRow
@@ -22,7 +26,10 @@ export function AboutScreen(): ReactNode {
           />
           <ListRow title="Typefaces" subtitle="Fraunces and Inter. SIL Open Font License 1.1." />
           <ListRow title="Icons" subtitle="Lucide. ISC License." />
-          <ListRow title="Horse icons" subtitle="Material Design Icons, by Pictogrammers. Apache License 2.0." />
+          <ListRow
+            title="Horse icons"
+            subtitle="Material Design Icons, by Pictogrammers. Apache License 2.0."
+          />
         </ListCard>
       </Section>
     </StackScreen>

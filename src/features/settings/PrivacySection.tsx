@@ -23,12 +23,10 @@ export function PrivacySection(): ReactNode {
     onSuccess: (changeResult) => setResult(changeResult),
     onError: () => setResult(null),
   });
+  const openPhoneSettings = useAction(() => context.systemSettings.openAppSettings(), {
+    onSuccess: () => setResult(null),
+  });
   const unchangedText = `The lock is still ${isLockEnabled ? 'on' : 'off'}.`;
-
-  function openPhoneSettings(): void {
-    setResult(null);
-    void context.systemSettings.openAppSettings();
-  }
 
   return (
     <Section label="Privacy">
@@ -40,7 +38,11 @@ export function PrivacySection(): ReactNode {
           value={isLockEnabled}
           onChange={changeLock.runAction}
         />
-        <ListRow icon={ShieldCheck} title="Your privacy" onPress={() => router.navigate('/settings/privacy')} />
+        <ListRow
+          icon={ShieldCheck}
+          title="Your privacy"
+          onPress={() => router.navigate('/settings/privacy')}
+        />
       </ListCard>
       {result === 'failed' && (
         <Banner
@@ -61,7 +63,7 @@ export function PrivacySection(): ReactNode {
         message="The lock needs face or fingerprint recognition. Set one up in your phone’s settings and allow this app to use it, then turn the lock on."
         confirmLabel="Open phone settings"
         cancelLabel="Not now"
-        onConfirm={openPhoneSettings}
+        onConfirm={() => openPhoneSettings.runAction()}
         onCancel={() => setResult(null)}
       />
     </Section>

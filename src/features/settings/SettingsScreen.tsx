@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 
 import { TabScreen } from '@/ui/layout/TabScreen';
 
+import { AboutSection } from './AboutSection';
 import { GaitSection } from './GaitSection';
+import { PrivacySection } from './PrivacySection';
 import { StableSection } from './StableSection';
 import { UnitsSection } from './UnitsSection';
 
@@ -12,6 +14,8 @@ export function SettingsScreen(): ReactNode {
       <StableSection />
       <GaitSection />
       <UnitsSection />
+      <PrivacySection />
+      <AboutSection />
     </TabScreen>
   );
 }

@@ -9,6 +9,7 @@ import { SheetHost } from '@/ui/sheet/SheetHost';
 import { useTheme } from '@/ui/theme/useTheme';
 
 import { useNativeViews } from '../common/AppEnvironment';
+import { LockGate } from '../lock/LockGate';
 import { StartupGate } from './StartupGate';
 
 export function RootLayout(): ReactNode {
@@ -20,11 +21,13 @@ export function RootLayout(): ReactNode {
         <KeyboardProvider>
           <StatusBar style="auto" />
           <StartupGate>
-            <ToastHost>
-              <SheetHost>
-                <RootStack />
-              </SheetHost>
-            </ToastHost>
+            <LockGate>
+              <ToastHost>
+                <SheetHost>
+                  <RootStack />
+                </SheetHost>
+              </ToastHost>
+            </LockGate>
           </StartupGate>
         </KeyboardProvider>
       </SafeAreaProvider>
