@@ -63,7 +63,7 @@ export function LiveRide({ status }: { status: RecordingStatus }): ReactNode {
           <GaitPanel
             {...getGaitPanelContent(status)}
             isCompact={isCompact}
-            isExpanded={!hasTrack && !isCompact}
+            isExpanded={!hasTrack && !isCompact && !status.hasUnsavedData}
           />
           <LiveFigures status={status} hasTrack={hasTrack} isCompact={isCompact} />
           {!isCompact && locationContent}
