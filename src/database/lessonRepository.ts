@@ -1,5 +1,4 @@
 import type { Lesson, LessonRide, LessonWithRide } from '@/domain/lesson/lesson';
-import { MS_PER_MINUTE } from '@/domain/time/duration';
 
 import type { Database } from './createDatabase';
 import type { LessonsTable } from './schema';
@@ -38,32 +37,6 @@ export async function selectLessonsWithRides(database: Database): Promise<Lesson
   );
   const lessons = await selectLessons(database);
   return lessons.map((lesson) => ({ ...lesson, ride: ridesByLessonId.get(lesson.id) ?? null }));
-}
-
-/** The lessons that end after `timeMs` and have no finished ride, earliest first. */
-export async function selectPendingLessons(database: Database, timeMs: number): Promise<Lesson[]> {
-  const rows = await database
-    .selectFrom('lessons')
-    .selectAll()
-    .where(
-      (builder) => builder('startTimestampMs', '+', builder('durationMin', '*', MS_PER_MINUTE)),
-      '>',
-      timeMs,
-    )
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('rides')
-            .select('rideKey')
-            .whereRef('rides.lessonId', '=', 'lessons.id')
-            .where('state', '=', 'finished'),
-        ),
-      ),
-    )
-    .orderBy('startTimestampMs')
-    .orderBy('id')
-    .execute();
-  return rows.map(toLesson);
 }
 
 /** `lesson` and the later occurrences of its series, earliest first. */

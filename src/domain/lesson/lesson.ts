@@ -56,3 +56,8 @@ export function getReminderTimestampMs(
 export function getLessonStartRoute(lessonId: string): string {
   return `/start?lessonId=${encodeURIComponent(lessonId)}`;
 }
+
+/** The earliest upcoming lesson that has no ride yet. `lessons` must be in start order. */
+export function findNextLesson(lessons: readonly LessonWithRide[], timeMs: number): LessonWithRide | null {
+  return lessons.find((lesson) => isLessonUpcoming(lesson, timeMs) && lesson.ride === null) ?? null;
+}

@@ -1,16 +1,47 @@
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
+import { IconButton } from '@/ui/controls/IconButton';
 import { EmptyState } from '@/ui/feedback/EmptyState';
+import { ErrorState } from '@/ui/feedback/ErrorState';
+import { LoadingState } from '@/ui/feedback/LoadingState';
 import { TabScreen } from '@/ui/layout/TabScreen';
 
+import { useLessons } from '../common/lessons/useLessons';
+import { LessonList } from './LessonList';
+import { openNewLesson } from './lessonNavigation';
+import { ScheduleProblemBanners } from './ScheduleProblemBanners';
+
 export function LessonsScreen(): ReactNode {
+  const { data: lessons, isError, refetch } = useLessons();
+
+  if (!lessons) {
+    return (
+      <TabScreen title="Lessons">
+        {isError ? <ErrorState onRetry={() => void refetch()} /> : <LoadingState />}
+      </TabScreen>
+    );
+  }
+  if (lessons.length === 0) {
+    return (
+      <TabScreen title="Lessons">
+        <ScheduleProblemBanners />
+        <EmptyState
+          illustration="lessons"
+          title="No lessons yet"
+          message="Book a lesson once, and be reminded when it is time to tack up."
+          action={{ label: 'Add lesson', icon: Plus, onPress: openNewLesson }}
+        />
+      </TabScreen>
+    );
+  }
   return (
-    <TabScreen title="Lessons">
-      <EmptyState
-        illustration="lessons"
-        title="No lessons yet"
-        message="Book a lesson once, and be reminded when it is time to tack up."
-      />
+    <TabScreen
+      title="Lessons"
+      isScrollable={false}
+      actions={<IconButton icon={Plus} label="Add lesson" onPress={openNewLesson} />}
+    >
+      <LessonList lessons={lessons} />
     </TabScreen>
   );
 }

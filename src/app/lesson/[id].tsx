@@ -1,0 +1,1 @@
+export { LessonFormScreen as default } from '@/features/lessons/LessonFormScreen';

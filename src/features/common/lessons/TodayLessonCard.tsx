@@ -1,0 +1,61 @@
+import { endOfDay } from 'date-fns';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { describeLesson } from '@/domain/lesson/describeLesson';
+import { findNextLesson, getLessonStartRoute } from '@/domain/lesson/lesson';
+import { Button } from '@/ui/controls/Button';
+import { useFormatter } from '@/ui/format/FormatterProvider';
+import { Text } from '@/ui/Text';
+import { createThemedStyles } from '@/ui/theme/createThemedStyles';
+import { RADIUS, SPACING } from '@/ui/theme/tokens';
+
+import { useStable } from '../baseQueries';
+import { useCurrentTimeMs } from '../useCurrentTimeMs';
+import { useHasOpenRide } from '../useHasOpenRide';
+import { useLessons } from './useLessons';
+
+/** Renders nothing unless a lesson is still to be ridden today and no ride is open. */
+export function TodayLessonCard({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
+  const styles = useStyles();
+  const stable = useStable();
+  const { formatTime } = useFormatter();
+  const timeMs = useCurrentTimeMs();
+  const hasOpenRide = useHasOpenRide();
+  const lesson = findNextLesson(useLessons().data ?? [], timeMs);
+  if (!lesson || hasOpenRide || lesson.startTimestampMs > endOfDay(timeMs).getTime()) return null;
+
+  return (
+    <View style={[styles.card, style]}>
+      <View accessible style={styles.texts}>
+        <Text variant="label" color="onAccent">
+          Today · {formatTime(lesson.startTimestampMs)}
+        </Text>
+        <Text variant="cardTitle" color="onAccent" numberOfLines={2}>
+          {describeLesson({ ...lesson, instructorId: null }, stable)}
+        </Text>
+      </View>
+      <Button
+        label="Start"
+        accessibilityLabel="Start today’s lesson"
+        variant="inverse"
+        size="compact"
+        onPress={() => router.navigate(getLessonStartRoute(lesson.id))}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderRadius: RADIUS.lg,
+    backgroundColor: colors.accent,
+  },
+  texts: { flex: 1, gap: 2 },
+}));

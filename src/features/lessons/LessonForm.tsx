@@ -1,0 +1,128 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+
+import type { Lesson, SeriesScope } from '@/domain/lesson/lesson';
+import { createLessonSchema, type LessonInput } from '@/domain/lesson/lessonSchema';
+import { SwitchRow } from '@/ui/controls/SwitchRow';
+import { Card, ListCard } from '@/ui/layout/Card';
+
+import { useServices } from '../common/AppEnvironment';
+import { SAVE_FAILURE_MESSAGE } from '../common/failureMessages';
+import { FormDateTimeField } from '../common/FormDateTimeField';
+import { FormScreen } from '../common/FormScreen';
+import { FormTextField } from '../common/FormTextField';
+import { StablePickers } from '../common/pickers/StablePickers';
+import { useAction } from '../common/useAction';
+import { DeleteLessonButton } from './DeleteLessonButton';
+import { ReminderField } from './ReminderField';
+import { RepeatFields } from './RepeatFields';
+import { SeriesScopeSheet } from './SeriesScopeSheet';
+
+interface LessonFormProps {
+  id: string;
+  /** `null` for a new lesson. */
+  original: Lesson | null;
+  initialInput: LessonInput;
+  hasFollowingLessons: boolean;
+}
+
+export function LessonForm({ id, original, initialInput, hasFollowingLessons }: LessonFormProps): ReactNode {
+  const { context, lessons } = useServices();
+  const [isDeleted, setIsDeleted] = useState(false);
+  const [isScopeSheetOpen, setIsScopeSheetOpen] = useState(false);
+  const { control, formState, getValues, handleSubmit, subscribe, trigger } = useForm({
+    resolver: zodResolver(createLessonSchema({ clock: context.clock, original })),
+    defaultValues: initialInput,
+  });
+  const save = useAction((scope: SeriesScope) => lessons.saveLesson(id, getValues(), scope));
+
+  // Several rules span fields, so after a refused save each change validates the whole form.
+  const { isSubmitted } = formState;
+  useEffect(() => {
+    if (!isSubmitted) return;
+    return subscribe({
+      formState: { values: true },
+      callback: ({ type }) => {
+        if (type === 'change') void trigger();
+      },
+    });
+  }, [isSubmitted, subscribe, trigger]);
+
+  const submitForm = handleSubmit(() => {
+    if (hasFollowingLessons && formState.isDirty) setIsScopeSheetOpen(true);
+    else save.runAction('single');
+  });
+
+  function saveInScope(scope: SeriesScope): void {
+    setIsScopeSheetOpen(false);
+    save.runAction(scope);
+  }
+
+  // Repeated in the pinned banner, since the invalid field can be off the screen.
+  const validationMessage = Object.values(formState.errors)[0]?.message ?? null;
+  return (
+    <FormScreen
+      title={original ? 'Edit lesson' : 'New lesson'}
+      isDirty={formState.isDirty}
+      isSaving={save.isPending}
+      saveError={
+        validationMessage ? `Not saved yet. ${validationMessage}` : save.error && SAVE_FAILURE_MESSAGE
+      }
+      isComplete={save.isSuccess || isDeleted}
+      onSave={submitForm}
+    >
+      <Card>
+        <FormDateTimeField control={control} name="startTimestampMs" label="Starts" />
+        <FormTextField
+          control={control}
+          name="durationText"
+          label="Length"
+          unit="min"
+          inputMode="numeric"
+          selectTextOnFocus
+        />
+        {!original?.seriesId && <RepeatFields control={control} />}
+      </Card>
+      <Controller
+        control={control}
+        name="selection"
+        render={({ field }) => <StablePickers selection={field.value} onChange={field.onChange} />}
+      />
+      <ReminderField control={control} original={original} />
+      <ListCard>
+        <Controller
+          control={control}
+          name="isCalendarEnabled"
+          render={({ field }) => (
+            <SwitchRow
+              title="Add to calendar"
+              subtitle="Kept up to date when you edit the lesson"
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      </ListCard>
+      <Card>
+        <FormTextField control={control} name="notes" label="Notes" placeholder="Optional" multiline />
+      </Card>
+      {original && (
+        <DeleteLessonButton
+          lessonId={id}
+          hasFollowingLessons={hasFollowingLessons}
+          onDeleted={() => setIsDeleted(true)}
+        />
+      )}
+      {isScopeSheetOpen && (
+        <SeriesScopeSheet
+          title="Save your changes"
+          message="This lesson repeats. Which lessons should change?"
+          confirmLabel="Save changes"
+          onConfirm={saveInScope}
+          onCancel={() => setIsScopeSheetOpen(false)}
+        />
+      )}
+    </FormScreen>
+  );
+}

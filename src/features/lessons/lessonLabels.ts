@@ -1,0 +1,44 @@
+import { differenceInCalendarDays, format } from 'date-fns';
+
+import { getReminderTimestampMs, type Lesson } from '@/domain/lesson/lesson';
+import { MS_PER_MINUTE } from '@/domain/time/duration';
+import type { LocalDate } from '@/domain/time/localDate';
+import type { Formatter } from '@/ui/format/createFormatter';
+
+/** Below this, a lesson after midnight is counted in hours too. */
+const MAX_COUNTDOWN_HOURS = 12;
+
+export function getPhoneDate(timestampMs: number): LocalDate {
+  return format(timestampMs, 'yyyy-MM-dd');
+}
+
+/** "Next · in 8 hours", or "On now" once the lesson has started. */
+export function formatCountdown(
+  startTimestampMs: number,
+  timeMs: number,
+  { formatCount }: Formatter,
+): string {
+  const minuteCount = Math.ceil((startTimestampMs - timeMs) / MS_PER_MINUTE);
+  if (minuteCount <= 0) return 'On now';
+  if (minuteCount < 60) return `Next · in ${formatCount(minuteCount, 'minute')}`;
+  const hourCount = Math.round(minuteCount / 60);
+  const dayCount = differenceInCalendarDays(startTimestampMs, timeMs);
+  if (dayCount === 0 || hourCount < MAX_COUNTDOWN_HOURS) return `Next · in ${formatCount(hourCount, 'hour')}`;
+  return `Next · in ${formatCount(dayCount, 'day')}`;
+}
+
+export function formatReminder(reminderMin: number, { formatDuration }: Formatter): string {
+  return reminderMin === 0 ? 'No reminder' : `${formatDuration(reminderMin * 60)} before`;
+}
+
+export function formatRepeat(intervalWeeks: number): string {
+  return intervalWeeks === 1 ? 'Every week' : `Every ${intervalWeeks} weeks`;
+}
+
+export function hasPendingReminder(
+  lesson: Pick<Lesson, 'startTimestampMs' | 'reminderMin'>,
+  timeMs: number,
+): boolean {
+  const reminderTimestampMs = getReminderTimestampMs(lesson);
+  return reminderTimestampMs !== null && reminderTimestampMs > timeMs;
+}

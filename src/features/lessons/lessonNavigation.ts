@@ -1,0 +1,23 @@
+import { router } from 'expo-router';
+
+import { getLessonStartRoute } from '@/domain/lesson/lesson';
+
+export function openNewLesson(): void {
+  router.navigate('/lesson/new');
+}
+
+export function openLessonEditor(lessonId: string): void {
+  router.navigate({ pathname: '/lesson/[id]', params: { id: lessonId } });
+}
+
+export function openLessonStart(lessonId: string): void {
+  router.navigate(getLessonStartRoute(lessonId));
+}
+
+export function openPastRideForm(lessonId: string): void {
+  router.navigate({ pathname: '/ride/new', params: { lessonId } });
+}
+
+export function openRide(rideId: string): void {
+  router.navigate({ pathname: '/ride/[id]', params: { id: rideId } });
+}

@@ -1,0 +1,67 @@
+import { selectLessons } from '@/database/lessonRepository';
+import { selectStable } from '@/database/stableRepository';
+
+import { SerialQueue } from '../SerialQueue';
+import type { ServiceContext } from '../ServiceContext';
+import { SnapshotStore, type SnapshotSource } from '../SnapshotStore';
+import { CalendarReconciler } from './CalendarReconciler';
+import { reconcileReminders } from './reconcileReminders';
+import type { ScheduleProblems } from './scheduleProblems';
+
+/** Derives the phone's reminders and calendar events from the database, whenever lessons or names change. */
+export class LessonScheduler {
+  private readonly problemStore = new SnapshotStore<ScheduleProblems>({ reminders: null, calendar: null });
+  /** The result of the latest run. */
+  readonly problems: SnapshotSource<ScheduleProblems> = this.problemStore;
+  private readonly queue = new SerialQueue();
+  private readonly calendarReconciler: CalendarReconciler;
+  /** A run that has not read the database yet, so that later callers can share it. */
+  private queuedRun: Promise<ScheduleProblems> | null = null;
+  private savedLessonIds = new Set<string>();
+
+  constructor(private readonly context: ServiceContext) {
+    this.calendarReconciler = new CalendarReconciler(context);
+    context.changeNotifier.subscribe((topics) => {
+      if (topics.includes('lessons') || topics.includes('stable')) void this.reconcileSchedule();
+    });
+  }
+
+  /** Makes the next run write the events of `lessonIds` even if they are unchanged or in the past. */
+  markLessonsSaved(lessonIds: readonly string[]): void {
+    for (const id of lessonIds) this.savedLessonIds.add(id);
+  }
+
+  /** Resolves once every change committed before the call has been handled. Never rejects. */
+  reconcileSchedule(): Promise<ScheduleProblems> {
+    this.queuedRun ??= this.queue.enqueueOperation(async () => {
+      const { savedLessonIds } = this;
+      this.savedLessonIds = new Set();
+      this.queuedRun = null;
+      const problems = await this.runReconciliation(savedLessonIds);
+      this.problemStore.setSnapshot(problems);
+      return problems;
+    });
+    return this.queuedRun;
+  }
+
+  private async runReconciliation(savedLessonIds: ReadonlySet<string>): Promise<ScheduleProblems> {
+    const { database, logger } = this.context;
+    function reportFailure(error: unknown): 'failed' {
+      logger.logError('Reconciling lessons failed', error);
+      return 'failed';
+    }
+
+    try {
+      const lessons = await selectLessons(database);
+      const stable = await selectStable(database);
+      return {
+        reminders: await reconcileReminders(this.context, lessons, stable).catch(reportFailure),
+        calendar: await this.calendarReconciler
+          .reconcileEvents(lessons, stable, savedLessonIds)
+          .catch(reportFailure),
+      };
+    } catch (error) {
+      return { reminders: reportFailure(error), calendar: null };
+    }
+  }
+}
