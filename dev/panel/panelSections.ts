@@ -1,9 +1,11 @@
 import type { ComponentType } from 'react';
 
 import { AppSection } from './sections/AppSection';
+import { CalendarSection } from './sections/CalendarSection';
 import { GpsSection } from './sections/GpsSection';
 import { LocationAccessSection } from './sections/LocationAccessSection';
 import { LockSection } from './sections/LockSection';
+import { NotificationsSection } from './sections/NotificationsSection';
 import { SampleDataSection } from './sections/SampleDataSection';
 import { TimeSection } from './sections/TimeSection';
 import { WeatherSection } from './sections/WeatherSection';
@@ -15,5 +17,7 @@ export const PANEL_SECTIONS: readonly ComponentType[] = [
   AppSection,
   LockSection,
   LocationAccessSection,
+  NotificationsSection,
+  CalendarSection,
   WeatherSection,
 ];

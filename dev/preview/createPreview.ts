@@ -35,6 +35,20 @@ function persistPhoneState({ device, gps, storage, weatherSource }: Preview): vo
     'permissionAnswer',
     'areUpdatesStarted',
   ]);
+  storage.persistFields('notifications', device.notifier, [
+    'permission',
+    'permissionAnswer',
+    'isExactAlarmSettingAvailable',
+    'scheduledReminders',
+    'deliveredNotifications',
+  ]);
+  storage.persistFields('calendar', device.calendar, [
+    'permission',
+    'permissionAnswer',
+    'hasWritableCalendar',
+    'events',
+    'lastEventNumber',
+  ]);
   storage.persistFields('weather', weatherSource, ['isFailing']);
 }
 
@@ -75,5 +89,6 @@ export function createPreview(): Preview {
   };
   persistPhoneState(preview);
   time.addStepListener((range) => deliverFixes(preview, range));
+  time.addStepListener((range) => device.notifier.deliverDueReminders(range.endTimestampMs));
   return preview;
 }

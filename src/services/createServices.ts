@@ -4,6 +4,7 @@ import type { Adapters } from '@/ports/Adapters';
 import { AppLock } from './AppLock';
 import { ChangeNotifier } from './ChangeNotifier';
 import { DiaryService } from './DiaryService';
+import { LessonScheduler } from './lessons/LessonScheduler';
 import { LessonService } from './lessons/LessonService';
 import { PastRideService } from './PastRideService';
 import { RideRecorder } from './recorder/RideRecorder';
@@ -20,6 +21,7 @@ export interface Services {
   diary: DiaryService;
   pastRides: PastRideService;
   lessons: LessonService;
+  lessonScheduler: LessonScheduler;
   recorder: RideRecorder;
   rideEditor: RideEditor;
   rides: RideService;
@@ -39,7 +41,8 @@ export function createServices(adapters: Adapters): Services {
   const appLock = new AppLock(context, settings);
   const stable = new StableService(context);
   const recorder = new RideRecorder(context, settings);
-  const lessons = new LessonService(context);
+  const lessonScheduler = new LessonScheduler(context);
+  const lessons = new LessonService(context, lessonScheduler);
   const rideEditor = new RideEditor(context);
   const rides = new RideService(context);
   const diary = new DiaryService(context, rides);
@@ -51,6 +54,7 @@ export function createServices(adapters: Adapters): Services {
     diary,
     pastRides,
     lessons,
+    lessonScheduler,
     recorder,
     rideEditor,
     rides,

@@ -9,7 +9,9 @@ import { IconButton } from '@/ui/controls/IconButton';
 import { EmptyState } from '@/ui/feedback/EmptyState';
 import { FLOATING_ACTION_CLEARANCE } from '@/ui/layout/Screen';
 import { TabScreen } from '@/ui/layout/TabScreen';
+import { SPACING } from '@/ui/theme/tokens';
 
+import { TodayLessonCard } from '../common/lessons/TodayLessonCard';
 import { useRideList } from '../common/rides/rideQueries';
 import { useHasOpenRide } from '../common/useHasOpenRide';
 import { RideList } from './RideList';
@@ -42,6 +44,7 @@ export function RidesScreen(): ReactNode {
     >
       <RideList
         query={query}
+        header={<TodayLessonCard style={{ marginBottom: SPACING.md }} />}
         isNewestFeatured
         bottomPadding={hasFloatingStart ? FLOATING_ACTION_CLEARANCE : 0}
         emptyState={

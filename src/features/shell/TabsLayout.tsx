@@ -1,9 +1,11 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 
+import { useScheduleReconciliation } from '../lessons/useScheduleReconciliation';
 import { OpenRideBar } from '../recording/OpenRideBar';
 import { useReopenRecording } from '../recording/useReopenRecording';
 import { TabBar, TABS } from './TabBar';
+import { useNotificationNavigation } from './useNotificationNavigation';
 
 function renderTabBar(props: BottomTabBarProps): ReactNode {
   return (
@@ -16,6 +18,8 @@ function renderTabBar(props: BottomTabBarProps): ReactNode {
 
 export function TabsLayout(): ReactNode {
   useReopenRecording();
+  useNotificationNavigation();
+  useScheduleReconciliation();
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
       {TABS.map(({ routeName, label }) => (

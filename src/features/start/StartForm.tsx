@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactNode } from 'react';
 
+import type { Lesson } from '@/domain/lesson/lesson';
 import type { RideChoices } from '@/domain/ride/OpenRide';
 import { clearUnavailableItems } from '@/domain/stable/stable';
 import { findAccessProblem } from '@/services/recorder/LocationUpdates';
@@ -20,6 +21,7 @@ import { LocationProblemBanner } from '../common/LocationProblemBanner';
 import { navigateBack } from '../common/navigateBack';
 import { StablePickers } from '../common/pickers/StablePickers';
 import { GpsReadiness } from './GpsReadiness';
+import { LessonCaption } from './LessonCaption';
 import { useLocationAccess } from './useLocationAccess';
 import { useStartRide } from './useStartRide';
 
@@ -36,7 +38,12 @@ function RideGoal({ horseId }: { horseId: string | null }): ReactNode {
   return goal ? <Callout label="Work on today" text={goal} /> : null;
 }
 
-export function StartForm({ initialChoices }: { initialChoices: RideChoices }): ReactNode {
+interface StartFormProps {
+  initialChoices: RideChoices;
+  lesson: Lesson | null;
+}
+
+export function StartForm({ initialChoices, lesson }: StartFormProps): ReactNode {
   const [editedChoices, setEditedChoices] = useState(initialChoices);
   const choices = { ...editedChoices, ...clearUnavailableItems(useStable(), editedChoices) };
   const access = useLocationAccess();
@@ -67,6 +74,7 @@ export function StartForm({ initialChoices }: { initialChoices: RideChoices }): 
       <Text role="heading" variant="title" style={{ marginTop: -SPACING.xs }}>
         Start a ride
       </Text>
+      {lesson && <LessonCaption lesson={lesson} />}
       {problem && <LocationProblemBanner problem={problem} />}
       <StablePickers selection={choices} onChange={changeChoices} />
       <ListCard style={{ marginTop: SPACING.xs }}>
