@@ -1,10 +1,18 @@
 import { sql, type AliasedRawBuilder, type SelectQueryBuilder } from 'kysely';
 
 import { SEGMENT_GAITS } from '@/domain/gait/gait';
+import { ANY_DELETED_ITEM } from '@/domain/ride/rideList';
 import type { StableItemKind } from '@/domain/stable/stable';
 import type { CalendarUnit, DateRange } from '@/domain/stats/dateRange';
 import type { RideDateBounds } from '@/domain/stats/period';
-import type { BestMeasure, BreakdownRow, DatedTotals, PersonalBest, StatsTotals } from '@/domain/stats/stats';
+import {
+  NO_ITEM_KEY,
+  type BestMeasure,
+  type BreakdownRow,
+  type DatedTotals,
+  type PersonalBest,
+  type StatsTotals,
+} from '@/domain/stats/stats';
 import type { LocalDate } from '@/domain/time/localDate';
 
 import type { Database } from './createDatabase';
@@ -93,9 +101,9 @@ export function selectBreakdown(
 ): Promise<BreakdownRow[]> {
   const itemId = sql.ref(`${kind}Id`);
   const itemKey = sql<string>`case
-    when ${itemId} is null then 'none'
+    when ${itemId} is null then ${NO_ITEM_KEY}
     when ${itemId} in (select id from ${sql.table(`${kind}s`)}) then ${itemId}
-    else 'deleted' end`;
+    else ${ANY_DELETED_ITEM} end`;
   return queryRidesInRange(database, range)
     .select(itemKey.as('itemKey'))
     .select(RIDE_SUMS)

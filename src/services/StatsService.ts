@@ -24,7 +24,8 @@ async function loadStats(database: Database, request: PeriodRequest): Promise<St
   const rideDateBounds = await selectRideDateBounds(database);
   const period = getPeriod(request, rideDateBounds);
   const comparisonRange = getComparisonRange(period, getLatestDate(request.today, rideDateBounds));
-  const hasEarlierRides = rideDateBounds !== null && rideDateBounds.firstDate < period.startDate;
+  const isComparable =
+    comparisonRange && rideDateBounds && rideDateBounds.firstDate < comparisonRange.endDate;
   const datedTotals = await selectDatedTotals(database, period, period.barUnit);
   const bests = await Promise.all(
     BEST_MEASURES.map((measure) => selectPersonalBest(database, period, measure)),
@@ -33,8 +34,7 @@ async function loadStats(database: Database, request: PeriodRequest): Promise<St
     period,
     rideDateBounds,
     totals: sumTotals(datedTotals),
-    previousTotals:
-      comparisonRange && hasEarlierRides ? await selectRangeTotals(database, comparisonRange) : null,
+    previousTotals: isComparable ? await selectRangeTotals(database, comparisonRange) : null,
     bars: buildBars(splitRange(period, period.barUnit, request.firstWeekday), datedTotals),
     breakdowns: {
       horse: await selectBreakdown(database, period, 'horse'),

@@ -25,8 +25,11 @@ export interface DatedTotals extends StatsTotals {
 
 export type StatsBar = DateRange & StatsTotals;
 
+/** As an `itemKey`, stands for the rides on which no item was chosen. */
+export const NO_ITEM_KEY = 'none';
+
 export interface BreakdownRow extends RideSums {
-  /** An item's id, `none` for rides without a choice, or `deleted` for all deleted items together. */
+  /** An item's id, `NO_ITEM_KEY` or `ANY_DELETED_ITEM`. */
   itemKey: string;
 }
 
@@ -46,7 +49,7 @@ export interface Stats {
   /** Over all periods. `null` when no ride is stored. */
   rideDateBounds: RideDateBounds | null;
   totals: StatsTotals;
-  /** The same stretch of the previous period. `null` when the period is `all` or holds the first ride. */
+  /** The same stretch of the previous period. `null` for `all`, and when the first ride came after it. */
   previousTotals: RideSums | null;
   bars: StatsBar[];
   breakdowns: Record<StableItemKind, BreakdownRow[]>;

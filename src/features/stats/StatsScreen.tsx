@@ -1,16 +1,51 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
-import { EmptyState } from '@/ui/feedback/EmptyState';
+import type { PeriodKind } from '@/domain/stats/period';
+import type { LocalDate } from '@/domain/time/localDate';
+import { SegmentedControl } from '@/ui/controls/SegmentedControl';
+import { ErrorState } from '@/ui/feedback/ErrorState';
+import { LoadingState } from '@/ui/feedback/LoadingState';
+import { useFormatter } from '@/ui/format/FormatterProvider';
 import { TabScreen } from '@/ui/layout/TabScreen';
 
+import { useToday } from '../common/useToday';
+import { PeriodStats } from './PeriodStats';
+import { useStats } from './statsQueries';
+
+const PERIOD_OPTIONS = [
+  { value: 'week', label: 'Week' },
+  { value: 'month', label: 'Month' },
+  { value: 'year', label: 'Year' },
+  { value: 'all', label: 'All' },
+] as const;
+
 export function StatsScreen(): ReactNode {
+  const today = useToday();
+  const { firstWeekday } = useFormatter().locale;
+  const [kind, setKind] = useState<PeriodKind>('month');
+  // `null` follows today, also past midnight.
+  const [chosenDate, setChosenDate] = useState<LocalDate | null>(null);
+  const {
+    data: stats,
+    isError,
+    refetch,
+  } = useStats({ kind, date: chosenDate ?? today, today, firstWeekday });
+
+  function showCurrentPeriod(nextKind: PeriodKind): void {
+    setKind(nextKind);
+    setChosenDate(null);
+  }
+
+  function renderContent(): ReactNode {
+    if (isError) return <ErrorState title="Your stats didn’t load" onRetry={() => refetch()} />;
+    if (!stats) return <LoadingState label="Adding up your rides" />;
+    return <PeriodStats stats={stats} today={today} onShowDate={setChosenDate} />;
+  }
+
   return (
     <TabScreen title="Stats">
-      <EmptyState
-        illustration="stats"
-        title="No rides to count yet"
-        message="Your time in the saddle adds up here after your first ride."
-      />
+      <SegmentedControl label="Period" options={PERIOD_OPTIONS} value={kind} onChange={showCurrentPeriod} />
+      {renderContent()}
     </TabScreen>
   );
 }

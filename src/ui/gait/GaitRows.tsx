@@ -17,20 +17,12 @@ interface GaitRowsProps {
   /** Omit it for a ride without a track. */
   distanceMByGait?: GaitTotals;
   isGpsExpected?: boolean;
-  /** `rounded` gives "26 h 10 min", for totals over many rides. */
-  durationStyle?: 'stopwatch' | 'rounded';
 }
 
 /** The legend table. Each row's accessibility label has the form "Walk, 2.5 km, 26:10, 55%". */
-export function GaitRows({
-  durationSecByGait,
-  distanceMByGait,
-  isGpsExpected,
-  durationStyle = 'stopwatch',
-}: GaitRowsProps): ReactElement {
+export function GaitRows({ durationSecByGait, distanceMByGait, isGpsExpected }: GaitRowsProps): ReactElement {
   const formatter = useFormatter();
   const { fontScale } = useWindowDimensions();
-  const formatTime = durationStyle === 'stopwatch' ? formatter.formatStopwatch : formatter.formatDuration;
   const shares = getGaitShares(durationSecByGait);
   const hasHours = shares.some(({ value }) => value >= 3600);
   return (
@@ -39,7 +31,7 @@ export function GaitRows({
         const label = getGaitLabel(gait, isGpsExpected);
         const distanceM = distanceMByGait?.[gait] ?? 0;
         const distanceText = distanceM >= MIN_SHOWN_DISTANCE_M ? formatter.formatDistance(distanceM) : null;
-        const timeText = formatTime(Math.round(value));
+        const timeText = formatter.formatStopwatch(Math.round(value));
         const summary = [label, distanceText, timeText, `${percent}%`].filter(Boolean).join(', ');
         return (
           <View key={gait} accessible role="group" aria-label={summary} style={styles.row}>

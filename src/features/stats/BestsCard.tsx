@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import Route from 'lucide-react-native/icons/route';
+import Timer from 'lucide-react-native/icons/timer';
+import Wind from 'lucide-react-native/icons/wind';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getItemName } from '@/domain/stable/stable';
+import type { PersonalBest, Stats } from '@/domain/stats/stats';
+import type { LocalDate } from '@/domain/time/localDate';
+import type { Formatter } from '@/ui/format/createFormatter';
+import { useFormatter } from '@/ui/format/FormatterProvider';
+import { Card } from '@/ui/layout/Card';
+import { ListRow } from '@/ui/layout/ListRow';
+import { Text } from '@/ui/Text';
+import { SPACING } from '@/ui/theme/tokens';
+
+import { useStable } from '../common/baseQueries';
+import { formatMeasure } from './statsLabels';
+
+const ROW_BY_MEASURE = {
+  rideDurationSec: { title: 'Longest ride', icon: Timer },
+  distanceM: { title: 'Farthest', icon: Route },
+  longestCanterSec: { title: 'Longest canter', icon: Wind },
+};
+
+function formatBest({ measure, value }: PersonalBest, formatter: Formatter): string {
+  if (measure === 'longestCanterSec') return formatter.formatStopwatch(Math.round(value));
+  return formatMeasure(value, measure, formatter);
+}
+
+export function BestsCard({ stats, today }: { stats: Stats; today: LocalDate }): ReactNode {
+  const formatter = useFormatter();
+  const { horses } = useStable();
+
+  function renderBest(best: PersonalBest): ReactNode {
+    const { title, icon } = ROW_BY_MEASURE[best.measure];
+    const isCurrentYear = best.localDate.slice(0, 4) === today.slice(0, 4);
+    const dateText = formatter.formatDate(best.localDate, isCurrentYear ? 'dayMonth' : 'dayMonthYear');
+    const subtitle = [getItemName(horses, best.horseId), dateText].filter(Boolean).join(' · ');
+    const valueText = formatBest(best, formatter);
+    return (
+      <ListRow
+        key={best.measure}
+        icon={icon}
+        title={title}
+        subtitle={subtitle}
+        accessibilityLabel={`${title}, ${valueText}, ${subtitle}`}
+        trailing={
+          <Text variant="bodyStrong" maxFontSizeMultiplier={1.3} isTabular>
+            {valueText}
+          </Text>
+        }
+        hasChevron
+        onPress={() => router.navigate(`/ride/${best.rideId}`)}
+      />
+    );
+  }
+
+  return (
+    <Card title={stats.period.kind === 'all' ? 'Personal bests' : `Best of the ${stats.period.kind}`}>
+      <View style={styles.rows}>{stats.bests.map(renderBest)}</View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The rows bring their own padding.
+  rows: { marginHorizontal: -SPACING.lg, marginVertical: -SPACING.sm },
+});
