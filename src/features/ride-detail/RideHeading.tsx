@@ -1,8 +1,10 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Ride } from '@/domain/ride/ride';
 import { getItemName } from '@/domain/stable/stable';
+import { Touchable } from '@/ui/controls/Touchable';
 import { StatusPill } from '@/ui/feedback/StatusPill';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 import { Metric, MetricRow } from '@/ui/metric/Metric';
@@ -21,6 +23,7 @@ export function RideHeading({ ride }: { ride: Ride }): ReactNode {
   const stable = useStable();
   const formatter = useFormatter();
   const dateText = formatter.formatDateTime(ride.startTimestampMs, useCurrentTimeMs(), ride.utcOffsetMin);
+  const horse = stable.horses.find(({ id }) => id === ride.horseId);
   const instructorName = getItemName(stable.instructors, ride.instructorId);
   const missingTrackLabel = getMissingTrackLabel(ride);
   const { rideDurationSec, distanceM } = ride.totals;
@@ -45,7 +48,14 @@ export function RideHeading({ ride }: { ride: Ride }): ReactNode {
             </Text>
           )}
         </View>
-        {ride.horseId !== null && <StableHorseAvatar horseId={ride.horseId} size={AVATAR_SIZE} />}
+        {horse && (
+          <Touchable
+            aria-label={`Open ${horse.name}’s page`}
+            onPress={() => router.navigate(`/horse/${horse.id}`)}
+          >
+            <StableHorseAvatar horseId={horse.id} size={AVATAR_SIZE} />
+          </Touchable>
+        )}
       </View>
       <MetricRow>
         <Metric label="Ride time" size="medium" value={formatter.getDurationParts(rideDurationSec)} />

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
-import { getStableItems, type Stable, type StableItemKind } from '@/domain/stable/stable';
+import { getStableItems, type StableItemKind } from '@/domain/stable/stable';
 import { IconButton } from '@/ui/controls/IconButton';
 import { Banner } from '@/ui/feedback/Banner';
 import { EmptyState } from '@/ui/feedback/EmptyState';
@@ -16,10 +16,10 @@ import { SAVE_FAILURE_MESSAGE } from '../common/failureMessages';
 import { navigateBack } from '../common/navigateBack';
 import { NotFoundScreen } from '../common/NotFoundScreen';
 import { useAddStableItem } from '../common/pickers/useAddStableItem';
-import { StableHorseAvatar } from '../common/StableHorseAvatar';
 import { STABLE_LABELS } from '../common/stableLabels';
 import { useAction } from '../common/useAction';
 import { DisciplineSuggestions } from './DisciplineSuggestions';
+import { HorseList } from './HorseList';
 import { useKindParameter } from './useKindParameter';
 
 const EMPTY_MESSAGE_BY_KIND: Record<StableItemKind, string> = {
@@ -36,6 +36,7 @@ export function StableListScreen(): ReactNode {
 function StableList({ kind }: { kind: StableItemKind }): ReactNode {
   const services = useServices();
   const stable = useStable();
+  const items = getStableItems(stable, kind);
   const openEditor = useAddStableItem(kind);
   const addSuggestion = useAction((name: string) => services.stable.addItem(kind, { name }));
   const addLabel = `Add ${kind}`;
@@ -46,33 +47,23 @@ function StableList({ kind }: { kind: StableItemKind }): ReactNode {
       trailing={<IconButton icon={Plus} label={`Add new ${kind}`} onPress={openEditor} />}
       footer={addSuggestion.error && <Banner tone="error" message={SAVE_FAILURE_MESSAGE} />}
     >
-      {getStableItems(stable, kind).length === 0 ? (
+      {items.length === 0 && (
         <EmptyState
           illustration={`${kind}s`}
           title={`No ${kind}s yet`}
           message={EMPTY_MESSAGE_BY_KIND[kind]}
           action={{ label: addLabel, icon: Plus, onPress: openEditor }}
         />
-      ) : (
+      )}
+      {kind === 'horse' && <HorseList horses={stable.horses} />}
+      {kind !== 'horse' && items.length > 0 && (
         <ListCard>
-          {getStableItems(stable, kind).map(({ id, name }) => (
-            <ListRow
-              key={id}
-              title={name}
-              subtitle={describeItem(stable, kind, id)}
-              leading={kind === 'horse' && <StableHorseAvatar horseId={id} size={44} />}
-              onPress={() => router.navigate(`/stable/${kind}/${id}`)}
-            />
+          {items.map(({ id, name }) => (
+            <ListRow key={id} title={name} onPress={() => router.navigate(`/stable/${kind}/${id}`)} />
           ))}
         </ListCard>
       )}
       {kind === 'discipline' && <DisciplineSuggestions onSelect={addSuggestion.runAction} />}
     </StackScreen>
   );
-}
-
-function describeItem(stable: Stable, kind: StableItemKind, id: string): string | undefined {
-  if (kind !== 'horse') return undefined;
-  const horse = stable.horses.find((item) => item.id === id);
-  return [horse?.coatColor, horse?.breed].filter(Boolean).join(' · ');
 }

@@ -1,0 +1,1 @@
+export { HorseScreen as default } from '@/features/horse/HorseScreen';

@@ -1,0 +1,1 @@
+export { HorseSpeedsScreen as default } from '@/features/horse/HorseSpeedsScreen';

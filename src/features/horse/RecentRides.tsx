@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/ui/controls/Button';
+import { useFormatter } from '@/ui/format/FormatterProvider';
+import { Section } from '@/ui/layout/Section';
+
+import { RideRow } from '../common/rides/RideRow';
+import { useCurrentTimeMs } from '../common/useCurrentTimeMs';
+import { useToday } from '../common/useToday';
+import type { HorseRides } from './useHorseRides';
+
+export function RecentRides({ horseId, totals, recentRides }: HorseRides & { horseId: string }): ReactNode {
+  const { formatCount, formatRelativeDate } = useFormatter();
+  const nowMs = useCurrentTimeMs();
+  const currentYear = useToday().slice(0, 4);
+  if (recentRides.length === 0) return null;
+  return (
+    <Section label="Latest rides">
+      {recentRides.map((ride) => {
+        const dateStyle = ride.localDate.startsWith(currentYear) ? 'dayMonth' : 'dayMonthYear';
+        return (
+          <RideRow
+            key={ride.id}
+            ride={ride}
+            dateText={formatRelativeDate(ride.localDate, nowMs, dateStyle)}
+          />
+        );
+      })}
+      {totals.rideCount > recentRides.length && (
+        <Button
+          label={`See all ${formatCount(totals.rideCount, 'ride')}`}
+          variant="secondary"
+          onPress={() => router.navigate({ pathname: '/rides', params: { horseId } })}
+        />
+      )}
+    </Section>
+  );
+}
