@@ -19,3 +19,10 @@ export class TimeoutError extends Error {
     this.name = 'TimeoutError';
   }
 }
+
+export class OpenRideError extends Error {
+  constructor() {
+    super('The operation requires that no ride is open');
+    this.name = 'OpenRideError';
+  }
+}

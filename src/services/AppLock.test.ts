@@ -18,13 +18,16 @@ test.each([
   ['the clock is set back to hide the time away', 600_000, -590_000, 'locked'],
   ['the monotonic clock stood still during sleep', 5000, 600_000, 'locked'],
   ['the network corrects the clock by a second', 10_000, -1000, 'unlocked'],
-])('when %s, a return after %d ms shifted by %d ms is %s', async (_title, durationMs, shiftMs, expectedPhase) => {
-  const phone = await createUnlockedPhone();
+])(
+  'when %s, a return after %d ms shifted by %d ms is %s',
+  async (_title, durationMs, shiftMs, expectedPhase) => {
+    const phone = await createUnlockedPhone();
 
-  backgroundApp(phone, durationMs, shiftMs);
+    backgroundApp(phone, durationMs, shiftMs);
 
-  expect(phone.appLock.state.getSnapshot().phase).toBe(expectedPhase);
-});
+    expect(phone.appLock.state.getSnapshot().phase).toBe(expectedPhase);
+  },
+);
 
 test('does not count time in the inactive state', async () => {
   const { appLifecycle, appLock, clock } = await createUnlockedPhone();

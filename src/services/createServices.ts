@@ -3,6 +3,7 @@ import type { Adapters } from '@/ports/Adapters';
 
 import { AppLock } from './AppLock';
 import { ChangeNotifier } from './ChangeNotifier';
+import { DataEraser } from './DataEraser';
 import { DiaryService } from './DiaryService';
 import { LessonScheduler } from './lessons/LessonScheduler';
 import { LessonService } from './lessons/LessonService';
@@ -18,6 +19,7 @@ import { StatsService } from './StatsService';
 export interface Services {
   appLock: AppLock;
   context: ServiceContext;
+  dataEraser: DataEraser;
   diary: DiaryService;
   pastRides: PastRideService;
   lessons: LessonService;
@@ -48,9 +50,11 @@ export function createServices(adapters: Adapters): Services {
   const diary = new DiaryService(context, rides);
   const pastRides = new PastRideService(context);
   const stats = new StatsService(context);
+  const dataEraser = new DataEraser(context, lessonScheduler);
   return {
     appLock,
     context,
+    dataEraser,
     diary,
     pastRides,
     lessons,

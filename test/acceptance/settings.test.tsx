@@ -71,7 +71,10 @@ describe('gait speeds', () => {
     await typeText('Canter from', '10');
     await pressButton('Save');
 
-    expect(await getThresholds()).toEqual({ ...STANDARD_THRESHOLDS, trotMaxSpeedMps: expect.closeTo(4.4704, 6) });
+    expect(await getThresholds()).toEqual({
+      ...STANDARD_THRESHOLDS,
+      trotMaxSpeedMps: expect.closeTo(4.4704, 6),
+    });
   });
 
   test.each([

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { TabScreen } from '@/ui/layout/TabScreen';
 
 import { AboutSection } from './AboutSection';
+import { DeleteAllSection } from './DeleteAllSection';
 import { GaitSection } from './GaitSection';
 import { PrivacySection } from './PrivacySection';
 import { StableSection } from './StableSection';
@@ -16,6 +17,7 @@ export function SettingsScreen(): ReactNode {
       <UnitsSection />
       <PrivacySection />
       <AboutSection />
+      <DeleteAllSection />
     </TabScreen>
   );
 }

@@ -1,0 +1,61 @@
+import { sql } from 'kysely';
+
+import { OpenRideError } from '@/domain/errors';
+import type { Settings } from '@/domain/settings/settings';
+
+import type { Database } from './createDatabase';
+import type { Schema } from './schema';
+import { truncateWriteAheadLog } from './truncateWriteAheadLog';
+
+/** Premium is not the rider's data. The lock stays on, since only a successful check may turn it off. */
+const KEPT_SETTING_NAMES: readonly (keyof Settings)[] = ['isPremium', 'isLockEnabled'];
+
+/** A `calendarEvents` row holds no content, and is the only way to find its event. It goes with the event. */
+const SKIPPED_TABLE_NAMES: readonly (keyof Schema)[] = ['settings', 'calendarEvents'];
+
+async function deleteRows(transaction: Database): Promise<void> {
+  if (await transaction.selectFrom('openRide').selectAll().executeTakeFirst()) throw new OpenRideError();
+  const { rows: tables } = await sql<{ name: keyof Schema }>`
+    SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT GLOB 'sqlite_*'
+  `.execute(transaction);
+  for (const { name } of tables) {
+    if (!SKIPPED_TABLE_NAMES.includes(name)) await transaction.deleteFrom(name).execute();
+  }
+  await transaction.deleteFrom('settings').where('name', 'not in', KEPT_SETTING_NAMES).execute();
+}
+
+/** Empties the tables that the file itself lists, in one transaction. Rejects with `OpenRideError` during a ride. */
+export async function deleteAllRows(database: Database): Promise<void> {
+  await database.connection().execute(async (connection) => {
+    // Without foreign keys the order of tables is free, and SQLite frees whole pages instead of single rows.
+    await sql`PRAGMA foreign_keys = OFF`.execute(connection);
+    try {
+      await connection.transaction().execute(deleteRows);
+    } finally {
+      await sql`PRAGMA foreign_keys = ON`.execute(connection);
+    }
+  });
+}
+
+/** Rewrites the file from its remaining rows, and returns the free space to the phone. */
+export async function compactDatabase(database: Database): Promise<void> {
+  await sql`VACUUM`.execute(database);
+  await truncateWriteAheadLog(database);
+}
+
+export interface RecordCounts {
+  rideCount: number;
+  lessonCount: number;
+}
+
+export async function selectRecordCounts(database: Database): Promise<RecordCounts> {
+  return { rideCount: await countRows(database, 'rides'), lessonCount: await countRows(database, 'lessons') };
+}
+
+async function countRows(database: Database, tableName: keyof Schema): Promise<number> {
+  const { rowCount } = await database
+    .selectFrom(tableName)
+    .select(({ fn }) => fn.countAll<number>().as('rowCount'))
+    .executeTakeFirstOrThrow();
+  return rowCount;
+}

@@ -1,0 +1,61 @@
+import { useQuery } from '@tanstack/react-query';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatter } from '@/ui/format/FormatterProvider';
+import { HorseAndRiderIcon, HorseIcon } from '@/ui/icons/HorseIcons';
+import { ListCard } from '@/ui/layout/Card';
+import { ListRow } from '@/ui/layout/ListRow';
+import { Text } from '@/ui/Text';
+import { SPACING } from '@/ui/theme/tokens';
+
+import { useServices } from '../common/AppEnvironment';
+import { useStable } from '../common/baseQueries';
+
+/** Says what "Delete all data" removes and what it keeps. */
+export function DeletionSummary(): ReactNode {
+  const { dataEraser } = useServices();
+  const { formatCount } = useFormatter();
+  const { horses, instructors, disciplines } = useStable();
+  const { data: counts } = useQuery({
+    queryKey: ['recordCounts'],
+    queryFn: () => dataEraser.countRecords(),
+    meta: { dataTopics: ['rides', 'lessons'] },
+  });
+
+  return (
+    <>
+      <View style={styles.introduction}>
+        <Text role="heading" variant="heading">
+          This can’t be undone
+        </Text>
+        <Text color="textSecondary">Your whole log will be erased from this phone.</Text>
+      </View>
+      <ListCard style={styles.card}>
+        <ListRow
+          icon={HorseAndRiderIcon}
+          title={counts ? formatCount(counts.rideCount, 'ride') : 'Rides'}
+          subtitle="With their routes and notes"
+        />
+        <ListRow
+          icon={CalendarDays}
+          title={counts ? formatCount(counts.lessonCount, 'lesson') : 'Lessons'}
+          subtitle="With their reminders and calendar events"
+        />
+        <ListRow
+          icon={HorseIcon}
+          title={formatCount(horses.length, 'horse')}
+          subtitle={`${formatCount(instructors.length, 'instructor')} and ${formatCount(disciplines.length, 'discipline')}`}
+        />
+        <ListRow icon={Settings} title="Your settings" subtitle="Except Premium and the app lock" />
+      </ListCard>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { gap: SPACING.xs },
+  card: { marginBottom: SPACING.sm },
+});
