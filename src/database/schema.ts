@@ -67,6 +67,10 @@ export interface RidesTable extends StableSelection, GaitThresholds, GaitTotalCo
   utcOffsetMin: number;
   localDate: LocalDate;
   lessonId: string | null;
+  /** The thresholds before the first edit, which a reset restores. `null` on an unedited ride. */
+  originalHaltMaxSpeedMps: number | null;
+  originalWalkMaxSpeedMps: number | null;
+  originalTrotMaxSpeedMps: number | null;
   /** A longer interval between fixes is an `unknown` segment. */
   maxGapMs: number;
   hasTrack: Generated<SqliteBoolean>;

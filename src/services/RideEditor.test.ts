@@ -15,7 +15,7 @@ async function createEditableRide(options = {}) {
   const horseId = await testServices.stable.addItem('horse', { name: 'Biscuit' });
   const rideId = await insertTestRide(testServices, { horseId, ...options });
   const { inputs } = await testServices.rideEditor.getEditableRide(rideId);
-  return { ...testServices, rideId, inputs, edits: getRideEdits(inputs) };
+  return { ...testServices, rideId, edits: getRideEdits(inputs) };
 }
 
 test('updates the thumbnail', async () => {
@@ -27,12 +27,18 @@ test('updates the thumbnail', async () => {
   expect(ride.thumbnailLines.map((line) => line.gait)).toEqual(['trot']);
 });
 
-test('restores the ride when a saved trim is removed', async () => {
-  const { rideEditor, rides, rideId, edits, inputs } = await createEditableRide();
+test('restores the ride when saved edits are reset', async () => {
+  const { rideEditor, rides, rideId, edits } = await createEditableRide();
   const originalRide = await rides.getRide(rideId);
-  await rideEditor.saveEdits(rideId, { ...edits, trimRange: FIRST_MINUTE });
+  await rideEditor.saveEdits(rideId, { ...edits, thresholds: { ...edits.thresholds, trotMaxSpeedMps: 2.5 } });
+  await rideEditor.saveEdits(rideId, {
+    relabels: [{ ...FIRST_MINUTE, gait: 'halt' }],
+    thresholds: { ...edits.thresholds, trotMaxSpeedMps: 6 },
+    trimRange: FIRST_MINUTE,
+  });
+  const { inputs, originalThresholds } = await rideEditor.getEditableRide(rideId);
 
-  await rideEditor.saveEdits(rideId, getDetectedEdits(inputs));
+  await rideEditor.saveEdits(rideId, getDetectedEdits(inputs.recordingRange, originalThresholds));
 
   expect(await rides.getRide(rideId)).toEqual(originalRide);
 });

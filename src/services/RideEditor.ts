@@ -1,12 +1,14 @@
+import type { Database } from '@/database/createDatabase';
+import { selectRideInputs, storeRideAnalysis } from '@/database/rideAnalysisRepository';
 import {
-  selectRideInputs,
-  storeRideAnalysis,
+  selectOriginalThresholds,
   updateHeartRateTotals,
-} from '@/database/rideAnalysisRepository';
+  updateOriginalThresholds,
+} from '@/database/rideEditRepository';
 import { selectRide, selectRideKey } from '@/database/rideRepository';
 import { updateHorseThresholds } from '@/database/stableRepository';
-import type { Database } from '@/database/createDatabase';
 import { areRangesEqual, validateEdits, type RideEdits } from '@/domain/editing/rideEdits';
+import type { GaitThresholds } from '@/domain/gait/gait';
 import { analyzeRide } from '@/domain/ride/analyzeRide';
 import type { Ride } from '@/domain/ride/ride';
 import type { RideInputs } from '@/domain/ride/rideInputs';
@@ -16,6 +18,7 @@ import type { ServiceContext } from './ServiceContext';
 export interface EditableRide {
   ride: Ride;
   inputs: RideInputs;
+  originalThresholds: GaitThresholds;
 }
 
 async function selectEditableRide(
@@ -26,7 +29,12 @@ async function selectEditableRide(
   const rideKey = await selectRideKey(database, rideId);
   // The distance of a ride added by hand is typed in, and an analysis would overwrite it.
   if (!ride || rideKey === null || ride.source === 'manual') return null;
-  return { ride, rideKey, inputs: await selectRideInputs(database, rideKey) };
+  return {
+    ride,
+    rideKey,
+    inputs: await selectRideInputs(database, rideKey),
+    originalThresholds: await selectOriginalThresholds(database, rideKey),
+  };
 }
 
 /** Changes the relabels, thresholds and trim of a finished ride. */
@@ -50,10 +58,11 @@ export class RideEditor {
     await database.transaction().execute(async (transaction) => {
       const editableRide = await selectEditableRide(transaction, rideId);
       if (!editableRide) throw new Error(`rideId must name an editable ride, received ${rideId}`);
-      const { ride, rideKey, inputs } = editableRide;
+      const { ride, rideKey, inputs, originalThresholds } = editableRide;
       validateEdits(edits, inputs.recordingRange);
 
       const editedInputs = { ...inputs, ...edits };
+      await updateOriginalThresholds(transaction, rideKey, originalThresholds);
       await storeRideAnalysis(transaction, rideKey, editedInputs, analyzeRide(editedInputs));
       if (!areRangesEqual(edits.trimRange, inputs.trimRange))
         await updateHeartRateTotals(transaction, rideKey);

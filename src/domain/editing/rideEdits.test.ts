@@ -145,7 +145,7 @@ describe('after any sequence of edits', () => {
   test('a reset restores the original analysis', () => {
     fc.assert(
       fc.property(arbitraryEditedRide, ({ original, history }) => {
-        const { edits } = applyEdit(history, getDetectedEdits(original));
+        const { edits } = applyEdit(history, getDetectedEdits(RECORDING_RANGE, original.thresholds));
 
         expect(analyzeRide({ ...original, ...edits })).toEqual(analyzeRide(original));
       }),

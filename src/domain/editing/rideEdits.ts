@@ -1,3 +1,4 @@
+import type { GaitThresholds } from '../gait/gait';
 import { areThresholdsEqual, gaitThresholdsSchema } from '../gait/thresholdRules';
 import type { GaitSpan, RideInputs } from '../ride/rideInputs';
 import type { TimeRange } from '../time/duration';
@@ -9,9 +10,9 @@ export function getRideEdits({ relabels, thresholds, trimRange }: RideInputs): R
   return { relabels, thresholds, trimRange };
 }
 
-/** No relabels and no trim, with the thresholds of `inputs`. */
-export function getDetectedEdits({ thresholds, recordingRange }: RideInputs): RideEdits {
-  return { relabels: [], thresholds, trimRange: recordingRange };
+/** No relabels and no trim, with the thresholds that the ride was recorded with. */
+export function getDetectedEdits(recordingRange: TimeRange, originalThresholds: GaitThresholds): RideEdits {
+  return { relabels: [], thresholds: originalThresholds, trimRange: recordingRange };
 }
 
 export function areRangesEqual(first: TimeRange, second: TimeRange): boolean {

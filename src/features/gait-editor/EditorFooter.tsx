@@ -44,7 +44,7 @@ export function EditorFooter({
       <ConfirmSheet
         isOpen={isConfirming}
         title="Reset to detected?"
-        message="This clears your relabelling, the trim and any unsaved speeds. Gait buttons you pressed in the saddle stay."
+        message="This clears your relabelling and trim, and brings back the speeds this ride was recorded with. Gait buttons you pressed in the saddle stay."
         confirmLabel="Reset"
         cancelLabel="Keep my changes"
         onConfirm={resetEdits}

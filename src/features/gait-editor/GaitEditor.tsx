@@ -13,6 +13,7 @@ import { FormScreen } from '../common/FormScreen';
 import { useAction } from '../common/useAction';
 import { EditorFooter } from './EditorFooter';
 import { EditorMap } from './EditorMap';
+import { RelabelButtons } from './relabel/RelabelButtons';
 import { RelabelPanel } from './relabel/RelabelPanel';
 import { resolveSelection } from './relabel/selection';
 import { LearnButton } from './speeds/LearnButton';
@@ -32,7 +33,13 @@ interface GaitEditorProps extends EditableRide {
   hasSuggestedTrim: boolean;
 }
 
-export function GaitEditor({ ride, inputs, initialMode, hasSuggestedTrim }: GaitEditorProps): ReactNode {
+export function GaitEditor({
+  ride,
+  inputs,
+  originalThresholds,
+  initialMode,
+  hasSuggestedTrim,
+}: GaitEditorProps): ReactNode {
   const { rideEditor } = useServices();
   const showToast = useToast();
   const horse = useStable().horses.find(({ id }) => id === ride.horseId);
@@ -68,7 +75,17 @@ export function GaitEditor({ ride, inputs, initialMode, hasSuggestedTrim }: Gait
       saveError={save.error && SAVE_FAILURE_MESSAGE}
       isComplete={save.isSuccess}
       onSave={save.runAction}
-      footer={<EditorFooter draft={draft} detectedEdits={getDetectedEdits(inputs)} />}
+      footer={
+        <>
+          {mode === 'relabel' && (
+            <RelabelButtons draft={draft} selection={selection} onSelect={setChosenRange} />
+          )}
+          <EditorFooter
+            draft={draft}
+            detectedEdits={getDetectedEdits(inputs.recordingRange, originalThresholds)}
+          />
+        </>
+      }
     >
       <SegmentedControl label="Editing tool" options={modeOptions} value={mode} onChange={setMode} />
       {hasTrack && (

@@ -22,6 +22,7 @@ const SIDE_INSET = HANDLE_SIZE / 2;
 const HANDLE_OVERLAP = 6;
 const KNOB_WIDTH = 18;
 const LINE_WIDTH = 2;
+const MIN_BOX_GAP = 2;
 
 export const RANGE_BOUNDS: readonly RangeBound[] = ['startTimestampMs', 'endTimestampMs'];
 export const BOUND_LABELS: Record<RangeBound, string> = { startTimestampMs: 'Start', endTimestampMs: 'End' };
@@ -58,7 +59,7 @@ export function RangeTimeline({
 
   /** The left edge of a box centered on `bound`, moved outwards as far as keeps it off the other bound's box. */
   function getBoxLeft(bound: RangeBound, boxWidth: number): number {
-    const offset = Math.max(boxWidth - rangeWidth, 0) / 2;
+    const offset = Math.max(boxWidth + MIN_BOX_GAP - rangeWidth, 0) / 2;
     return (
       SIDE_INSET + scale.getX(range[bound]) - boxWidth / 2 + (bound === 'startTimestampMs' ? -offset : offset)
     );

@@ -1,14 +1,26 @@
-import { flushBackgroundWork, playSteadyTrack, startTestRide } from '../../../test/builders/startTestRide';
+import { buildFix } from '../../../test/builders/buildFix';
+import { flushBackgroundWork, startTestRide } from '../../../test/builders/startTestRide';
 import { createTestServices } from '../../../test/createTestServices';
 
+/** Reports `speedMps` every 5 s, in one batch. */
+async function playSpeed({ recorder, clock }, { speedMps, durationSec }) {
+  const fixes = Array.from({ length: durationSec / 5 }, (_, index) =>
+    buildFix({ timestampMs: clock.getTimeMs() + (index + 1) * 5000, speedMps }),
+  );
+  await recorder.restoreOpenRide();
+  clock.advanceTimeMs(durationSec * 1000);
+  await recorder.recordLocations(fixes);
+  await flushBackgroundWork();
+}
+
 function playHalt(ride, durationMin) {
-  return playSteadyTrack(ride, { speedMps: 0, durationSec: durationMin * 60 });
+  return playSpeed(ride, { speedMps: 0, durationSec: durationMin * 60 });
 }
 
 /** Rides for a minute, then stands still for 16. */
 async function startRemindedRide() {
   const ride = await startTestRide();
-  await playSteadyTrack(ride, { speedMps: 3, durationSec: 60 });
+  await playSpeed(ride, { speedMps: 3, durationSec: 60 });
   await playHalt(ride, 16);
   return ride;
 }
@@ -55,7 +67,7 @@ test('notifies for a later halt', async () => {
   const ride = await startRemindedRide();
   ride.notifier.deliveredNotifications = [];
 
-  await playSteadyTrack(ride, { speedMps: 3, durationSec: 60 });
+  await playSpeed(ride, { speedMps: 3, durationSec: 60 });
   await playHalt(ride, 16);
 
   expect(ride.notifier.deliveredNotifications).toHaveLength(1);
@@ -65,7 +77,7 @@ test('keeps counting through a few steps', async () => {
   const ride = await startTestRide();
 
   await playHalt(ride, 8);
-  await playSteadyTrack(ride, { speedMps: 1.4, durationSec: 10 });
+  await playSpeed(ride, { speedMps: 1.4, durationSec: 10 });
   await playHalt(ride, 8);
 
   expect(ride.notifier.deliveredNotifications).toHaveLength(1);

@@ -1,18 +1,14 @@
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { summarizeRange } from '@/domain/editing/rangeSummary';
-import { addRelabel } from '@/domain/editing/rideEdits';
-import type { Gait } from '@/domain/gait/gait';
 import { MS_PER_SECOND, type TimeRange } from '@/domain/time/duration';
 import { Button } from '@/ui/controls/Button';
-import { GaitButtons } from '@/ui/gait/GaitButtons';
 import { Text } from '@/ui/Text';
-import { SPACING, TOUCH_TARGET } from '@/ui/theme/tokens';
+import { TOUCH_TARGET } from '@/ui/theme/tokens';
 
-import { useServices } from '../../common/AppEnvironment';
 import { RangeEditor } from '../RangeEditor';
 import type { RideDraft } from '../useRideDraft';
 import { findSegmentAt, getZoomRange } from './selection';
@@ -26,7 +22,6 @@ interface RelabelPanelProps {
 }
 
 export function RelabelPanel({ draft, selection, isGpsExpected, onSelect }: RelabelPanelProps): ReactNode {
-  const { haptics } = useServices().context;
   const { segments } = draft.analysis;
   const [zoomRange, setZoomRange] = useState<TimeRange | null>(null);
   const summary = summarizeRange(draft.analysis, selection);
@@ -45,13 +40,6 @@ export function RelabelPanel({ draft, selection, isGpsExpected, onSelect }: Rela
         range.endTimestampMs > zoomRange.endTimestampMs + MS_PER_SECOND);
     if (isOutOfView) selectAndCenter(range);
     else onSelect(range);
-  }
-
-  function relabelSelection(gait: Gait): void {
-    // The default selection is the first segment, which would grow when it merges with its neighbor.
-    onSelect(selection);
-    draft.changeEdits({ relabels: addRelabel(draft.edits.relabels, { ...selection, gait }) });
-    haptics.playFeedback('selection');
   }
 
   return (
@@ -89,15 +77,6 @@ export function RelabelPanel({ draft, selection, isGpsExpected, onSelect }: Rela
         isGpsExpected={isGpsExpected}
         onSelect={selectAndCenter}
       />
-      <View style={styles.gaits}>
-        <Text variant="label" color="textSecondary">
-          This part was
-        </Text>
-        <GaitButtons
-          selectedGait={summary.gait === 'unknown' ? null : summary.gait}
-          onSelect={relabelSelection}
-        />
-      </View>
     </>
   );
 }
@@ -105,5 +84,4 @@ export function RelabelPanel({ draft, selection, isGpsExpected, onSelect }: Rela
 const styles = StyleSheet.create({
   hint: { flexShrink: 1 },
   zoom: { minHeight: TOUCH_TARGET.compact, gap: 6 },
-  gaits: { gap: SPACING.sm },
 });

@@ -4,6 +4,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { collectLabeledSpeeds } from '@/domain/editing/labeledSpeeds';
 import { suggestThresholds } from '@/domain/editing/suggestThresholds';
 import { Button } from '@/ui/controls/Button';
+import { Banner } from '@/ui/feedback/Banner';
 import { ConfirmSheet } from '@/ui/sheet/ConfirmSheet';
 
 import type { RideDraft } from '../useRideDraft';
@@ -28,6 +29,9 @@ export function LearnButton({ draft, onApply }: LearnButtonProps): ReactNode {
 
   const currentPercent = Math.round(suggestion.currentAgreement * 100);
   const suggestedPercent = Math.round(suggestion.suggestedAgreement * 100);
+  const hasEveryGait = [labeledSpeeds.walk, labeledSpeeds.trot, labeledSpeeds.canter].every(
+    ({ length }) => length > 0,
+  );
   return (
     <>
       <Button
@@ -39,7 +43,7 @@ export function LearnButton({ draft, onApply }: LearnButtonProps): ReactNode {
       />
       <ConfirmSheet
         isOpen={isOpen}
-        title="Learn from your corrections"
+        title="Better speeds found"
         message={`These speeds match ${suggestedPercent}% of the riding you labelled. The current ones match ${currentPercent}%.`}
         confirmLabel="Use these speeds"
         cancelLabel="Not now"
@@ -50,6 +54,7 @@ export function LearnButton({ draft, onApply }: LearnButtonProps): ReactNode {
           onApply();
         }}
       >
+        {!hasEveryGait && <Banner message="For the best fit, label one walk, one trot and one canter." />}
         <SuggestionTable draft={draft} suggestedThresholds={suggestion.thresholds} />
       </ConfirmSheet>
     </>

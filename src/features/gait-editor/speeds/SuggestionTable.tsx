@@ -48,9 +48,9 @@ export function SuggestionTable({ draft, suggestedThresholds }: SuggestionTableP
           </Text>
           <View style={styles.changes}>
             <ValueChange
-              label={`${getGaitLabel(gait)} speed`}
-              before={`from ${formatSpeed(inputs.thresholds[thresholdName])}`}
-              after={`from ${formatSpeed(suggestedThresholds[thresholdName])}`}
+              label={`${getGaitLabel(gait)} from`}
+              before={formatSpeed(inputs.thresholds[thresholdName])}
+              after={formatSpeed(suggestedThresholds[thresholdName])}
             />
             <ValueChange
               label={`${getGaitLabel(gait)} time`}

@@ -1,0 +1,51 @@
+import { sql } from 'kysely';
+
+import type { GaitThresholds } from '@/domain/gait/gait';
+
+import type { Database } from './createDatabase';
+
+/** The thresholds that the ride was recorded or imported with. */
+export function selectOriginalThresholds(database: Database, rideKey: number): Promise<GaitThresholds> {
+  return database
+    .selectFrom('rides')
+    .select(({ fn }) => [
+      fn.coalesce('originalHaltMaxSpeedMps', 'haltMaxSpeedMps').as('haltMaxSpeedMps'),
+      fn.coalesce('originalWalkMaxSpeedMps', 'walkMaxSpeedMps').as('walkMaxSpeedMps'),
+      fn.coalesce('originalTrotMaxSpeedMps', 'trotMaxSpeedMps').as('trotMaxSpeedMps'),
+    ])
+    .where('rideKey', '=', rideKey)
+    .executeTakeFirstOrThrow();
+}
+
+export async function updateOriginalThresholds(
+  database: Database,
+  rideKey: number,
+  thresholds: GaitThresholds,
+): Promise<void> {
+  await database
+    .updateTable('rides')
+    .set({
+      originalHaltMaxSpeedMps: thresholds.haltMaxSpeedMps,
+      originalWalkMaxSpeedMps: thresholds.walkMaxSpeedMps,
+      originalTrotMaxSpeedMps: thresholds.trotMaxSpeedMps,
+    })
+    .where('rideKey', '=', rideKey)
+    .execute();
+}
+
+/** Recomputes the average and maximum from the unpaused samples in the trim range. A ride without samples is unchanged. */
+export async function updateHeartRateTotals(database: Database, rideKey: number): Promise<void> {
+  await sql`
+    update rides set (averageHeartRateBpm, maxHeartRateBpm) = (
+      select round(avg(heartRateBpm)), max(heartRateBpm) from heartRateSamples as sample
+      where sample.rideKey = rides.rideKey
+        and sample.timestampMs between rides.startTimestampMs and rides.endTimestampMs
+        and not exists (
+          select 1 from ridePauses as pause
+          where pause.rideKey = rides.rideKey
+            and sample.timestampMs > pause.startTimestampMs and sample.timestampMs < pause.endTimestampMs
+        )
+    )
+    where rideKey = ${rideKey} and exists (select 1 from heartRateSamples where rideKey = ${rideKey})
+  `.execute(database);
+}
