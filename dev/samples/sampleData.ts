@@ -10,6 +10,7 @@ import type { ServiceContext } from '@/services/ServiceContext';
 
 import { insertSampleRide } from './insertSampleRide';
 import { planSampleRides } from './planSampleRides';
+import { insertSampleLessons } from './sampleLessons';
 import { SAMPLE_STABLE_ITEMS } from './sampleStable';
 
 /** The start of the UUID of every sample row, which tells it from what the rider entered. */
@@ -68,10 +69,24 @@ export async function loadSampleData(
   changeNotifier.publishChange(...DATA_TOPICS);
 }
 
+export async function loadSampleLessons({ database, clock, changeNotifier }: ServiceContext): Promise<void> {
+  const nowMs = clock.getTimeMs();
+  await database.transaction().execute(async (transaction) => {
+    await insertSampleLessons(
+      transaction,
+      nowMs,
+      await insertSampleStable(transaction, nowMs),
+      createSampleId,
+    );
+  });
+  changeNotifier.publishChange('stable', 'lessons');
+}
+
 /** Keeps the rider's own rides and lessons, and the sample items that they use. */
 export async function clearSampleData({ database, changeNotifier }: ServiceContext): Promise<void> {
   await database.transaction().execute(async (transaction) => {
     await deleteSampleRides(transaction);
+    await transaction.deleteFrom('lessons').where('id', 'like', `${SAMPLE_ID_PREFIX}%`).execute();
     for (const [index, { kind }] of SAMPLE_STABLE_ITEMS.entries()) {
       const { rideCount, lessonCount } = await selectItemUsage(transaction, kind, createSampleId(index));
       if (rideCount + lessonCount === 0) await deleteStableItem(transaction, kind, createSampleId(index));

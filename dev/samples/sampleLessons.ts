@@ -22,7 +22,9 @@ export async function insertSampleLessons(
 ): Promise<void> {
   let lessonCount = 0;
   for (const [slotIndex, { dayOffset, hours, minutes, names, durationMin }] of WEEKLY_SLOTS.entries()) {
-    const [horseId = null, instructorId = null, disciplineId = null] = names.map((name) => idsByName.get(name));
+    const [horseId = null, instructorId = null, disciplineId = null] = names.map((name) =>
+      idsByName.get(name),
+    );
     const currentStart = set(addDays(nowMs, dayOffset), { hours, minutes, seconds: 0, milliseconds: 0 });
     for (let weekOffset = -PAST_WEEK_COUNT; weekOffset < UPCOMING_WEEK_COUNT; weekOffset++) {
       const lesson: Lesson = {

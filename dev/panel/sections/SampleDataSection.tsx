@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { clearSampleData, loadSampleData } from '../../samples/sampleData';
+import { clearSampleData, loadSampleData, loadSampleLessons } from '../../samples/sampleData';
 import { PanelButton } from '../PanelButton';
 import { usePanel } from '../PanelContext';
 import { PanelSection } from '../PanelSection';
@@ -10,6 +10,7 @@ export function SampleDataSection(): ReactElement {
   return (
     <PanelSection title="Sample data">
       <PanelButton label="Load a year of rides" onPress={() => loadSampleData(context)} />
+      <PanelButton label="Load ten years of lessons" onPress={() => loadSampleLessons(context)} />
       <PanelButton label="Clear samples" onPress={() => clearSampleData(context)} />
     </PanelSection>
   );
