@@ -1,5 +1,8 @@
+import { Platform } from 'react-native';
+
 import { ClimateWeatherSource } from '@/adapters/climate/ClimateWeatherSource';
 import { ConsoleLogger } from '@/adapters/ConsoleLogger';
+import { ExpoFileExchange } from '@/adapters/ExpoFileExchange';
 import { ExpoIdGenerator } from '@/adapters/ExpoIdGenerator';
 import { ExpoLocaleSource } from '@/adapters/ExpoLocaleSource';
 import { ExpoPhotoPicker } from '@/adapters/ExpoPhotoPicker';
@@ -8,6 +11,7 @@ import type { TimeRange } from '@/domain/time/duration';
 import { createServices, type Services } from '@/services/createServices';
 
 import { createFakeDevice, type FakeDevice } from '../fakes/createFakeDevice';
+import { BrowserFileExchange } from './BrowserFileExchange';
 import { FaultyWeatherSource } from './FaultyWeatherSource';
 import { GpsPlayback } from './GpsPlayback';
 import { PreviewStorage } from './PreviewStorage';
@@ -72,6 +76,7 @@ export function createPreview(): Preview {
   const services = createServices({
     ...device,
     clock: time.clock,
+    fileExchange: Platform.OS === 'web' ? new BrowserFileExchange() : new ExpoFileExchange(),
     idGenerator: new ExpoIdGenerator(),
     localeSource: new ExpoLocaleSource(),
     logger: new ConsoleLogger(),

@@ -13,7 +13,7 @@ async function openTestConnection() {
 test('opens the file without the shared connection cache', async () => {
   await openTestConnection();
 
-  expect(openDatabaseAsync).toHaveBeenLastCalledWith('rides.db', { useNewConnection: true });
+  expect(openDatabaseAsync).toHaveBeenLastCalledWith('rides.db', { useNewConnection: true }, undefined);
 });
 
 test('binds the parameters of a query and returns its rows', async () => {

@@ -19,11 +19,19 @@ class ExpoSqliteConnection implements SqliteConnection {
 }
 
 export class ExpoSqliteDriver implements SqliteDriver {
-  constructor(private readonly databaseFileName: string) {}
+  /** `directoryUri` defaults to expo-sqlite's own directory. */
+  constructor(
+    private readonly databaseFileName: string,
+    private readonly directoryUri?: string,
+  ) {}
 
   async openConnection(): Promise<SqliteConnection> {
     // Android shares a cached connection between JS runtimes, and closes it when either one is collected.
-    const database = await openDatabaseAsync(this.databaseFileName, { useNewConnection: true });
+    const database = await openDatabaseAsync(
+      this.databaseFileName,
+      { useNewConnection: true },
+      this.directoryUri,
+    );
     return new ExpoSqliteConnection(database);
   }
 }

@@ -6,6 +6,7 @@ import { ExpoAppInfo } from './ExpoAppInfo';
 import { ExpoAppSwitcherProtection } from './ExpoAppSwitcherProtection';
 import { ExpoAuthenticator } from './ExpoAuthenticator';
 import { ExpoCalendar } from './ExpoCalendar';
+import { ExpoFileExchange } from './ExpoFileExchange';
 import { ExpoHaptics } from './ExpoHaptics';
 import { ExpoIdGenerator } from './ExpoIdGenerator';
 import { ExpoLocaleSource } from './ExpoLocaleSource';
@@ -30,6 +31,7 @@ export function createPhoneAdapters(): Adapters {
     authenticator: new ExpoAuthenticator(),
     calendar: new ExpoCalendar(),
     clock,
+    fileExchange: new ExpoFileExchange(),
     haptics: new ExpoHaptics(logger),
     idGenerator: new ExpoIdGenerator(),
     localeSource: new ExpoLocaleSource(),

@@ -4,6 +4,7 @@ import type { AppSwitcherProtection } from './AppSwitcherProtection';
 import type { Authenticator } from './Authenticator';
 import type { Calendar } from './Calendar';
 import type { Clock } from './Clock';
+import type { FileExchange } from './FileExchange';
 import type { Haptics } from './Haptics';
 import type { IdGenerator } from './IdGenerator';
 import type { LocaleSource } from './LocaleSource';
@@ -23,6 +24,7 @@ export interface Adapters {
   authenticator: Authenticator;
   calendar: Calendar;
   clock: Clock;
+  fileExchange: FileExchange;
   haptics: Haptics;
   idGenerator: IdGenerator;
   localeSource: LocaleSource;

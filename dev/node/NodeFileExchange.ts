@@ -1,0 +1,141 @@
+import { mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { copyFile, open, readFile, rm } from 'node:fs/promises';
+import { basename, join } from 'node:path';
+
+import {
+  FILE_TYPES,
+  type DatabaseFile,
+  type ExportDatabaseFile,
+  type FileExchange,
+  type FileType,
+  type PickedFile,
+} from '@/ports/FileExchange';
+
+import { NodeSqliteDriver } from './NodeSqliteDriver';
+
+export interface SharedFile {
+  name: string;
+  mimeType: string;
+  path: string;
+}
+
+function createDatabaseFile(path: string): DatabaseFile {
+  return {
+    path,
+    openConnection: () => new NodeSqliteDriver(path).openConnection(),
+    deleteFile: () => rm(path, { force: true }),
+  };
+}
+
+async function readFirstBytes(path: string, byteCount: number): Promise<Uint8Array> {
+  const handle = await open(path);
+  try {
+    const { buffer, bytesRead } = await handle.read(Buffer.alloc(byteCount), 0, byteCount, 0);
+    return buffer.subarray(0, bytesRead);
+  } finally {
+    await handle.close();
+  }
+}
+
+/** A document picker and a share sheet on real files under `rootDirectory`, which is created on first use. */
+export class NodeFileExchange implements FileExchange {
+  /** The paths that the next `pickFiles` returns. Empty means that the rider cancels. */
+  selectedPaths: string[] = [];
+  /** The names of the picked files whose content was read or copied. */
+  readonly readFileNames: string[] = [];
+  readonly sharedFiles: SharedFile[] = [];
+  /** When set, writing or copying a file rejects with it. */
+  writeError: Error | null = null;
+  hasPickedCopies = false;
+
+  constructor(private readonly rootDirectory: string) {}
+
+  /** Stores a file outside the app, and adds it to the next choice. */
+  selectFile(name: string, content: string | Uint8Array): string {
+    const path = join(this.createDirectory('documents'), name);
+    writeFileSync(path, content);
+    this.selectedPaths.push(path);
+    return path;
+  }
+
+  readLastSharedFile(): Buffer {
+    const file = this.sharedFiles.at(-1);
+    if (!file) throw new Error('sharedFiles is empty');
+    return readFileSync(file.path);
+  }
+
+  listTemporaryFileNames(): string[] {
+    return ['exports', 'imports'].flatMap((name) => readdirSync(this.createDirectory(name)));
+  }
+
+  async pickFiles({ isMultiple }: { isMultiple: boolean }): Promise<PickedFile[]> {
+    const paths = this.selectedPaths.splice(0);
+    this.hasPickedCopies ||= paths.length > 0;
+    return (isMultiple ? paths : paths.slice(0, 1)).map((path) => this.createPickedFile(path));
+  }
+
+  async deletePickedCopies(): Promise<void> {
+    this.hasPickedCopies = false;
+  }
+
+  async shareText(fileName: string, type: FileType, text: string): Promise<void> {
+    const path = this.reserveFile('exports', fileName);
+    writeFileSync(path, text);
+    this.recordShare(path, type);
+  }
+
+  /** The shared file's content is `imageUri` itself. */
+  shareImage(fileName: string, imageUri: string): Promise<void> {
+    return this.shareText(fileName, FILE_TYPES.png, imageUri);
+  }
+
+  async createExportDatabaseFile(fileName: string): Promise<ExportDatabaseFile> {
+    const path = this.reserveFile('exports', fileName);
+    return { ...createDatabaseFile(path), shareFile: async () => this.recordShare(path, FILE_TYPES.backup) };
+  }
+
+  async deleteTemporaryFiles(): Promise<void> {
+    this.deleteDirectory('exports');
+    this.deleteDirectory('imports');
+    await this.deletePickedCopies();
+  }
+
+  private createPickedFile(path: string): PickedFile {
+    const name = basename(path);
+    return {
+      name,
+      sizeBytes: statSync(path).size,
+      readText: () => {
+        this.readFileNames.push(name);
+        return readFile(path, 'utf8');
+      },
+      readFirstBytes: (byteCount) => readFirstBytes(path, byteCount),
+      copyToDatabaseFile: async () => {
+        this.readFileNames.push(name);
+        const copyPath = this.reserveFile('imports', 'import.db');
+        await copyFile(path, copyPath);
+        return createDatabaseFile(copyPath);
+      },
+    };
+  }
+
+  private recordShare(path: string, { mimeType }: FileType): void {
+    this.sharedFiles.push({ name: basename(path), mimeType, path });
+  }
+
+  private reserveFile(directoryName: string, fileName: string): string {
+    if (this.writeError) throw this.writeError;
+    this.deleteDirectory(directoryName);
+    return join(this.createDirectory(directoryName), fileName);
+  }
+
+  private createDirectory(directoryName: string): string {
+    const directory = join(this.rootDirectory, directoryName);
+    mkdirSync(directory, { recursive: true });
+    return directory;
+  }
+
+  private deleteDirectory(directoryName: string): void {
+    rmSync(join(this.rootDirectory, directoryName), { recursive: true, force: true });
+  }
+}

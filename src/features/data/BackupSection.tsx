@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import { Section } from '@/ui/layout/Section';
+
+export function BackupSection(): ReactNode {
+  return <Section label="Backup" />;
+}
