@@ -112,7 +112,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     gap: SPACING.sm,
     height: READOUT_HEIGHT + PLOT_HEIGHT + LABEL_HEIGHT,
-    marginTop: -SPACING.sm,
   },
   columns: { flex: 1, flexDirection: 'row' },
   grid: {
