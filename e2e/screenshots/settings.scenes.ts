@@ -24,3 +24,23 @@ test('settings', async ({ app, panel, scenes }) => {
   await expect(app.getByText('Canter must start at a higher speed than trot.')).toBeVisible();
   await scenes.captureScene('gait-speeds-invalid');
 });
+
+test('delete all data', async ({ app, panel, scenes }) => {
+  await panel.loadSampleRides();
+  await app.openTab('Settings');
+  await app.pressButton('Delete all data');
+  await expect(app.getByText(/^\d+ rides$/)).toBeVisible();
+  await scenes.captureScene('delete-all', { includeSmall: true });
+  await app.fillField('Type DELETE to confirm', 'DELETE');
+  await scenes.captureScene('delete-all-confirmed');
+  await app.pressButton('Delete everything');
+  await expect(app.getByText('All your data has been deleted')).toBeVisible();
+  await scenes.captureScene('deleted');
+
+  await app.openRoute('/start');
+  await app.pressButton(/^Start/);
+  await expect(app.getByRole('button', 'Pause')).toBeVisible();
+  await app.openRoute('/settings/delete-all');
+  await expect(app.getByText('Finish your ride first')).toBeVisible();
+  await scenes.captureScene('delete-all-during-ride');
+});

@@ -24,15 +24,21 @@ async function deleteRows(transaction: Database): Promise<void> {
   await transaction.deleteFrom('settings').where('name', 'not in', KEPT_SETTING_NAMES).execute();
 }
 
-/** Empties the tables that the file itself lists, in one transaction. Rejects with `OpenRideError` during a ride. */
+/**
+ * Empties the tables that the file itself lists, in one transaction. Their bytes remain until `compactDatabase`.
+ * Rejects with `OpenRideError` during a ride.
+ */
 export async function deleteAllRows(database: Database): Promise<void> {
   await database.connection().execute(async (connection) => {
     // Without foreign keys the order of tables is free, and SQLite frees whole pages instead of single rows.
     await sql`PRAGMA foreign_keys = OFF`.execute(connection);
+    // Overwriting would put a zeroed copy of every page in the log, which is slow and needs as much free space again.
+    await sql`PRAGMA secure_delete = OFF`.execute(connection);
     try {
       await connection.transaction().execute(deleteRows);
     } finally {
       await sql`PRAGMA foreign_keys = ON`.execute(connection);
+      await sql`PRAGMA secure_delete = ON`.execute(connection);
     }
   });
 }

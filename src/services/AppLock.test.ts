@@ -105,6 +105,20 @@ test('stays locked when the prompt rejects', async () => {
   expect(appLock.state.getSnapshot()).toEqual({ phase: 'locked', attempt: 'failed' });
 });
 
+test('allows another attempt after a prompt that never answers', async () => {
+  const { appLock, authenticator, clock } = createTestServices();
+  const promptOpened = new Promise<void>((resolve) => {
+    authenticator.onPrompt = () => new Promise(() => resolve());
+  });
+  const unlocking = appLock.unlockApp();
+  await promptOpened;
+
+  clock.advanceTimeMs(180_000);
+  await unlocking;
+
+  expect(appLock.state.getSnapshot()).toEqual({ phase: 'locked', attempt: 'failed' });
+});
+
 test('unlocks with the passcode when the setting cannot be written', async () => {
   const { appLock, authenticator, sqliteDriver } = createTestServices();
   authenticator.enrollment = 'passcode';

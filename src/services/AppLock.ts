@@ -1,10 +1,15 @@
 import { hasLockTimeoutExpired, type ClockReading } from '@/domain/lock/lockTimeout';
+import { MS_PER_MINUTE } from '@/domain/time/duration';
 import type { AppLifecycleState } from '@/ports/AppLifecycle';
 import type { AuthenticationResult } from '@/ports/Authenticator';
 
+import { applyTimeout } from './applyTimeout';
 import type { ServiceContext } from './ServiceContext';
 import type { SettingsService } from './SettingsService';
 import { SnapshotStore, type SnapshotSource } from './SnapshotStore';
+
+/** A prompt that never answers must not disable the Unlock button for good. */
+const PROMPT_TIMEOUT_MS = 3 * MS_PER_MINUTE;
 
 export type LockState =
   | { phase: 'unlocked' }
@@ -66,11 +71,11 @@ export class AppLock {
 
   /** A phone without a passcode has nothing to check against, which counts as a success. */
   private async authenticateRider(promptMessage: string): Promise<AuthenticationResult> {
-    const { authenticator } = this.context;
+    const { authenticator, clock } = this.context;
     if ((await authenticator.getEnrollment()) === 'none') return 'success';
     this.isPromptOpen = true;
     try {
-      return await authenticator.authenticateRider(promptMessage);
+      return await applyTimeout(authenticator.authenticateRider(promptMessage), PROMPT_TIMEOUT_MS, clock);
     } finally {
       this.isPromptOpen = false;
     }

@@ -5,7 +5,6 @@ import {
   selectRecordCounts,
   type RecordCounts,
 } from '@/database/eraseDatabase';
-import { truncateWriteAheadLog } from '@/database/truncateWriteAheadLog';
 
 import { DATA_TOPICS } from './ChangeNotifier';
 import type { LessonScheduler } from './lessons/LessonScheduler';
@@ -33,9 +32,8 @@ export class DataEraser {
     await deleteAllRows(database);
     changeNotifier.publishChange(...DATA_TOPICS);
     // Before the calendar, which can be slow, so that ending the process early leaves no content behind.
-    await truncateWriteAheadLog(database);
-    await this.lessonScheduler.reconcileSchedule();
     await compactDatabase(database);
+    await this.lessonScheduler.reconcileSchedule();
     return { leftoverEventCount: (await selectCalendarEventLinks(database)).length };
   }
 }

@@ -69,7 +69,7 @@ export function LockScreen({ state }: { state: LockState }): ReactNode {
         message={
           hasOpenRide
             ? 'The lock doesn’t interrupt your ride. Unlock to get back to it.'
-            : 'Unlock with your face, fingerprint or passcode.'
+            : 'Use your face, fingerprint or passcode to see your rides.'
         }
       />
     </Screen>

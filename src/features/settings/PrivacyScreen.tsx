@@ -38,12 +38,12 @@ export function PrivacyScreen(): ReactNode {
           <ListRow
             icon={CloudUpload}
             title="An iPhone’s own backup"
-            subtitle="An iCloud or computer backup includes your log. Android’s automatic backup doesn’t."
+            subtitle="An iCloud or computer backup includes your log. Android’s doesn’t."
           />
           <ListRow
             icon={Share}
             title="Files that you share"
-            subtitle="An export goes only where you send it. A route can show where you keep your horse."
+            subtitle="An export goes only where you send it. Its route can reveal your yard."
           />
         </ListCard>
       </Section>

@@ -47,7 +47,7 @@ export function PrivacySection(): ReactNode {
       {result === 'failed' && (
         <Banner
           tone="error"
-          message={`You weren’t recognised. ${unchangedText}`}
+          title="You weren’t recognised" message={unchangedText}
           onDismiss={() => setResult(null)}
         />
       )}

@@ -11,7 +11,8 @@ import { useTheme } from '@/ui/theme/useTheme';
 
 import { getBandFraction } from './bandScale';
 
-const MIN_LABELED_WIDTH = 48;
+/** A generous estimate, which decides whether a gait's name fits its block. */
+const CHARACTER_WIDTH = 9;
 const HEIGHT_RATIO_BY_GAIT: Record<Gait, number> = { halt: 0.32, walk: 0.54, trot: 0.77, canter: 1 };
 
 interface ThresholdBandProps {
@@ -31,17 +32,18 @@ export function ThresholdBand({ thresholds, isStepped = false }: ThresholdBandPr
       {GAITS.map((gait, index) => {
         const widthFraction = (edgeFractions[index + 1] ?? 1) - (edgeFractions[index] ?? 0);
         const heightRatio = isStepped ? HEIGHT_RATIO_BY_GAIT[gait] : 1;
+        const label = getGaitLabel(gait);
         return (
           <View key={gait} style={{ width: `${widthFraction * 100}%`, height: `${heightRatio * 100}%` }}>
             <View style={[styles.block, { backgroundColor: gaitColors[gait] }]}>
-              {widthFraction * width >= MIN_LABELED_WIDTH && (
+              {widthFraction * width >= label.length * CHARACTER_WIDTH && (
                 <Text
                   variant="caption"
                   numberOfLines={1}
-                  selectable={false}
+                  selectable={false} maxFontSizeMultiplier={1.1}
                   style={[styles.label, { color: onGaitColors[gait] }]}
                 >
-                  {getGaitLabel(gait)}
+                  {label}
                 </Text>
               )}
             </View>

@@ -2,7 +2,7 @@ import type { Gait, GaitThresholds } from '@/domain/gait/gait';
 import { THRESHOLD_NAMES, type ThresholdName } from '@/domain/gait/thresholdRules';
 
 /** Above the highest threshold, so that canter always has some width. */
-const BAND_MAX_SPEED_MPS = 12;
+const BAND_MAX_SPEED_MPS = 11;
 
 /** The gait that starts at each threshold. */
 export const GAIT_BY_THRESHOLD: Record<ThresholdName, Gait> = {
