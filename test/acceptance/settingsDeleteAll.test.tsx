@@ -152,7 +152,11 @@ describe('the deletion', () => {
 
     await dataEraser.deleteAllData();
 
-    expect(await settings.getSettings()).toMatchObject({ isPremium: true, isLockEnabled: true, distanceUnit: 'km' });
+    expect(await settings.getSettings()).toMatchObject({
+      isPremium: true,
+      isLockEnabled: true,
+      distanceUnit: 'km',
+    });
   });
 
   test('rejects while a ride is open', async () => {

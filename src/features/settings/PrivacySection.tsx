@@ -47,7 +47,8 @@ export function PrivacySection(): ReactNode {
       {result === 'failed' && (
         <Banner
           tone="error"
-          title="You weren’t recognised" message={unchangedText}
+          title="You weren’t recognised"
+          message={unchangedText}
           onDismiss={() => setResult(null)}
         />
       )}

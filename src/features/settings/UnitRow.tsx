@@ -17,7 +17,11 @@ interface UnitRowProps<Unit> {
   onChange: (unit: Unit) => void;
 }
 
-export function UnitRow<Unit extends string>({ icon, title, ...controlProps }: UnitRowProps<Unit>): ReactNode {
+export function UnitRow<Unit extends string>({
+  icon,
+  title,
+  ...controlProps
+}: UnitRowProps<Unit>): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const isInline = width / fontScale >= MIN_INLINE_WIDTH;
   const control = (

@@ -34,9 +34,21 @@ export function UnitsSection(): ReactNode {
   return (
     <Section label="Units">
       <ListCard>
-<UnitRow icon={Ruler} title="Distance" options={DISTANCE_OPTIONS} value={distanceUnit} onChange={(unit) => update.mutate({ distanceUnit: unit })} />
-<UnitRow icon={Thermometer} title="Temperature" options={TEMPERATURE_OPTIONS} value={temperatureUnit} onChange={(unit) => update.mutate({ temperatureUnit: unit })} />
-</ListCard>
+        <UnitRow
+          icon={Ruler}
+          title="Distance"
+          options={DISTANCE_OPTIONS}
+          value={distanceUnit}
+          onChange={(unit) => update.mutate({ distanceUnit: unit })}
+        />
+        <UnitRow
+          icon={Thermometer}
+          title="Temperature"
+          options={TEMPERATURE_OPTIONS}
+          value={temperatureUnit}
+          onChange={(unit) => update.mutate({ temperatureUnit: unit })}
+        />
+      </ListCard>
       {update.error && <Banner tone="error" message={SAVE_FAILURE_MESSAGE} />}
     </Section>
   );

@@ -15,6 +15,8 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   /** Keeps `label` for screen readers only. */
   isLabelHidden?: boolean;
   error?: string;
+  /** Marks the field but omits the message, for a narrow field whose caller shows a `FieldError`. */
+  isErrorTextHidden?: boolean;
   /** Shown under the field while there is no `error`. */
   hint?: string;
   unit?: string;
@@ -29,6 +31,7 @@ export function TextField({
   label,
   isLabelHidden = false,
   error,
+  isErrorTextHidden = false,
   hint,
   unit,
   icon,
@@ -71,7 +74,7 @@ export function TextField({
         {unit !== undefined && <Text color="textSecondary">{unit}</Text>}
         {trailing && <View style={styles.trailing}>{trailing}</View>}
       </View>
-      {error ? <FieldError message={error} /> : null}
+      {error && !isErrorTextHidden ? <FieldError message={error} /> : null}
       {!error && hint ? (
         <Text variant="secondary" color="textSecondary">
           {hint}

@@ -40,7 +40,8 @@ export function ThresholdBand({ thresholds, isStepped = false }: ThresholdBandPr
                 <Text
                   variant="caption"
                   numberOfLines={1}
-                  selectable={false} maxFontSizeMultiplier={1.1}
+                  selectable={false}
+                  maxFontSizeMultiplier={1.1}
                   style={[styles.label, { color: onGaitColors[gait] }]}
                 >
                   {label}

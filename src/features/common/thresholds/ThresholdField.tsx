@@ -70,6 +70,8 @@ export function ThresholdField({ control, name }: ThresholdFieldProps): ReactNod
           ref={ref}
           label={label}
           isLabelHidden
+          error={errorMessage}
+          isErrorTextHidden
           unit={formatter.speedUnitLabel}
           inputMode="decimal"
           maxLength={6}
