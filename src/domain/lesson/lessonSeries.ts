@@ -22,8 +22,12 @@ function toWallClockMs(timestampMs: number, timeZone: TimeZone): number {
 /** A local time that occurs twice gives the first instance, and a skipped one the time an hour later. */
 function toTimestampMs(wallClockMs: number, timeZone: TimeZone): number {
   const byEarlierOffsetMs = wallClockMs - timeZone.getUtcOffsetMin(wallClockMs - MS_PER_DAY) * MS_PER_MINUTE;
-  if (toWallClockMs(byEarlierOffsetMs, timeZone) === wallClockMs) return byEarlierOffsetMs;
-  return wallClockMs - timeZone.getUtcOffsetMin(byEarlierOffsetMs) * MS_PER_MINUTE;
+  const byLaterOffsetMs = wallClockMs - timeZone.getUtcOffsetMin(wallClockMs + MS_PER_DAY) * MS_PER_MINUTE;
+  const candidates = [byEarlierOffsetMs, byLaterOffsetMs];
+  return (
+    candidates.find((timestampMs) => toWallClockMs(timestampMs, timeZone) === wallClockMs) ??
+    byEarlierOffsetMs
+  );
 }
 
 function getDayNumber(timestampMs: number, timeZone: TimeZone): number {
