@@ -38,3 +38,26 @@ test('a year of rides', async ({ app, panel, scenes }) => {
   }).toPass({ intervals: [0] });
   await scenes.captureScene('empty-period', { includeSmall: true });
 });
+
+test('past rides over ten years, with long names', async ({ app, scenes }) => {
+  for (const [date, horseName] of [
+    ['2018-05-05', 'Ballyhooly Midsummer Night’s Dream III'],
+    ['2026-08-08', null],
+  ]) {
+    await app.openRoute('/ride/new');
+    if (horseName) {
+      await app.pressButton('Add new horse');
+      await app.fillField('Name', horseName);
+      await app.pressButton('Save');
+      await expect(app.getByRole('radio', horseName)).toBeChecked();
+    }
+    await app.fillField('Date', date);
+    await app.fillField('Length', horseName ? '95' : '40');
+    await app.pressButton('Save');
+    await expect(app.getByText('Weather unavailable')).toBeVisible();
+  }
+  await app.openRoute('/stats');
+  await app.getByRole('radio', 'All').click();
+  await app.pressButton(/^2018:/);
+  await scenes.captureScene('all-by-year', { includeSmall: true });
+});

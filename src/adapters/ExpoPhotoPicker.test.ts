@@ -1,19 +1,32 @@
+import { File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import { ExpoPhotoPicker } from './ExpoPhotoPicker';
 
+jest.mock('expo-file-system', () => ({ File: jest.fn() }));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
 }));
 
+const deletedUris = [];
+
+beforeEach(() => {
+  deletedUris.length = 0;
+  File.mockImplementation((uri) => ({ delete: () => deletedUris.push(uri) }));
+});
+
 function arrangePhoto(width, height) {
   const context = {
     crop: jest.fn().mockReturnThis(),
     resize: jest.fn().mockReturnThis(),
-    renderAsync: async () => ({ width, height, saveAsync: async () => ({ base64: 'anBlZw==' }) }),
+    renderAsync: async () => ({
+      width,
+      height,
+      saveAsync: async () => ({ uri: 'file:///square.jpg', base64: 'anBlZw==' }),
+    }),
   };
   launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets: [{ uri: 'file:///photo.heic' }] });
   ImageManipulator.manipulate.mockReturnValue(context);
@@ -43,4 +56,12 @@ test.each([
   await new ExpoPhotoPicker().pickSquarePhoto(480);
 
   expect(resize).toHaveBeenCalledWith({ width: expectedSizePx, height: expectedSizePx });
+});
+
+test('deletes both cached copies', async () => {
+  arrangePhoto(4032, 3024);
+
+  await new ExpoPhotoPicker().pickSquarePhoto(480);
+
+  expect(deletedUris).toEqual(['file:///square.jpg', 'file:///photo.heic']);
 });

@@ -11,6 +11,8 @@ import { useServices } from '../common/AppEnvironment';
 import { DELETE_FAILURE_MESSAGE } from '../common/failureMessages';
 import { useAction } from '../common/useAction';
 
+const ARCHIVE_HINT = ' To keep the name, archive the horse on its page instead.';
+
 interface DeleteStableItemButtonProps {
   kind: StableItemKind;
   item: StableItem;
@@ -48,7 +50,7 @@ export function DeleteStableItemButton({ kind, item, onDeleted }: DeleteStableIt
         <ConfirmSheet
           isOpen
           title={`Delete ${item.name}?`}
-          message={`${describeUsage(usage, formatter)} This can’t be undone.`}
+          message={`${describeUsage(usage, formatter)} This can’t be undone.${kind === 'horse' && usage.rideCount > 0 ? ARCHIVE_HINT : ''}`}
           confirmLabel="Delete"
           isDestructive
           isBusy={deleteItem.isPending}

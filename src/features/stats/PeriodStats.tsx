@@ -32,7 +32,7 @@ export function PeriodStats({ stats, today, onShowDate }: PeriodStatsProps): Rea
   const measure = totals.distanceM > 0 ? chosenMeasure : 'rideDurationSec';
   const latestDate = getLatestDate(today, rideDateBounds);
   // As a key, it clears the selected bar and the calendar's month when the period changes.
-  const periodKey = `${period.kind}-${period.startDate}`;
+  const periodKey = `${period.kind}/${period.startDate}/${period.endDate}`;
 
   function stepPeriod(direction: -1 | 1): void {
     onShowDate(direction === 1 ? period.endDate : shiftDate(period.startDate, 'day', -1));
