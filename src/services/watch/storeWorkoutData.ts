@@ -1,0 +1,86 @@
+import type { Database } from '@/database/createDatabase';
+import { insertFinishedRide } from '@/database/insertRide';
+import { selectLesson } from '@/database/lessonRepository';
+import { replaceRideRows } from '@/database/replaceRideRows';
+import { updateHeartRateTotals } from '@/database/rideAnalysisRepository';
+import { insertHandledMessage, selectTargetRide, updateRideFromSummary } from '@/database/watchRepository';
+import { DEFAULT_GAIT_THRESHOLDS } from '@/domain/gait/gait';
+import { RECORDED_MAX_GAP_MS } from '@/domain/ride/rideInputs';
+import type { HeartRateSample } from '@/domain/watch/heartRate';
+import type { SummaryMessage } from '@/domain/watch/watchMessage';
+import { isWorkoutMatchingRide } from '@/domain/watch/watchRules';
+
+import type { ServiceContext } from '../ServiceContext';
+
+/** Resolves to whether the sample belongs to the open ride. A sample that belongs to no ride is dropped. */
+export async function storeHeartRateSample(
+  { database, changeNotifier }: ServiceContext,
+  rideId: string | undefined,
+  sample: HeartRateSample,
+): Promise<boolean> {
+  const instant = { startTimestampMs: sample.timestampMs, endTimestampMs: sample.timestampMs + 1 };
+  const ride = await selectTargetRide(database, rideId, instant);
+  if (!ride) return false;
+  await replaceRideRows(database, 'heartRateSamples', ride.rideKey, [sample]);
+  if (ride.endTimestampMs === null) return true;
+
+  // A ride with calories has had its summary, whose figures one late sample must not replace.
+  if (ride.energyKcal === null) await updateHeartRateTotals(database, ride.rideKey);
+  changeNotifier.publishChange('rides', 'tracks');
+  return false;
+}
+
+async function insertTimeOnlyRide(
+  { clock, idGenerator }: ServiceContext,
+  transaction: Database,
+  summary: SummaryMessage,
+): Promise<void> {
+  const { startTimestampMs, endTimestampMs, energyKcal, averageHeartRateBpm, maxHeartRateBpm } = summary;
+  const lesson = summary.lessonId === undefined ? null : await selectLesson(transaction, summary.lessonId);
+  const range = { startTimestampMs, endTimestampMs };
+  await insertFinishedRide(
+    transaction,
+    {
+      id: idGenerator.generateId(),
+      source: 'recorded',
+      utcOffsetMin: clock.getUtcOffsetMin(startTimestampMs),
+      lessonId: lesson?.id,
+      horseId: lesson?.horseId,
+      instructorId: lesson?.instructorId,
+      disciplineId: lesson?.disciplineId,
+      energyKcal,
+      averageHeartRateBpm,
+      maxHeartRateBpm,
+    },
+    {
+      recordingRange: range,
+      trimRange: range,
+      points: [],
+      pauses: [],
+      buttonPresses: [],
+      relabels: [],
+      thresholds: DEFAULT_GAIT_THRESHOLDS,
+      maxGapMs: RECORDED_MAX_GAP_MS,
+    },
+  );
+}
+
+/** Adds the summary to its ride. A workout that never had a ride becomes one; that of a deleted ride is dropped. */
+export async function storeSummary(context: ServiceContext, summary: SummaryMessage): Promise<void> {
+  await context.database.transaction().execute(async (transaction) => {
+    // In the same transaction, so that a crash cannot make the calories count twice.
+    await insertHandledMessage(transaction, summary.messageId, context.clock.getTimeMs());
+    const ride = await selectTargetRide(transaction, summary.rideId, summary);
+    if (!ride) {
+      if (summary.rideId === undefined) await insertTimeOnlyRide(context, transaction, summary);
+      return;
+    }
+    await updateRideFromSummary(transaction, ride, summary);
+    // The watch measured the whole workout, also while out of reach. For any other range, only samples are exact.
+    const { startTimestampMs, endTimestampMs } = ride;
+    if (endTimestampMs !== null && !isWorkoutMatchingRide(summary, { startTimestampMs, endTimestampMs })) {
+      await updateHeartRateTotals(transaction, ride.rideKey);
+    }
+  });
+  context.changeNotifier.publishChange('rides', 'tracks', 'lessons');
+}
