@@ -10,6 +10,7 @@ const adapters = createPhoneAdapters();
 const services = createServices(adapters);
 
 defineLocationTask((fixes) => services.recorder.recordLocations(fixes), adapters.logger);
+void services.watch.sync.startSync();
 
 void preventAutoHideAsync();
 startApp({ services, nativeViews: createPhoneViews(), onReady: hide });

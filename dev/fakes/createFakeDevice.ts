@@ -8,7 +8,9 @@ import { FakeLocaleSource } from './FakeLocaleSource';
 import { FakeLocationSource } from './FakeLocationSource';
 import { FakeNotifier } from './FakeNotifier';
 import { FakePhotoPicker } from './FakePhotoPicker';
+import { FakePremiumStore } from './FakePremiumStore';
 import { FakeSystemSettings } from './FakeSystemSettings';
+import { FakeWatchLink } from './FakeWatchLink';
 
 /** The fakes that the dev entry, the tests and the Node tools have in common. */
 export interface FakeDevice {
@@ -22,7 +24,9 @@ export interface FakeDevice {
   locationSource: FakeLocationSource;
   notifier: FakeNotifier;
   photoPicker: FakePhotoPicker;
+  premiumStore: FakePremiumStore;
   systemSettings: FakeSystemSettings;
+  watchLink: FakeWatchLink;
 }
 
 export function createFakeDevice(): FakeDevice {
@@ -37,6 +41,8 @@ export function createFakeDevice(): FakeDevice {
     locationSource: new FakeLocationSource(),
     notifier: new FakeNotifier(),
     photoPicker: new FakePhotoPicker(),
+    premiumStore: new FakePremiumStore(),
     systemSettings: new FakeSystemSettings(),
+    watchLink: new FakeWatchLink(),
   };
 }

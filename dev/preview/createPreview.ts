@@ -12,6 +12,7 @@ import { createServices, type Services } from '@/services/createServices';
 
 import { createFakeDevice, type FakeDevice } from '../fakes/createFakeDevice';
 import { BrowserFileExchange } from './BrowserFileExchange';
+import { FakeWatch } from '../watch/FakeWatch';
 import { FaultyWeatherSource } from './FaultyWeatherSource';
 import { GpsPlayback } from './GpsPlayback';
 import { PreviewStorage } from './PreviewStorage';
@@ -27,11 +28,12 @@ export interface Preview {
   services: Services;
   storage: PreviewStorage;
   time: PreviewTime;
+  watch: FakeWatch;
   weatherSource: FaultyWeatherSource;
 }
 
 /** Lists the state that a real phone keeps when the app restarts. */
-function persistPhoneState({ device, gps, storage, weatherSource }: Preview): void {
+function persistPhoneState({ device, gps, storage, watch, weatherSource }: Preview): void {
   storage.persistFields('authenticator', device.authenticator, ['enrollment', 'result']);
   storage.persistFields('gps', gps, ['kind', 'seed', 'signal']);
   storage.persistFields('location', device.locationSource, [
@@ -53,6 +55,15 @@ function persistPhoneState({ device, gps, storage, weatherSource }: Preview): vo
     'events',
     'lastEventNumber',
   ]);
+  storage.persistFields('premium', device.premiumStore, ['isEntitled', 'behavior']);
+  storage.persistFields('watch', watch, ['workout', 'status', 'stoppedRideId', 'isHealthAllowed']);
+  storage.persistFields('watchLink', device.watchLink, [
+    'state',
+    'inbox',
+    'lastEntryNumber',
+    'queuedForPhone',
+    'queuedForWatch',
+  ]);
   storage.persistFields('weather', weatherSource, ['isFailing']);
 }
 
@@ -66,6 +77,11 @@ async function deliverFixes({ device, gps, services }: Preview, range: TimeRange
   if (!device.locationSource.areUpdatesStarted) return;
   // Before the recorder has restored its ride, the position is unknown. An empty batch makes it restore.
   await services.recorder.recordLocations(rideStartTimestampMs === null ? [] : fixes);
+}
+
+async function deliverHeartRate({ device, services, watch }: Preview): Promise<void> {
+  watch.emitDueSamples();
+  if (device.watchLink.inbox.length > 0) await services.watch.sync.synchronize();
 }
 
 export function createPreview(): Preview {
@@ -90,10 +106,13 @@ export function createPreview(): Preview {
     services,
     storage,
     time,
+    watch: new FakeWatch(device.watchLink, time.clock, services.context.idGenerator),
     weatherSource,
   };
   persistPhoneState(preview);
   time.addStepListener((range) => deliverFixes(preview, range));
   time.addStepListener((range) => device.notifier.deliverDueReminders(range.endTimestampMs));
+  time.addStepListener(() => deliverHeartRate(preview));
+  void services.watch.sync.startSync();
   return preview;
 }

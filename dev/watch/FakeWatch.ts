@@ -91,7 +91,11 @@ export class FakeWatch implements WatchEndpoint {
 
   private emitSample(workout: Workout): void {
     const timestampMs = workout.lastSampleTimestampMs;
-    const heartRateBpm = getNextHeartRateBpm(workout.heartRateBpm, this.getRide()?.gait ?? 'unknown', timestampMs);
+    const heartRateBpm = getNextHeartRateBpm(
+      workout.heartRateBpm,
+      this.getRide()?.gait ?? 'unknown',
+      timestampMs,
+    );
     workout.heartRateBpm = heartRateBpm;
     workout.sampleCount += 1;
     workout.totalBpm += heartRateBpm;
@@ -124,12 +128,20 @@ export class FakeWatch implements WatchEndpoint {
 
   private endWorkout(): void {
     if (!this.workout) return;
-    const { rideId, lessonId, startTimestampMs, sampleCount, totalBpm, maxHeartRateBpm, energyKcal } = this.workout;
+    const { rideId, lessonId, startTimestampMs, sampleCount, totalBpm, maxHeartRateBpm, energyKcal } =
+      this.workout;
     this.workout = null;
     // The preview's clock can stand still, and a workout cannot have a length of zero.
     const endTimestampMs = Math.max(this.clock.getTimeMs(), startTimestampMs + 1);
-    const figures = sampleCount > 0 && { averageHeartRateBpm: totalBpm / sampleCount, maxHeartRateBpm, energyKcal };
-    this.sendMessage({ type: 'summary', rideId, lessonId, startTimestampMs, endTimestampMs, ...figures }, 'queued');
+    const figures = sampleCount > 0 && {
+      averageHeartRateBpm: totalBpm / sampleCount,
+      maxHeartRateBpm,
+      energyKcal,
+    };
+    this.sendMessage(
+      { type: 'summary', rideId, lessonId, startTimestampMs, endTimestampMs, ...figures },
+      'queued',
+    );
   }
 
   private sendMessage(body: WithoutEnvelope<WatchMessage>, delivery: 'live' | 'queued'): void {

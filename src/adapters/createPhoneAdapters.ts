@@ -14,7 +14,9 @@ import { ExpoNotifier } from './ExpoNotifier';
 import { ExpoPhotoPicker } from './ExpoPhotoPicker';
 import { ExpoSqliteDriver } from './ExpoSqliteDriver';
 import { LinkingSystemSettings } from './LinkingSystemSettings';
+import { LocalPremiumStore } from './LocalPremiumStore';
 import { ExpoLocationSource } from './location/ExpoLocationSource';
+import { NativeWatchLink } from './NativeWatchLink';
 import { ReactNativeAppLifecycle } from './ReactNativeAppLifecycle';
 import { SystemClock } from './SystemClock';
 
@@ -39,8 +41,10 @@ export function createPhoneAdapters(): Adapters {
     logger,
     notifier: new ExpoNotifier(logger),
     photoPicker: new ExpoPhotoPicker(),
+    premiumStore: new LocalPremiumStore(),
     sqliteDriver: new ExpoSqliteDriver(DATABASE_FILE_NAME),
     systemSettings: new LinkingSystemSettings(),
+    watchLink: new NativeWatchLink(),
     weatherSource: new ClimateWeatherSource(clock),
   };
 }

@@ -7,6 +7,7 @@ import type { Database } from './createDatabase';
 import { insertRideRow, type RideDetails } from './insertRide';
 import { replaceRideRows } from './replaceRideRows';
 import { selectRideInputs, storeRideAnalysis } from './rideAnalysisRepository';
+import { updateHeartRateTotals } from './rideEditRepository';
 import { runInTransaction } from './runInTransaction';
 import { insertTrackPoints } from './trackPointRepository';
 
@@ -126,6 +127,7 @@ export function finishOpenRide(
       .execute();
     const inputs = { ...(await selectRideInputs(transaction, rideKey)), ...ranges };
     await storeRideAnalysis(transaction, rideKey, inputs, analyzeRide(inputs));
+    await updateHeartRateTotals(transaction, rideKey);
     await transaction
       .updateTable('rides')
       .set({ state: 'finished' })

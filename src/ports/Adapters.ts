@@ -12,8 +12,10 @@ import type { LocationSource } from './LocationSource';
 import type { Logger } from './Logger';
 import type { Notifier } from './Notifier';
 import type { PhotoPicker } from './PhotoPicker';
+import type { PremiumStore } from './PremiumStore';
 import type { SqliteDriver } from './SqliteDriver';
 import type { SystemSettings } from './SystemSettings';
+import type { WatchLink } from './WatchLink';
 import type { WeatherSource } from './WeatherSource';
 
 /** One implementation of each port. Each entry point builds its own set. */
@@ -32,7 +34,9 @@ export interface Adapters {
   logger: Logger;
   notifier: Notifier;
   photoPicker: PhotoPicker;
+  premiumStore: PremiumStore;
   sqliteDriver: SqliteDriver;
   systemSettings: SystemSettings;
+  watchLink: WatchLink;
   weatherSource: WeatherSource;
 }

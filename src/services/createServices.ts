@@ -8,6 +8,7 @@ import { DiaryService } from './DiaryService';
 import { LessonScheduler } from './lessons/LessonScheduler';
 import { LessonService } from './lessons/LessonService';
 import { PastRideService } from './PastRideService';
+import { PremiumService } from './PremiumService';
 import { RideRecorder } from './recorder/RideRecorder';
 import { RideEditor } from './RideEditor';
 import { RideService } from './RideService';
@@ -15,6 +16,7 @@ import type { ServiceContext } from './ServiceContext';
 import { SettingsService } from './SettingsService';
 import { StableService } from './StableService';
 import { StatsService } from './StatsService';
+import { WatchService } from './watch/WatchService';
 
 export interface Services {
   appLock: AppLock;
@@ -24,12 +26,14 @@ export interface Services {
   pastRides: PastRideService;
   lessons: LessonService;
   lessonScheduler: LessonScheduler;
+  premium: PremiumService;
   recorder: RideRecorder;
   rideEditor: RideEditor;
   rides: RideService;
   settings: SettingsService;
   stable: StableService;
   stats: StatsService;
+  watch: WatchService;
 }
 
 /** Performs no I/O: the first query opens the database. */
@@ -51,6 +55,8 @@ export function createServices(adapters: Adapters): Services {
   const pastRides = new PastRideService(context);
   const stats = new StatsService(context);
   const dataEraser = new DataEraser(context, lessonScheduler);
+  const premium = new PremiumService(context, settings);
+  const watch = new WatchService(context, settings, recorder);
   return {
     appLock,
     context,
@@ -59,11 +65,13 @@ export function createServices(adapters: Adapters): Services {
     pastRides,
     lessons,
     lessonScheduler,
+    premium,
     recorder,
     rideEditor,
     rides,
     settings,
     stable,
     stats,
+    watch,
   };
 }

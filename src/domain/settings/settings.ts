@@ -1,4 +1,5 @@
 import { DEFAULT_GAIT_THRESHOLDS, type GaitThresholds } from '../gait/gait';
+import type { PendingLesson } from '../watch/watchRules';
 
 export type DistanceUnit = 'km' | 'mi';
 export type TemperatureUnit = 'celsius' | 'fahrenheit';
@@ -21,6 +22,7 @@ export interface Settings {
   isLockEnabled: boolean;
   isPremium: boolean;
   isWatchLinked: boolean;
+  pendingLesson: PendingLesson | null;
   lastBackupTimestampMs: number | null;
 }
 
@@ -32,6 +34,7 @@ export function createDefaultSettings(locale: LocalePreferences): Settings {
     isLockEnabled: false,
     isPremium: false,
     isWatchLinked: false,
+    pendingLesson: null,
     lastBackupTimestampMs: null,
   };
 }

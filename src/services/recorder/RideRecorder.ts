@@ -118,6 +118,11 @@ export class RideRecorder {
     });
   }
 
+  /** The open ride's time minus the phone's, which is 0 unless the clock was changed during the ride. */
+  getClockOffsetMs(): number {
+    return this.session?.clock.getOffsetMs() ?? 0;
+  }
+
   /** Publishes the status as of now, without I/O. A write in progress publishes it after its commit instead. */
   refreshStatus(): void {
     if (this.isSaving) return;

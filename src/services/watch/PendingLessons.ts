@@ -51,6 +51,8 @@ export class PendingLessons {
   }
 
   private logFailure(operation: Promise<void>): void {
-    operation.catch((error) => this.context.logger.logError(`Notifier failed for id=${NOTIFICATION_ID}`, error));
+    operation.catch((error) =>
+      this.context.logger.logError(`Notifier failed for id=${NOTIFICATION_ID}`, error),
+    );
   }
 }

@@ -104,7 +104,8 @@ export class WatchSync {
 
     if (message.type === 'summary') {
       await storeSummary(this.context, message);
-      if (message.lessonId === (await this.pendingLessons.getLesson())?.id) await this.pendingLessons.clearLesson();
+      if (message.lessonId === (await this.pendingLessons.getLesson())?.id)
+        await this.pendingLessons.clearLesson();
       return;
     }
     await this.restoreRecorder();

@@ -2,7 +2,7 @@ import type { Database } from '@/database/createDatabase';
 import { insertFinishedRide } from '@/database/insertRide';
 import { selectLesson } from '@/database/lessonRepository';
 import { replaceRideRows } from '@/database/replaceRideRows';
-import { updateHeartRateTotals } from '@/database/rideAnalysisRepository';
+import { updateHeartRateTotals } from '@/database/rideEditRepository';
 import { insertHandledMessage, selectTargetRide, updateRideFromSummary } from '@/database/watchRepository';
 import { DEFAULT_GAIT_THRESHOLDS } from '@/domain/gait/gait';
 import { RECORDED_MAX_GAP_MS } from '@/domain/ride/rideInputs';
