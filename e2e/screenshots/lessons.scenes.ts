@@ -32,12 +32,9 @@ test('first lesson', async ({ app, panel, scenes }) => {
   await expect(app.getByText('Calendar access is off')).toBeVisible();
   await scenes.captureScene('permissions-denied', { includeSmall: true });
 
-  await panel.chooseOption('Notifications', 'Permission', 'Allowed');
-  await panel.chooseOption('Calendar', 'Permission', 'Allowed');
-  await panel.pressButton('Notifications', 'Deliver next reminder');
-  await app.openTab('Rides');
-  await panel.pressButton('Notifications', /^Tap/);
-  await expect(app.getByText(/^Lesson · Tomorrow/)).toBeVisible();
+  await panel.backgroundApp(26 * 60);
+  await expect(app.getByText('Book your next lesson')).toBeVisible();
+  await scenes.captureScene('nothing-upcoming');
 });
 
 test('ten years of lessons', async ({ app, panel, scenes }) => {
@@ -77,4 +74,20 @@ test('ten years of lessons', async ({ app, panel, scenes }) => {
 
   await app.pressButton('Delete lesson');
   await scenes.captureScene('delete-series', { includeSmall: true });
+});
+
+test('long names', async ({ app, scenes }) => {
+  await app.openRoute('/lesson/new');
+  await app.pressButton('Add new horse');
+  await app.fillField('Name', 'Ballinamurra Midnight Serenade the Third');
+  await app.pressButton('Save');
+  await app.pressButton('Add new discipline');
+  await app.fillField('Name', 'Working equitation over poles');
+  await app.pressButton('Save');
+  await expect(app.getByRole('radio', 'Working equitation over poles')).toBeChecked();
+  await app.getByRole('radio', 'Weekly').click();
+  await app.pressButton('Save');
+  await app.openTab('Lessons');
+  await expect(app.getByText('Show 6 more lessons')).toBeVisible();
+  await scenes.captureScene('long-names', { includeSmall: true });
 });

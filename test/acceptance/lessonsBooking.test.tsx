@@ -172,6 +172,18 @@ describe('permissions', () => {
     expect(phone.calendar.events).toHaveLength(1);
   });
 
+  test('a dismissed explanation returns with the next lesson', async () => {
+    const phone = createTestServices();
+    phone.calendar.permissionAnswer = 'denied';
+    await bookLesson(phone);
+    await pressButton('Dismiss');
+
+    await pressButton('Add lesson');
+    await pressButton('Save');
+
+    expect(screen.getByText('Calendar access is off')).toBeOnTheScreen();
+  });
+
   test('a phone without a writable calendar still saves the lesson, and explains', async () => {
     const phone = createTestServices();
     phone.calendar.hasWritableCalendar = false;

@@ -82,6 +82,19 @@ describe('the Start screen is filled in', () => {
     expect(getSelectedNames()).toEqual(LESSON_NAMES);
   });
 
+  test('from a reminder that was tapped while the app was locked', async () => {
+    const { phone } = await createPhoneWithLesson();
+    await phone.settings.updateSettings({ isLockEnabled: true });
+    phone.authenticator.result = 'failed';
+    tapReminder(phone);
+    await renderApp(createTestServices(phone.adapters));
+    phone.authenticator.result = 'success';
+
+    await pressButton('Unlock');
+
+    expect(getSelectedNames()).toEqual(LESSON_NAMES);
+  });
+
   test('from a deep link that launches the app', async () => {
     const { phone, lessonId } = await createPhoneWithLesson();
 

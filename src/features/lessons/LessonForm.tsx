@@ -5,7 +5,9 @@ import { Controller, useForm } from 'react-hook-form';
 import type { Lesson, SeriesScope } from '@/domain/lesson/lesson';
 import { createLessonSchema, type LessonInput } from '@/domain/lesson/lessonSchema';
 import { SwitchRow } from '@/ui/controls/SwitchRow';
+import { useToast } from '@/ui/feedback/Toast';
 import { Card, ListCard } from '@/ui/layout/Card';
+import { SPACING } from '@/ui/theme/tokens';
 
 import { useServices } from '../common/AppEnvironment';
 import { SAVE_FAILURE_MESSAGE } from '../common/failureMessages';
@@ -15,6 +17,7 @@ import { FormTextField } from '../common/FormTextField';
 import { StablePickers } from '../common/pickers/StablePickers';
 import { useAction } from '../common/useAction';
 import { DeleteLessonButton } from './DeleteLessonButton';
+import { PastStartBanner } from './PastStartBanner';
 import { ReminderField } from './ReminderField';
 import { RepeatFields } from './RepeatFields';
 import { SeriesScopeSheet } from './SeriesScopeSheet';
@@ -35,7 +38,11 @@ export function LessonForm({ id, original, initialInput, hasFollowingLessons }: 
     resolver: zodResolver(createLessonSchema({ clock: context.clock, original })),
     defaultValues: initialInput,
   });
-  const save = useAction((scope: SeriesScope) => lessons.saveLesson(id, getValues(), scope));
+  const showToast = useToast();
+  const save = useAction((scope: SeriesScope) => lessons.saveLesson(id, getValues(), scope), {
+    onSuccess: (lessonCount) =>
+      showToast(lessonCount === 1 ? 'Lesson saved' : `${lessonCount} lessons saved`),
+  });
 
   // Several rules span fields, so after a refused save each change validates the whole form.
   const { isSubmitted } = formState;
@@ -74,6 +81,7 @@ export function LessonForm({ id, original, initialInput, hasFollowingLessons }: 
     >
       <Card>
         <FormDateTimeField control={control} name="startTimestampMs" label="Starts" />
+        <PastStartBanner control={control} original={original} />
         <FormTextField
           control={control}
           name="durationText"
@@ -89,24 +97,29 @@ export function LessonForm({ id, original, initialInput, hasFollowingLessons }: 
         name="selection"
         render={({ field }) => <StablePickers selection={field.value} onChange={field.onChange} />}
       />
-      <ReminderField control={control} original={original} />
-      <ListCard>
+      <ReminderField control={control} />
+      <ListCard style={{ marginTop: SPACING.xs }}>
         <Controller
           control={control}
           name="isCalendarEnabled"
           render={({ field }) => (
             <SwitchRow
               title="Add to calendar"
-              subtitle="Kept up to date when you edit the lesson"
+              subtitle="Follows any changes you make"
               value={field.value}
               onChange={field.onChange}
             />
           )}
         />
       </ListCard>
-      <Card>
-        <FormTextField control={control} name="notes" label="Notes" placeholder="Optional" multiline />
-      </Card>
+      <FormTextField
+        control={control}
+        name="notes"
+        label="Notes"
+        placeholder="Optional"
+        multiline
+        style={{ marginTop: SPACING.xs }}
+      />
       {original && (
         <DeleteLessonButton
           lessonId={id}

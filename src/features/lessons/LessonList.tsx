@@ -1,4 +1,5 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useIsFocused, useScrollToTop } from 'expo-router';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import { findNextLesson, isLessonUpcoming, type LessonWithRide } from '@/domain/lesson/lesson';
@@ -8,7 +9,7 @@ import { Section } from '@/ui/layout/Section';
 import { SPACING } from '@/ui/theme/tokens';
 
 import { useCurrentTimeMs } from '../common/useCurrentTimeMs';
-import { buildLessonSections } from './buildLessonSections';
+import { buildLessonSections, type LessonSection } from './buildLessonSections';
 import { LessonRow } from './LessonRow';
 import { LessonSheet } from './LessonSheet';
 import { NextLessonCard } from './NextLessonCard';
@@ -22,6 +23,10 @@ const INITIAL_CELL_COUNT = 20;
 export function LessonList({ lessons }: { lessons: readonly LessonWithRide[] }): ReactNode {
   const formatter = useFormatter();
   const timeMs = useCurrentTimeMs();
+  const listRef = useRef<SectionList<LessonWithRide, LessonSection>>(null);
+  useScrollToTop(listRef);
+  // A sheet covers every screen, including one that a reminder opens.
+  const isFocused = useIsFocused();
   const [isExpanded, setIsExpanded] = useState(false);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedLesson = lessons.find((lesson) => lesson.id === selectedId);
@@ -59,6 +64,9 @@ export function LessonList({ lessons }: { lessons: readonly LessonWithRide[] }):
   return (
     <>
       <SectionList
+        ref={listRef}
+        aria-label="Lesson list"
+        windowSize={7}
         sections={[...upcomingSections, ...pastSections]}
         keyExtractor={(lesson) => lesson.id}
         initialNumToRender={INITIAL_CELL_COUNT}
@@ -83,7 +91,7 @@ export function LessonList({ lessons }: { lessons: readonly LessonWithRide[] }):
           />
         )}
       />
-      {selectedLesson && (
+      {selectedLesson && isFocused && (
         <LessonSheet lesson={selectedLesson} timeMs={timeMs} onClose={() => setSelectedId(null)} />
       )}
     </>

@@ -1,6 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
-import Clock from 'lucide-react-native/icons/clock';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 

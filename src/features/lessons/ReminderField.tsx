@@ -3,9 +3,8 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
-import { REMINDER_OFFSETS_MIN, type Lesson } from '@/domain/lesson/lesson';
-import { isReminderOnPastLesson } from '@/domain/lesson/lessonSchema';
-import { SegmentedControl } from '@/ui/controls/SegmentedControl';
+import { REMINDER_OFFSETS_MIN } from '@/domain/lesson/lesson';
+import { Chip, ChipGroup } from '@/ui/controls/Chip';
 import { Banner } from '@/ui/feedback/Banner';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 import { Section } from '@/ui/layout/Section';
@@ -35,38 +34,28 @@ function ExactAlarmBanner(): ReactNode {
   );
 }
 
-export function ReminderField({
-  control,
-  original,
-}: {
-  control: LessonFormControl;
-  original: Lesson | null;
-}): ReactNode {
-  const { clock, notifier } = useServices().context;
+export function ReminderField({ control }: { control: LessonFormControl }): ReactNode {
+  const { notifier } = useServices().context;
   const { formatDuration } = useFormatter();
   const timeMs = useCurrentTimeMs();
   const startTimestampMs = useWatch({ control, name: 'startTimestampMs' });
   const {
     field: { value: reminderMin, onChange },
   } = useController({ control, name: 'reminderMin' });
-  const timing = { startTimestampMs, reminderMin };
-  const isPending = hasPendingReminder(timing, timeMs);
-  const options = REMINDER_OFFSETS_MIN.map((value) => ({
-    value,
-    label: value === 0 ? 'None' : formatDuration(value * 60),
-  }));
+  const isPending = hasPendingReminder({ startTimestampMs, reminderMin }, timeMs);
 
   return (
     <Section label="Remind me before">
-      <SegmentedControl label="Reminder" options={options} value={reminderMin} onChange={onChange} />
-      {isReminderOnPastLesson(timing, { clock, original }) && (
-        <Banner
-          tone="warning"
-          icon={BellOff}
-          message="This start time has passed, so the lesson can’t have a reminder."
-          action={{ label: 'Clear the reminder', onPress: () => onChange(0) }}
-        />
-      )}
+      <ChipGroup label="Reminder">
+        {REMINDER_OFFSETS_MIN.map((offsetMin) => (
+          <Chip
+            key={offsetMin}
+            label={offsetMin === 0 ? 'None' : formatDuration(offsetMin * 60)}
+            isSelected={offsetMin === reminderMin}
+            onPress={() => onChange(offsetMin)}
+          />
+        ))}
+      </ChipGroup>
       {reminderMin !== 0 && !isPending && startTimestampMs > timeMs && (
         <Banner icon={BellOff} message="That reminder time has passed, so no reminder will sound." />
       )}

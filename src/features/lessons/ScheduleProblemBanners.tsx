@@ -2,12 +2,14 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { useState, type ReactNode } from 'react';
 
+import type { Lesson } from '@/domain/lesson/lesson';
 import type { Calendar } from '@/ports/Calendar';
 import type { CalendarProblem, ReminderProblem } from '@/services/lessons/scheduleProblems';
 import { Banner } from '@/ui/feedback/Banner';
 import type { IconComponent } from '@/ui/icons/Icon';
 
 import { useServices } from '../common/AppEnvironment';
+import { useLessons } from '../common/lessons/useLessons';
 import { useAction } from '../common/useAction';
 import { useSnapshot } from '../common/useSnapshot';
 
@@ -61,7 +63,9 @@ function ProblemBanner({
   permissionSource,
 }: ProblemBannerProps): ReactNode {
   const { context, lessonScheduler } = useServices();
-  const [isDismissed, setIsDismissed] = useState(false);
+  // A dismissal lasts until the lessons change, so that each save explains itself.
+  const { data: lessons } = useLessons();
+  const [dismissedLessons, setDismissedLessons] = useState<readonly Lesson[] | undefined | null>(null);
   const resolveProblem = useAction(async () => {
     const permission = await permissionSource.getPermission();
     if (permission === 'denied') return context.systemSettings.openAppSettings();
@@ -69,7 +73,7 @@ function ProblemBanner({
     await lessonScheduler.reconcileSchedule();
   });
 
-  if (isDismissed) return null;
+  if (dismissedLessons === lessons) return null;
   return (
     <Banner
       tone="warning"
@@ -77,7 +81,7 @@ function ProblemBanner({
       title={title}
       message={resolveProblem.error ? `${message} Please open your phone’s Settings yourself.` : message}
       action={{ label: actionLabel, onPress: () => resolveProblem.runAction() }}
-      onDismiss={() => setIsDismissed(true)}
+      onDismiss={() => setDismissedLessons(lessons)}
     />
   );
 }

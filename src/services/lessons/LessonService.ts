@@ -39,10 +39,10 @@ export class LessonService {
   }
 
   /**
-   * Creates or updates the lesson with `id`, then asks for the permissions that it needs. The reminders and
-   * events follow in the background; `LessonScheduler.problems` reports a failure there.
+   * Creates or updates the lesson with `id`, asks for the permissions that it needs, and resolves to the
+   * number of lessons saved. Reminders and events follow in the background: see `LessonScheduler.problems`.
    */
-  async saveLesson(id: string, input: LessonInput, scope: SeriesScope = 'single'): Promise<void> {
+  async saveLesson(id: string, input: LessonInput, scope: SeriesScope = 'single'): Promise<number> {
     const { database, changeNotifier } = this.context;
     const savedLessons = await database.transaction().execute(async (transaction) => {
       const lessons = await this.planLessons(transaction, id, input, scope);
@@ -52,6 +52,7 @@ export class LessonService {
     await this.requestPermissions(input);
     this.scheduler.markLessonsSaved(savedLessons.map((lesson) => lesson.id));
     changeNotifier.publishChange('lessons');
+    return savedLessons.length;
   }
 
   /** Keeps the lessons' rides. */
