@@ -1,5 +1,5 @@
 import { mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
-import { copyFile, open, readFile, rm } from 'node:fs/promises';
+import { copyFile, open, readFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 
 import {
@@ -23,7 +23,6 @@ function createDatabaseFile(path: string): DatabaseFile {
   return {
     path,
     openConnection: () => new NodeSqliteDriver(path).openConnection(),
-    deleteFile: () => rm(path, { force: true }),
   };
 }
 
@@ -76,6 +75,7 @@ export class NodeFileExchange implements FileExchange {
 
   async deletePickedCopies(): Promise<void> {
     this.hasPickedCopies = false;
+    this.deleteDirectory('imports');
   }
 
   async shareText(fileName: string, type: FileType, text: string): Promise<void> {
@@ -91,12 +91,15 @@ export class NodeFileExchange implements FileExchange {
 
   async createExportDatabaseFile(fileName: string): Promise<ExportDatabaseFile> {
     const path = this.reserveFile('exports', fileName);
-    return { ...createDatabaseFile(path), shareFile: async () => this.recordShare(path, FILE_TYPES.backup) };
+    return {
+      ...createDatabaseFile(path),
+      shareFile: async () => this.recordShare(path, FILE_TYPES.backup),
+      deleteFile: async () => this.deleteDirectory('exports'),
+    };
   }
 
   async deleteTemporaryFiles(): Promise<void> {
     this.deleteDirectory('exports');
-    this.deleteDirectory('imports');
     await this.deletePickedCopies();
   }
 

@@ -37,7 +37,6 @@ function createDatabaseFile(databaseName: string): DatabaseFile {
   return {
     path: databaseName,
     openConnection: () => new ExpoSqliteDriver(databaseName).openConnection(),
-    deleteFile: () => deleteDatabaseAsync(databaseName),
   };
 }
 
@@ -81,8 +80,9 @@ export class BrowserFileExchange implements FileExchange {
     return (assets ?? []).flatMap(({ file }) => (file ? [createPickedFile(file)] : []));
   }
 
-  /** A browser makes no copy of an upload. */
-  async deletePickedCopies(): Promise<void> {}
+  deletePickedCopies(): Promise<void> {
+    return deleteDatabaseAsync(IMPORT_DATABASE_NAME);
+  }
 
   async shareText(fileName: string, type: FileType, text: string): Promise<void> {
     downloadContent(fileName, type, text);
@@ -94,11 +94,15 @@ export class BrowserFileExchange implements FileExchange {
 
   async createExportDatabaseFile(fileName: string): Promise<ExportDatabaseFile> {
     await deleteDatabaseAsync(EXPORT_DATABASE_NAME);
-    return { ...createDatabaseFile(EXPORT_DATABASE_NAME), shareFile: () => downloadDatabase(fileName) };
+    return {
+      ...createDatabaseFile(EXPORT_DATABASE_NAME),
+      shareFile: () => downloadDatabase(fileName),
+      deleteFile: () => deleteDatabaseAsync(EXPORT_DATABASE_NAME),
+    };
   }
 
   async deleteTemporaryFiles(): Promise<void> {
     await deleteDatabaseAsync(EXPORT_DATABASE_NAME);
-    await deleteDatabaseAsync(IMPORT_DATABASE_NAME);
+    await this.deletePickedCopies();
   }
 }

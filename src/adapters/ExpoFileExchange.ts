@@ -41,31 +41,36 @@ function createDatabaseFile(file: File): DatabaseFile {
   return {
     path: decodeURIComponent(new URL(file.uri).pathname),
     openConnection: () => driver.openConnection(),
-    deleteFile: async () => {
-      if (file.exists) file.delete();
-    },
   };
+}
+
+async function copyForImport(file: File): Promise<File> {
+  const copy = reserveCacheFile(IMPORT_DIRECTORY_NAME, 'import.db');
+  await file.copy(copy);
+  return copy;
 }
 
 function createPickedFile(asset: DocumentPickerAsset): PickedFile {
   const file = new File(asset.uri);
+  let copyPromise: Promise<File> | null = null;
+  function getCopy(): Promise<File> {
+    copyPromise ??= copyForImport(file);
+    return copyPromise;
+  }
   return {
     name: asset.name,
     sizeBytes: asset.size ?? file.size,
     readText: () => file.text(),
     readFirstBytes: async (byteCount) => {
-      const handle = file.open(FileMode.ReadOnly);
+      // A handle needs a seekable file, and an Android cloud provider may offer only a pipe.
+      const handle = (await getCopy()).open(FileMode.ReadOnly);
       try {
         return handle.readBytes(byteCount);
       } finally {
         handle.close();
       }
     },
-    copyToDatabaseFile: async () => {
-      const copy = reserveCacheFile(IMPORT_DIRECTORY_NAME, 'import.db');
-      await file.copy(copy);
-      return createDatabaseFile(copy);
-    },
+    copyToDatabaseFile: async () => createDatabaseFile(await getCopy()),
   };
 }
 
@@ -82,6 +87,7 @@ export class ExpoFileExchange implements FileExchange {
 
   async deletePickedCopies(): Promise<void> {
     deleteCacheDirectory(PICKER_DIRECTORY_NAME);
+    deleteCacheDirectory(IMPORT_DIRECTORY_NAME);
   }
 
   async shareText(fileName: string, type: FileType, text: string): Promise<void> {
@@ -98,10 +104,15 @@ export class ExpoFileExchange implements FileExchange {
 
   async createExportDatabaseFile(fileName: string): Promise<ExportDatabaseFile> {
     const file = reserveCacheFile(EXPORT_DIRECTORY_NAME, fileName);
-    return { ...createDatabaseFile(file), shareFile: () => shareFile(file, FILE_TYPES.backup) };
+    return {
+      ...createDatabaseFile(file),
+      shareFile: () => shareFile(file, FILE_TYPES.backup),
+      deleteFile: async () => deleteCacheDirectory(EXPORT_DIRECTORY_NAME),
+    };
   }
 
   async deleteTemporaryFiles(): Promise<void> {
-    [EXPORT_DIRECTORY_NAME, IMPORT_DIRECTORY_NAME, PICKER_DIRECTORY_NAME].forEach(deleteCacheDirectory);
+    deleteCacheDirectory(EXPORT_DIRECTORY_NAME);
+    await this.deletePickedCopies();
   }
 }

@@ -7,6 +7,8 @@ import { rollBackTransaction } from './rollBackTransaction';
 /** The script at index N takes `user_version` from N to N + 1. A released script is never edited. */
 const MIGRATION_SCRIPTS: readonly string[] = [INITIAL_SCHEMA_SQL];
 
+export const SCHEMA_VERSION = MIGRATION_SCRIPTS.length;
+
 /** Applies each pending script in its own transaction. Throws `NewerSchemaError` before any write. */
 export async function migrateDatabase(
   connection: SqliteConnection,

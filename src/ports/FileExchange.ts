@@ -17,11 +17,11 @@ export const FILE_TYPES = {
 export interface DatabaseFile extends SqliteDriver {
   /** The name that `ATTACH` and `VACUUM INTO` take. */
   path: string;
-  deleteFile(): Promise<void>;
 }
 
 export interface ExportDatabaseFile extends DatabaseFile {
   shareFile(): Promise<void>;
+  deleteFile(): Promise<void>;
 }
 
 export interface PickedFile {
@@ -31,7 +31,7 @@ export interface PickedFile {
   readText(): Promise<string>;
   /** Resolves to fewer than `byteCount` bytes for a shorter file. */
   readFirstBytes(byteCount: number): Promise<Uint8Array>;
-  /** Replaces the copy that an earlier call made. The picked file itself is never written. */
+  /** The app may write to the copy, which `deletePickedCopies` deletes. Only the latest copy exists. */
   copyToDatabaseFile(): Promise<DatabaseFile>;
 }
 

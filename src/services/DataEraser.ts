@@ -28,11 +28,12 @@ export class DataEraser {
 
   /** Keeps premium and the lock. Rejects with `OpenRideError` during a ride. Safe to repeat after a rejection. */
   async deleteAllData(): Promise<DeletionResult> {
-    const { database, changeNotifier } = this.context;
+    const { database, changeNotifier, fileExchange } = this.context;
     await deleteAllRows(database);
     changeNotifier.publishChange(...DATA_TOPICS);
     // Before the calendar, which can be slow, so that ending the process early leaves no content behind.
     await compactDatabase(database);
+    await fileExchange.deleteTemporaryFiles();
     await this.lessonScheduler.reconcileSchedule();
     return { leftoverEventCount: (await selectCalendarEventLinks(database)).length };
   }

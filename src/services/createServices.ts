@@ -2,7 +2,10 @@ import { createDatabase } from '@/database/createDatabase';
 import type { Adapters } from '@/ports/Adapters';
 
 import { AppLock } from './AppLock';
+import { BackupService } from './backup/BackupService';
+import { RestoreService } from './backup/RestoreService';
 import { ChangeNotifier } from './ChangeNotifier';
+import { CsvExporter } from './CsvExporter';
 import { DataEraser } from './DataEraser';
 import { DiaryService } from './DiaryService';
 import { LessonScheduler } from './lessons/LessonScheduler';
@@ -20,7 +23,9 @@ import { WatchService } from './watch/WatchService';
 
 export interface Services {
   appLock: AppLock;
+  backup: BackupService;
   context: ServiceContext;
+  csvExporter: CsvExporter;
   dataEraser: DataEraser;
   diary: DiaryService;
   pastRides: PastRideService;
@@ -28,6 +33,7 @@ export interface Services {
   lessonScheduler: LessonScheduler;
   premium: PremiumService;
   recorder: RideRecorder;
+  restore: RestoreService;
   rideEditor: RideEditor;
   rides: RideService;
   settings: SettingsService;
@@ -57,9 +63,14 @@ export function createServices(adapters: Adapters): Services {
   const dataEraser = new DataEraser(context, lessonScheduler);
   const premium = new PremiumService(context, settings);
   const watch = new WatchService(context, settings, recorder);
+  const backup = new BackupService(context, settings);
+  const restore = new RestoreService(context);
+  const csvExporter = new CsvExporter(context, settings);
   return {
     appLock,
+    backup,
     context,
+    csvExporter,
     dataEraser,
     diary,
     pastRides,
@@ -67,6 +78,7 @@ export function createServices(adapters: Adapters): Services {
     lessonScheduler,
     premium,
     recorder,
+    restore,
     rideEditor,
     rides,
     settings,

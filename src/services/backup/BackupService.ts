@@ -1,0 +1,44 @@
+import { countRidesEndedAfter, selectLogCounts } from '@/database/backup/logCounts';
+import { writeBackup } from '@/database/backup/writeBackup';
+import type { LogCounts } from '@/domain/backup/backup';
+
+import { createExportFileName } from '../createExportFileName';
+import type { ServiceContext } from '../ServiceContext';
+import type { SettingsService } from '../SettingsService';
+
+export interface BackupStatus {
+  counts: LogCounts;
+  /** Rides that ended after the last backup, or all of them when there is none. */
+  laterRideCount: number;
+}
+
+export class BackupService {
+  constructor(
+    private readonly context: ServiceContext,
+    private readonly settings: SettingsService,
+  ) {}
+
+  async getStatus(): Promise<BackupStatus> {
+    const { database } = this.context;
+    const { lastBackupTimestampMs } = await this.settings.getSettings();
+    return {
+      counts: await selectLogCounts(database),
+      laterRideCount: await countRidesEndedAfter(database, lastBackupTimestampMs ?? 0),
+    };
+  }
+
+  /** Writes a backup and opens the share sheet. An open ride is left out and keeps recording. */
+  async shareBackup(): Promise<void> {
+    const { clock, database, fileExchange } = this.context;
+    const createdAtMs = clock.getTimeMs();
+    const file = await fileExchange.createExportDatabaseFile(createExportFileName(clock, 'ridelog'));
+    try {
+      await writeBackup(database, file, createdAtMs);
+      await file.shareFile();
+    } catch (error) {
+      await file.deleteFile();
+      throw error;
+    }
+    await this.settings.updateSettings({ lastBackupTimestampMs: createdAtMs });
+  }
+}

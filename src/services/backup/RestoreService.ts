@@ -1,0 +1,77 @@
+import { prepareBackup } from '@/database/backup/checkBackup';
+import { mergeBackup, previewBackup } from '@/database/backup/mergeBackup';
+import { SCHEMA_VERSION } from '@/database/migrate';
+import { truncateWriteAheadLog } from '@/database/truncateWriteAheadLog';
+import { BackupFileError, type BackupPreview, type MergeResult } from '@/domain/backup/backup';
+import { checkBackupHeader, checkBackupSize, SQLITE_HEADER_SIZE_BYTES } from '@/domain/backup/backupHeader';
+import type { DatabaseFile, PickedFile } from '@/ports/FileExchange';
+
+import { DATA_TOPICS } from '../ChangeNotifier';
+import type { ServiceContext } from '../ServiceContext';
+
+/** The drivers report SQLite's errors as text only. */
+const INVALID_CONTENT_PATTERN =
+  /malformed|not a database|unsupported file format|constraint failed|cannot store|already exists|no such/i;
+
+/** A checked copy of a backup, which stays on the phone until `discardBackup`. */
+export interface OpenedBackup extends BackupPreview {
+  file: DatabaseFile;
+}
+
+function convertContentError(error: unknown): unknown {
+  const isInvalidContent = error instanceof Error && INVALID_CONTENT_PATTERN.test(error.message);
+  return isInvalidContent ? new BackupFileError('damaged', error.message) : error;
+}
+
+export class RestoreService {
+  constructor(private readonly context: ServiceContext) {}
+
+  /** Resolves to `null` when the rider cancels. */
+  async pickBackup(): Promise<PickedFile | null> {
+    const [pickedFile] = await this.context.fileExchange.pickFiles({ isMultiple: false });
+    return pickedFile ?? null;
+  }
+
+  /** Changes no data. Rejects with `BackupFileError` for an unusable file, and `OpenRideError` during a ride. */
+  async openBackup(pickedFile: PickedFile): Promise<OpenedBackup> {
+    try {
+      checkBackupSize(pickedFile.sizeBytes);
+      const header = await pickedFile.readFirstBytes(SQLITE_HEADER_SIZE_BYTES);
+      checkBackupHeader(header, pickedFile.sizeBytes, SCHEMA_VERSION);
+      const file = await pickedFile.copyToDatabaseFile();
+      await prepareBackup(file);
+      return { ...(await previewBackup(this.context.database, file)), file };
+    } catch (error) {
+      await this.discardBackup();
+      throw convertContentError(error);
+    }
+  }
+
+  /** All or nothing. After a rejection `backup` is still open, so the call can be repeated. */
+  async restoreBackup(
+    backup: OpenedBackup,
+    onProgress: (completedFraction: number) => void = () => {},
+  ): Promise<MergeResult> {
+    const { changeNotifier, database, logger } = this.context;
+    try {
+      const result = await mergeBackup(database, backup.file, onProgress);
+      // The lesson scheduler rebuilds reminders and calendar events on these topics.
+      changeNotifier.publishChange(...DATA_TOPICS);
+      await this.discardBackup();
+      return result;
+    } catch (error) {
+      throw convertContentError(error);
+    } finally {
+      // The log has grown by the size of the backup, whether the transaction committed or not.
+      await truncateWriteAheadLog(database).catch((error) => logger.logError('Checkpoint failed', error));
+    }
+  }
+
+  /** Deletes the app's copies of the picked file. Never rejects: the next launch deletes what remains. */
+  async discardBackup(): Promise<void> {
+    const { fileExchange, logger } = this.context;
+    await fileExchange
+      .deletePickedCopies()
+      .catch((error) => logger.logError('Deleting copies failed', error));
+  }
+}
