@@ -11,7 +11,7 @@ interface RideSumMetricsProps {
   renderFootnote?: (name: keyof RideSums) => ReactNode;
 }
 
-/** Ride time, distance and ride count over many rides. */
+/** Ride time, distance and ride count over many rides. Distance is omitted when none was recorded. */
 export function RideSumMetrics({ sums, renderFootnote }: RideSumMetricsProps): ReactNode {
   const { getDurationParts, getDistanceParts, formatNumber } = useFormatter();
   return (
@@ -20,10 +20,12 @@ export function RideSumMetrics({ sums, renderFootnote }: RideSumMetricsProps): R
         <Metric label="Ride time" value={getDurationParts(sums.rideDurationSec)} />
         {renderFootnote?.('rideDurationSec')}
       </View>
-      <View>
-        <Metric label="Distance" value={getDistanceParts(sums.distanceM)} />
-        {renderFootnote?.('distanceM')}
-      </View>
+      {sums.distanceM > 0 && (
+        <View>
+          <Metric label="Distance" value={getDistanceParts(sums.distanceM)} />
+          {renderFootnote?.('distanceM')}
+        </View>
+      )}
       <View>
         <Metric label="Rides" value={formatNumber(sums.rideCount)} />
         {renderFootnote?.('rideCount')}

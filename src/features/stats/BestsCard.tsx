@@ -12,6 +12,7 @@ import type { Formatter } from '@/ui/format/createFormatter';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 import { Card } from '@/ui/layout/Card';
 import { ListRow } from '@/ui/layout/ListRow';
+import { useIsLargeText } from '@/ui/layout/useIsLargeText';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme/tokens';
 
@@ -31,6 +32,7 @@ function formatBest({ measure, value }: PersonalBest, formatter: Formatter): str
 
 export function BestsCard({ stats, today }: { stats: Stats; today: LocalDate }): ReactNode {
   const formatter = useFormatter();
+  const isLargeText = useIsLargeText();
   const { horses } = useStable();
 
   function renderBest(best: PersonalBest): ReactNode {
@@ -42,14 +44,16 @@ export function BestsCard({ stats, today }: { stats: Stats; today: LocalDate }):
     return (
       <ListRow
         key={best.measure}
-        icon={icon}
+        icon={isLargeText ? undefined : icon}
         title={title}
-        subtitle={subtitle}
+        subtitle={isLargeText ? `${valueText}\n${subtitle}` : subtitle}
         accessibilityLabel={`${title}, ${valueText}, ${subtitle}`}
         trailing={
-          <Text variant="bodyStrong" maxFontSizeMultiplier={1.3} isTabular>
-            {valueText}
-          </Text>
+          !isLargeText && (
+            <Text variant="bodyStrong" isTabular>
+              {valueText}
+            </Text>
+          )
         }
         hasChevron
         onPress={() => router.navigate(`/ride/${best.rideId}`)}

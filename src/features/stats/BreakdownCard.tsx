@@ -10,6 +10,7 @@ import { Touchable } from '@/ui/controls/Touchable';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 import { Icon } from '@/ui/icons/Icon';
 import { Card } from '@/ui/layout/Card';
+import { useIsLargeText } from '@/ui/layout/useIsLargeText';
 import { Text } from '@/ui/Text';
 import { createThemedStyles } from '@/ui/theme/createThemedStyles';
 import { RADIUS, SPACING, TOUCH_TARGET } from '@/ui/theme/tokens';
@@ -42,6 +43,7 @@ export function BreakdownCard({ kind, stats, measure }: BreakdownCardProps): Rea
   const styles = useStyles();
   const formatter = useFormatter();
   const items = getStableItems(useStable(), kind);
+  const isLargeText = useIsLargeText();
   const [isExpanded, setIsExpanded] = useState(false);
   const rows = sortRows(stats.breakdowns[kind], measure);
   if (rows.every((row) => row.itemKey === NO_ITEM_KEY)) return null;
@@ -64,11 +66,11 @@ export function BreakdownCard({ kind, stats, measure }: BreakdownCardProps): Rea
       >
         {kind === 'horse' && <StableHorseAvatar horseId={row.itemKey} size={36} />}
         <View style={styles.details}>
-          <View style={styles.line}>
+          <View style={!isLargeText && styles.line}>
             <Text
               color={isNamedItem(row) ? 'textPrimary' : 'textSecondary'}
               numberOfLines={2}
-              style={styles.name}
+              style={!isLargeText && styles.name}
             >
               {name}
             </Text>

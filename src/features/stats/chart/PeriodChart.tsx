@@ -8,7 +8,8 @@ import { Button } from '@/ui/controls/Button';
 import { SegmentedControl } from '@/ui/controls/SegmentedControl';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 import { GaitLegend } from '@/ui/gait/GaitLegend';
-import { SPACING } from '@/ui/theme/tokens';
+import { Text } from '@/ui/Text';
+import { SPACING, TOUCH_TARGET } from '@/ui/theme/tokens';
 
 import { useServices } from '../../common/AppEnvironment';
 import { openRideList } from '../openRideList';
@@ -70,7 +71,7 @@ export function PeriodChart({ stats, measure, today, onMeasureChange }: PeriodCh
         onSelect={selectBar}
       />
       <View style={styles.controls}>
-        {totals.distanceM > 0 && (
+        {totals.distanceM > 0 ? (
           <SegmentedControl
             label="Measure"
             options={MEASURE_OPTIONS}
@@ -78,6 +79,10 @@ export function PeriodChart({ stats, measure, today, onMeasureChange }: PeriodCh
             onChange={onMeasureChange}
             style={{ width: MEASURE_CONTROL_WIDTH * Math.min(fontScale, 1.3) }}
           />
+        ) : (
+          <Text variant="label" color="textSecondary">
+            Gaits
+          </Text>
         )}
         {shownTotals.rideCount > 0 && (
           <Button
@@ -99,6 +104,6 @@ export function PeriodChart({ stats, measure, today, onMeasureChange }: PeriodCh
 
 const styles = StyleSheet.create({
   chart: { gap: SPACING.md },
-  controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', minHeight: TOUCH_TARGET.compact },
   ridesButton: { marginLeft: 'auto' },
 });

@@ -8,7 +8,7 @@ const STEP_MANTISSAS = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8];
 /** A taller bar puts the axis in hours. */
 const MAX_MINUTE_AXIS_SEC = 100 * 60;
 /** With more bars than this, only some are labelled. */
-const MAX_LABEL_COUNT = 6;
+const MAX_LABEL_COUNT = 5;
 
 export interface ValueAxis {
   /** In seconds or metres. */
