@@ -31,7 +31,7 @@ test('delete all data', async ({ app, panel, scenes }) => {
   await app.pressButton('Delete all data');
   await expect(app.getByText(/^\d+ rides$/)).toBeVisible();
   await scenes.captureScene('delete-all', { includeSmall: true });
-  await app.fillField('Type DELETE to confirm', 'DELETE');
+  await app.fillField('Type “DELETE” to confirm', 'DELETE');
   await scenes.captureScene('delete-all-confirmed');
   await app.pressButton('Delete everything');
   await expect(app.getByText('All your data has been deleted')).toBeVisible();

@@ -42,7 +42,7 @@ async function openDeleteAll(phone: TestServices) {
 }
 
 async function confirmDeletion(text = 'DELETE') {
-  await typeText('Type DELETE to confirm', text);
+  await typeText('Type “DELETE” to confirm', text);
   await pressButton('Delete everything');
 }
 

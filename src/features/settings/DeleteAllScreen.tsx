@@ -71,6 +71,14 @@ export function DeleteAllScreen(): ReactNode {
           message="The deletion couldn’t be completed. Check that your phone has free space, then try again."
         />
       )}
+      <TextField
+        label={`Type “${CONFIRMATION_WORD}” to confirm`}
+        value={confirmationText}
+        onChangeText={setConfirmationText}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        autoComplete="off"
+      />
       <Button
         label="Delete everything"
         variant="destructiveFilled"
@@ -83,14 +91,6 @@ export function DeleteAllScreen(): ReactNode {
   return (
     <StackScreen title={TITLE} onBack={navigateBack} footer={footer}>
       <DeletionSummary />
-      <TextField
-        label={`Type ${CONFIRMATION_WORD} to confirm`}
-        value={confirmationText}
-        onChangeText={setConfirmationText}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        autoComplete="off"
-      />
     </StackScreen>
   );
 }

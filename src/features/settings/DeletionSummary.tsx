@@ -33,7 +33,7 @@ export function DeletionSummary(): ReactNode {
         </Text>
         <Text color="textSecondary">Your whole log will be erased from this phone.</Text>
       </View>
-      <ListCard style={styles.card}>
+      <ListCard>
         <ListRow
           icon={HorseAndRiderIcon}
           title={counts ? formatCount(counts.rideCount, 'ride') : 'Rides'}
@@ -57,5 +57,4 @@ export function DeletionSummary(): ReactNode {
 
 const styles = StyleSheet.create({
   introduction: { gap: SPACING.xs },
-  card: { marginBottom: SPACING.sm },
 });

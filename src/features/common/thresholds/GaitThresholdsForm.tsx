@@ -3,8 +3,9 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
+import { GAIT_BOUNDARIES } from '@/domain/editing/moveThreshold';
 import type { GaitThresholds } from '@/domain/gait/gait';
-import { areThresholdsEqual, gaitThresholdsSchema, THRESHOLD_NAMES } from '@/domain/gait/thresholdRules';
+import { areThresholdsEqual, gaitThresholdsSchema } from '@/domain/gait/thresholdRules';
 import { Button } from '@/ui/controls/Button';
 import { Card } from '@/ui/layout/Card';
 import { Text } from '@/ui/Text';
@@ -73,8 +74,8 @@ export function GaitThresholdsForm({
         <ThresholdSlider thresholds={validThresholds} onChange={replaceThresholds} />
       </Card>
       <Card>
-        {THRESHOLD_NAMES.map((name) => (
-          <ThresholdField key={name} control={control} name={name} />
+        {GAIT_BOUNDARIES.map(({ thresholdName, fasterGait }) => (
+          <ThresholdField key={thresholdName} control={control} name={thresholdName} gait={fasterGait} />
         ))}
       </Card>
       <Text variant="secondary" color="textSecondary">

@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { GaitThresholds } from '@/domain/gait/gait';
-import { getRoundedLimits } from '@/domain/gait/thresholdEditing';
+import type { Gait, GaitThresholds } from '@/domain/gait/gait';
+import { getRoundedLimits } from '@/domain/gait/thresholdRounding';
 import { THRESHOLD_NAMES, type ThresholdName } from '@/domain/gait/thresholdRules';
 import { convertFromMps, convertToMps } from '@/domain/units/conversions';
 import { parseDecimal } from '@/domain/units/parseDecimal';
@@ -15,8 +15,6 @@ import { getGaitLabel } from '@/ui/gait/gaitLabels';
 import { GaitSwatch } from '@/ui/gait/GaitSwatch';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme/tokens';
-
-import { GAIT_BY_THRESHOLD } from './bandScale';
 
 const INPUT_WIDTH = 124;
 
@@ -33,13 +31,15 @@ function describeLimits(formatter: Formatter): string {
 interface ThresholdFieldProps {
   control: Control<GaitThresholds>;
   name: ThresholdName;
+  /** The gait that starts at this threshold. */
+  gait: Gait;
 }
 
 /**
  * One threshold in the rider's unit. The form holds m/s, or NaN for text that is not a number, so a value that
  * is not edited is saved without the rounding of its text.
  */
-export function ThresholdField({ control, name }: ThresholdFieldProps): ReactNode {
+export function ThresholdField({ control, name, gait }: ThresholdFieldProps): ReactNode {
   const formatter = useFormatter();
   const { fontScale } = useWindowDimensions();
   const {
@@ -48,7 +48,6 @@ export function ThresholdField({ control, name }: ThresholdFieldProps): ReactNod
   } = useController({ control, name, rules: { deps: [...THRESHOLD_NAMES] } });
   const [typedValue, setTypedValue] = useState<{ text: string; speedMps: number } | null>(null);
   const isTyped = typedValue !== null && Object.is(typedValue.speedMps, value);
-  const gait = GAIT_BY_THRESHOLD[name];
   const label = `${getGaitLabel(gait)} from`;
   // Only the order rules have a message, since the limits depend on the unit.
   const errorMessage = error && (error.type === 'custom' ? error.message : describeLimits(formatter));

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { GaitThresholds } from '@/domain/gait/gait';
-import { moveThreshold } from '@/domain/gait/thresholdEditing';
+import { moveThreshold } from '@/domain/editing/moveThreshold';
+import { roundThresholdSpeed } from '@/domain/gait/thresholdRounding';
 import { THRESHOLD_NAMES, type ThresholdName } from '@/domain/gait/thresholdRules';
 import { convertFromMps } from '@/domain/units/conversions';
 import { useFormatter } from '@/ui/format/FormatterProvider';
@@ -40,7 +41,7 @@ export function ThresholdSlider({ thresholds, onChange }: ThresholdSliderProps):
   function updateDrag({ x }: { x: number }): void {
     if (!drag) return;
     const speedMps = getBandSpeedMps(x / width + drag.offsetFraction);
-    onChange(moveThreshold(thresholds, drag.name, speedMps, distanceUnit));
+    onChange(moveThreshold(thresholds, drag.name, roundThresholdSpeed(speedMps, distanceUnit)));
   }
 
   const gesture = Gesture.Pan()

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { GaitThresholds } from '@/domain/gait/gait';
-import { THRESHOLD_NAMES } from '@/domain/gait/thresholdRules';
+import { GAIT_BOUNDARIES } from '@/domain/editing/moveThreshold';
 import { Touchable } from '@/ui/controls/Touchable';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 import { ListCard } from '@/ui/layout/Card';
@@ -10,7 +10,6 @@ import { ListRow } from '@/ui/layout/ListRow';
 import { SPACING } from '@/ui/theme/tokens';
 import Gauge from 'lucide-react-native/icons/gauge';
 
-import { GAIT_BY_THRESHOLD } from './bandScale';
 import { ThresholdBand } from './ThresholdBand';
 
 interface ThresholdsCardProps {
@@ -21,8 +20,8 @@ interface ThresholdsCardProps {
 /** A summary of `thresholds` that opens their form. */
 export function ThresholdsCard({ thresholds, onPress }: ThresholdsCardProps): ReactNode {
   const { formatSpeed } = useFormatter();
-  const speedsText = THRESHOLD_NAMES.map(
-    (name) => `${GAIT_BY_THRESHOLD[name]} from ${formatSpeed(thresholds[name])}`,
+  const speedsText = GAIT_BOUNDARIES.map(
+    ({ thresholdName, fasterGait }) => `${fasterGait} from ${formatSpeed(thresholds[thresholdName])}`,
   ).join(', ');
   return (
     <ListCard>

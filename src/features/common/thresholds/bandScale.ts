@@ -1,15 +1,8 @@
-import type { Gait, GaitThresholds } from '@/domain/gait/gait';
+import type { GaitThresholds } from '@/domain/gait/gait';
 import { THRESHOLD_NAMES, type ThresholdName } from '@/domain/gait/thresholdRules';
 
 /** Above the highest threshold, so that canter always has some width. */
 const BAND_MAX_SPEED_MPS = 11;
-
-/** The gait that starts at each threshold. */
-export const GAIT_BY_THRESHOLD: Record<ThresholdName, Gait> = {
-  haltMaxSpeedMps: 'walk',
-  walkMaxSpeedMps: 'trot',
-  trotMaxSpeedMps: 'canter',
-};
 
 /** Returns 0..1. The scale is a square root: on a linear one, halt would be narrower than a thumb. */
 export function getBandFraction(speedMps: number): number {
