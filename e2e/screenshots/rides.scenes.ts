@@ -51,7 +51,7 @@ test('list and detail', async ({ app, page, panel, scenes }) => {
   await expect(page).not.toHaveURL(/notes/);
 
   await app.openRoute(`${page.url()}/summary`);
-  await expect(app.getByText('Ride saved')).toBeVisible();
+  await expect(app.getByRole('img', 'Route, coloured by gait').locator('g path').first()).toBeVisible();
   await scenes.captureScene('summary', { includeSmall: true });
   await app.pressButton('Done');
   await app.pressButton('Back');
@@ -106,6 +106,22 @@ test('long names', async ({ app, scenes }) => {
   await app.pressButton('Filter by horse, any');
   await app.getByRole('radio', LONG_NAMES.horse).click();
   await scenes.captureScene('long-names-search', { includeSmall: true });
+});
+
+test('time-only ride', async ({ app, panel, scenes }) => {
+  await panel.chooseOption('Location', 'Permission', 'Denied');
+  await app.pressButton('Start ride');
+  await app.pressButton('Start');
+  await expect(app.getByRole('button', 'Finish')).toBeVisible();
+  await panel.skipMinutes(20);
+  await app.pressButton('Finish');
+  await app.pressButton('Save ride');
+  await expect(app.getByText('Ride saved')).toBeVisible();
+  await scenes.captureScene('summary-time-only');
+
+  await app.pressButton('Done');
+  await expect(app.getByText('No GPS')).toBeVisible();
+  await scenes.captureScene('detail-time-only', { includeSmall: true });
 });
 
 test('past ride', async ({ app, scenes }) => {

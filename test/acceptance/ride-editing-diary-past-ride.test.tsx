@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestServices } from '../createTestServices';
-import { flushUpdates, pressButton, renderApp, typeText } from '../renderApp';
+import { flushUpdates, pressButton, pressByRole, renderApp, typeText } from '../renderApp';
 import { renderRide } from '../renderRide';
 
 async function fillPastRide(app = createTestServices()) {
@@ -55,6 +55,17 @@ test('counts in the week', async () => {
   await pressButton('Back');
 
   expect(screen.getByText('This week: 1 ride · 1 h 15 min')).toBeOnTheScreen();
+});
+
+test('counts in Stats', async () => {
+  await fillPastRide();
+  await pressButton('Save');
+  await pressButton('Back');
+
+  await pressByRole('tab', 'Stats');
+
+  expect(screen.getByLabelText('Ride time, 1 h 15 min')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Distance, 9.5 km')).toBeOnTheScreen();
 });
 
 test('stores a distance typed in miles as meters', async () => {
@@ -123,7 +134,7 @@ test('keeps the local time of a ride from another time zone through an edit', as
   await typeText('Length', '40');
   await pressButton('Save');
 
-  expect(screen.getByText('Today, 19:00')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Start, 19:00')).toBeOnTheScreen();
 });
 
 test('takes the values of a lesson and links the ride to it', async () => {

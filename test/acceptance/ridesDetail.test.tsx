@@ -12,10 +12,11 @@ import { renderRide } from '../renderRide';
 function getRouteColors() {
   const route = screen.getByRole('img', { name: 'Route, coloured by gait' });
   fireEvent(route, 'layout', { nativeEvent: { layout: { width: 390, height: 340 } } });
-  const [_outline, ...gaitGroups] = within(route)
+  const drawnGroups = within(route)
     .UNSAFE_getAllByType(G)
     .filter((group) => group.props.stroke && within(group).UNSAFE_queryAllByType(Path).length > 0);
-  return gaitGroups.map((group) => group.props.stroke);
+  // The first group is the outline.
+  return drawnGroups.slice(1).map((group) => group.props.stroke);
 }
 
 function getLegendColor(gaitLabel) {

@@ -17,13 +17,20 @@ import { StableHorseAvatar } from '../common/StableHorseAvatar';
 import { useCurrentTimeMs } from '../common/useCurrentTimeMs';
 
 const AVATAR_SIZE = 48;
+/** A longer name is set smaller, so that it takes two lines and not four. */
+const MAX_LARGE_TITLE_LENGTH = 16;
 
 /** Who, what and when, and the ride's main figures. */
 export function RideHeading({ ride }: { ride: Ride }): ReactNode {
   const stable = useStable();
   const formatter = useFormatter();
-  const dateText = formatter.formatDateTime(ride.startTimestampMs, useCurrentTimeMs(), ride.utcOffsetMin);
   const horse = stable.horses.find(({ id }) => id === ride.horseId);
+  const nowMs = useCurrentTimeMs();
+  const title = getRideTitle(ride, stable);
+  // Without a distance, the start and finish times take the place of distance and speed.
+  const dateText = hasDistance(ride)
+    ? formatter.formatDateTime(ride.startTimestampMs, nowMs, ride.utcOffsetMin)
+    : formatter.formatRelativeDate(ride.localDate, nowMs);
   const instructorName = getItemName(stable.instructors, ride.instructorId);
   const missingTrackLabel = getMissingTrackLabel(ride);
   const { rideDurationSec, distanceM } = ride.totals;
@@ -36,8 +43,8 @@ export function RideHeading({ ride }: { ride: Ride }): ReactNode {
       )}
       <View style={styles.titleRow}>
         <View style={styles.names}>
-          <Text role="heading" variant="title">
-            {getRideTitle(ride, stable)}
+          <Text role="heading" variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'subheading' : 'title'}>
+            {title}
           </Text>
           <Text variant="secondary" color="textSecondary">
             {getRideSubtitle(ride, stable, dateText)}
@@ -59,13 +66,26 @@ export function RideHeading({ ride }: { ride: Ride }): ReactNode {
       </View>
       <MetricRow>
         <Metric label="Ride time" size="medium" value={formatter.getDurationParts(rideDurationSec)} />
-        {hasDistance(ride) && (
+        {hasDistance(ride) ? (
           <>
             <Metric label="Distance" size="medium" value={formatter.getDistanceParts(distanceM)} />
             <Metric
               label="Avg speed"
               size="medium"
               value={formatter.getSpeedParts(rideDurationSec > 0 ? distanceM / rideDurationSec : 0)}
+            />
+          </>
+        ) : (
+          <>
+            <Metric
+              label="Start"
+              size="medium"
+              value={formatter.formatTime(ride.startTimestampMs, ride.utcOffsetMin)}
+            />
+            <Metric
+              label="Finish"
+              size="medium"
+              value={formatter.formatTime(ride.endTimestampMs, ride.utcOffsetMin)}
             />
           </>
         )}
@@ -77,6 +97,6 @@ export function RideHeading({ ride }: { ride: Ride }): ReactNode {
 const styles = StyleSheet.create({
   heading: { gap: SPACING.md, paddingBottom: SPACING.xs },
   pill: { flexDirection: 'row', marginTop: SPACING.xs, marginBottom: -SPACING.xs },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
   names: { flex: 1 },
 });

@@ -57,7 +57,7 @@ function FullScreenMap({ ride }: { ride: Ride }): ReactNode {
           track={track}
           cursorTimestampMs={cursorTimestampMs}
           isInteractive
-          padding={{ top: insets.top + BAR_HEIGHT, right: 0, bottom: MAP_OVERLAP, left: 0 }}
+          padding={{ top: insets.top + BAR_HEIGHT, right: SPACING.sm, bottom: MAP_OVERLAP, left: SPACING.sm }}
         />
         <View style={[styles.closeButton, { top: insets.top + SPACING.sm }]}>
           <IconButton icon={X} label="Close map" onPress={navigateBack} />

@@ -5,27 +5,16 @@ import { Keyboard, View } from 'react-native';
 
 import type { RideFilter } from '@/domain/ride/rideList';
 import { getItemName, getStableItems, type StableItemKind } from '@/domain/stable/stable';
-import { MS_PER_DAY } from '@/domain/time/duration';
-import { getLocalDate } from '@/domain/time/localDate';
 import { ChipGroup } from '@/ui/controls/Chip';
-import type { Formatter } from '@/ui/format/createFormatter';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 
 import { useStable } from '../common/baseQueries';
 import { STABLE_LABELS } from '../common/stableLabels';
+import { describeDateRange } from './describeDateRange';
 import { FilterChip } from './FilterChip';
 import { RideFilterSheet } from './RideFilterSheet';
 
 const FILTER_KINDS = ['horse', 'discipline', 'instructor'] as const;
-
-function describeDateRange({ startDate, endDate }: RideFilter, { formatDate }: Formatter): string | null {
-  const lastDate = endDate && getLocalDate(Date.parse(endDate) - MS_PER_DAY, 0);
-  const firstText = startDate && formatDate(startDate, 'dayMonthYear');
-  const lastText = lastDate && formatDate(lastDate, 'dayMonthYear');
-  if (firstText && lastText) return firstText === lastText ? firstText : `${firstText} to ${lastText}`;
-  if (firstText) return `From ${firstText}`;
-  return lastText ? `Up to ${lastText}` : null;
-}
 
 interface RideFilterChipsProps {
   filter: RideFilter;

@@ -8,6 +8,7 @@ import { ListRow } from '@/ui/layout/ListRow';
 import { Sheet } from '@/ui/sheet/Sheet';
 
 import { useStable } from '../common/baseQueries';
+import { StableHorseAvatar } from '../common/StableHorseAvatar';
 
 /** `undefined` matches any ride, and `null` the rides for which none was chosen. */
 type FilterValue = string | null | undefined;
@@ -35,6 +36,7 @@ export function RideFilterSheet({ kind, selectedId, onSelect, onClose }: RideFil
             role="radio"
             aria-checked={id === selectedId}
             title={name}
+            leading={kind === 'horse' && <StableHorseAvatar horseId={id ?? null} />}
             trailing={id === selectedId && <Icon icon={Check} color="accent" />}
             onPress={() => onSelect(id)}
           />

@@ -30,7 +30,7 @@ export const RideRow = memo(function RideRow({ ride, dateText, excerpt }: RideRo
   const stable = useStable();
   const formatter = useFormatter();
   const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
-  const { title, subtitle, durationText, distanceText, accessibilityLabel } = describeRide(
+  const { title, disciplineName, durationText, distanceText, accessibilityLabel } = describeRide(
     ride,
     dateText,
     stable,
@@ -48,22 +48,22 @@ export const RideRow = memo(function RideRow({ ride, dateText, excerpt }: RideRo
         <RouteThumbnail lines={ride.thumbnailLines} isIndoor={ride.isIndoor} />
         <View style={styles.details}>
           <View style={lineStyle}>
-            <Text variant="cardTitle" numberOfLines={1} style={styles.name}>
+            <Text variant="cardTitle" numberOfLines={isStacked ? 2 : 1} style={!isStacked && styles.name}>
               {title}
             </Text>
             <Text variant="cardTitle">{durationText}</Text>
           </View>
           <View style={lineStyle}>
-            {/* The date ends the subtitle, so a long discipline name is cut in the middle. */}
-            <Text
-              variant="secondary"
-              color="textSecondary"
-              numberOfLines={1}
-              ellipsizeMode="middle"
-              style={styles.name}
-            >
-              {subtitle}
-            </Text>
+            <View style={[styles.subtitle, !isStacked && styles.name]}>
+              {disciplineName !== null && (
+                <Text variant="secondary" color="textSecondary" numberOfLines={1} style={styles.discipline}>
+                  {disciplineName}
+                </Text>
+              )}
+              <Text variant="secondary" color="textSecondary" style={styles.date}>
+                {disciplineName === null ? dateText : `\u00a0· ${dateText}`}
+              </Text>
+            </View>
             <Text variant="secondary" color="textSecondary">
               {distanceText}
             </Text>
@@ -99,7 +99,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   details: { flex: 1, gap: 1 },
   line: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.sm },
-  name: { flexShrink: 1 },
+  name: { flex: 1 },
+  subtitle: { flexDirection: 'row' },
+  discipline: { flexShrink: 1 },
+  date: { flexShrink: 0 },
   bar: { marginTop: SPACING.sm },
   excerpt: { paddingHorizontal: 2 },
 }));

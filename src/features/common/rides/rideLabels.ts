@@ -43,7 +43,7 @@ export function isGpsExpected(ride: Ride): boolean {
 
 interface RideDescription {
   title: string;
-  subtitle: string;
+  disciplineName: string | null;
   durationText: string;
   /** The distance, or why there is none. */
   distanceText: string | null;
@@ -65,5 +65,6 @@ export function describeRide(
     ? formatter.formatDistance(ride.totals.distanceM)
     : getMissingTrackLabel(ride);
   const accessibilityLabel = [title, subtitle, durationText, distanceText].join(', ');
-  return { title, subtitle, durationText, distanceText, accessibilityLabel };
+  const disciplineName = getItemName(stable.disciplines, ride.disciplineId);
+  return { title, disciplineName, durationText, distanceText, accessibilityLabel };
 }
