@@ -17,7 +17,7 @@ import { formatMeasure, formatRange } from '../statsLabels';
 import { BarChart, type ChartBar } from './BarChart';
 import { getBarLabels, getValueAxis } from './chartAxes';
 
-const MEASURE_CONTROL_WIDTH = 180;
+const MEASURE_CONTROL_WIDTH = 174;
 const MEASURE_OPTIONS = [
   { value: 'rideDurationSec', label: 'Time' },
   { value: 'distanceM', label: 'Distance' },
