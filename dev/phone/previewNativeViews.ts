@@ -5,6 +5,7 @@ import { IosDateTimeInput } from '@/adapters/dateTime/IosDateTimeInput';
 import type { NativeViews } from '@/ports/NativeViews';
 
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
+import { capturePreviewView } from './capturePreviewView';
 import { PhoneSafeAreaProvider } from './PhoneSafeAreaProvider';
 
 export const PREVIEW_NATIVE_VIEWS: NativeViews = {
@@ -15,4 +16,5 @@ export const PREVIEW_NATIVE_VIEWS: NativeViews = {
     default: BrowserDateTimeInput,
   }),
   SafeAreaProvider: PhoneSafeAreaProvider,
+  captureView: capturePreviewView,
 };

@@ -5,24 +5,26 @@ import { extname, join } from 'node:path';
 import { createDatabase } from '@/database/createDatabase';
 
 import { createNodeAdapters } from '../node/createNodeAdapters';
+import { NodeSqliteDriver } from '../node/NodeSqliteDriver';
 import { readSavedRides } from './readSavedRides';
 import { parseReplayEvents, RefusedFileError } from './replayEvents';
+import { replayGpx } from './replayGpx';
 import { replayRecording } from './replayRecording';
 
 const REFUSED_EXIT_CODE = 2;
 
 async function replayFile(filePath: string | undefined, databasePath: string): Promise<void> {
-  if (!filePath) throw new RefusedFileError('Usage: npm run --silent replay -- FILE.jsonl');
+  if (!filePath) throw new RefusedFileError('Usage: npm run --silent replay -- FILE.jsonl | FILE.gpx');
   if (!existsSync(filePath)) throw new RefusedFileError(`File not found: ${filePath}`);
-  if (extname(filePath).toLowerCase() !== '.jsonl') {
-    throw new RefusedFileError(`FILE must end in .jsonl, received ${filePath}`);
+
+  if (extname(filePath).toLowerCase() === '.jsonl') {
+    const events = parseReplayEvents(readFileSync(filePath, 'utf8'));
+    await replayRecording(createNodeAdapters(databasePath, events[0]?.timestampMs ?? 0), events);
+  } else {
+    await replayGpx(createNodeAdapters(databasePath, Date.now()), filePath);
   }
 
-  const events = parseReplayEvents(readFileSync(filePath, 'utf8'));
-  const adapters = createNodeAdapters(databasePath, events[0]?.timestampMs ?? 0);
-  await replayRecording(adapters, events);
-
-  const database = createDatabase(adapters.sqliteDriver);
+  const database = createDatabase(new NodeSqliteDriver(databasePath));
   for (const ride of await readSavedRides(database)) console.log(JSON.stringify(ride));
   await database.destroy();
 }

@@ -3,6 +3,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { NativeViews } from '@/ports/NativeViews';
 
+import { captureNativeView } from './captureNativeView';
 import { AndroidDateTimeInput } from './dateTime/AndroidDateTimeInput';
 import { IosDateTimeInput } from './dateTime/IosDateTimeInput';
 import { getMapProviders } from './map/getMapProviders';
@@ -14,5 +15,6 @@ export function createPhoneViews(): NativeViews {
     map: providers.length > 0 ? { providers, MapView: NativeRouteMap } : null,
     DateTimeInput: Platform.OS === 'android' ? AndroidDateTimeInput : IosDateTimeInput,
     SafeAreaProvider,
+    captureView: captureNativeView,
   };
 }

@@ -55,6 +55,7 @@ function buildTermCondition(builder: RidesBuilder, term: string, stable: Stable)
 async function buildFilterCondition(database: Database, filter: RideFilter): Promise<Condition> {
   const builder = expressionBuilder<Schema, 'rides'>();
   const conditions = [builder('state', '=', 'finished'), ...buildSelectionConditions(builder, filter)];
+  if (filter.rideId) conditions.push(builder('id', '=', filter.rideId));
   if (filter.startDate) conditions.push(builder('localDate', '>=', filter.startDate));
   if (filter.endDate) conditions.push(builder('localDate', '<', filter.endDate));
 

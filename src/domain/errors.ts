@@ -26,3 +26,10 @@ export class OpenRideError extends Error {
     this.name = 'OpenRideError';
   }
 }
+
+/** SQLite's wording, POSIX's (Android) and Foundation's (iOS). None of the libraries has an error code for it. */
+const STORAGE_FULL_MESSAGE = /disk is full|ENOSPC|no space left|out of space|enough space/i;
+
+export function isStorageFullError(error: unknown): boolean {
+  return STORAGE_FULL_MESSAGE.test(String(error));
+}

@@ -1,4 +1,5 @@
 import type { ComponentType, PropsWithChildren } from 'react';
+import type { View } from 'react-native';
 
 import type { Coordinate, RouteChunk, RouteLine } from '@/domain/track/track';
 
@@ -37,4 +38,6 @@ export interface NativeViews {
   DateTimeInput: ComponentType<DateTimeInputProps>;
   /** Provides the window's size and insets to `react-native-safe-area-context`. */
   SafeAreaProvider: ComponentType<PropsWithChildren>;
+  /** Renders a mounted view at the screen's density, and resolves to the URI of a temporary PNG image. */
+  captureView: (view: View) => Promise<string>;
 }

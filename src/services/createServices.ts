@@ -8,6 +8,8 @@ import { ChangeNotifier } from './ChangeNotifier';
 import { CsvExporter } from './CsvExporter';
 import { DataEraser } from './DataEraser';
 import { DiaryService } from './DiaryService';
+import { GpxImporter } from './gpx/GpxImporter';
+import { RideExporter } from './gpx/RideExporter';
 import { LessonScheduler } from './lessons/LessonScheduler';
 import { LessonService } from './lessons/LessonService';
 import { PastRideService } from './PastRideService';
@@ -28,6 +30,7 @@ export interface Services {
   csvExporter: CsvExporter;
   dataEraser: DataEraser;
   diary: DiaryService;
+  gpxImporter: GpxImporter;
   pastRides: PastRideService;
   lessons: LessonService;
   lessonScheduler: LessonScheduler;
@@ -35,6 +38,7 @@ export interface Services {
   recorder: RideRecorder;
   restore: RestoreService;
   rideEditor: RideEditor;
+  rideExporter: RideExporter;
   rides: RideService;
   settings: SettingsService;
   stable: StableService;
@@ -66,6 +70,8 @@ export function createServices(adapters: Adapters): Services {
   const backup = new BackupService(context, settings);
   const restore = new RestoreService(context);
   const csvExporter = new CsvExporter(context, settings);
+  const gpxImporter = new GpxImporter(context, settings);
+  const rideExporter = new RideExporter(context);
   return {
     appLock,
     backup,
@@ -73,6 +79,7 @@ export function createServices(adapters: Adapters): Services {
     csvExporter,
     dataEraser,
     diary,
+    gpxImporter,
     pastRides,
     lessons,
     lessonScheduler,
@@ -80,6 +87,7 @@ export function createServices(adapters: Adapters): Services {
     recorder,
     restore,
     rideEditor,
+    rideExporter,
     rides,
     settings,
     stable,

@@ -29,4 +29,5 @@ export const TEST_NATIVE_VIEWS: NativeViews = {
   map: null,
   DateTimeInput: TestDateTimeInput,
   SafeAreaProvider: TestSafeAreaProvider,
+  captureView: async () => 'file:///capture.png',
 };

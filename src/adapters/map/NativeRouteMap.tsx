@@ -4,9 +4,10 @@ import MapView, { PROVIDER_DEFAULT, PROVIDER_GOOGLE } from 'react-native-maps';
 
 import type { RouteLine } from '@/domain/track/track';
 import type { NativeMapProps } from '@/ports/NativeViews';
+import { isArenaSized } from '@/ui/route/routeGeometry';
 import { useTheme } from '@/ui/theme/useTheme';
 
-import { getRouteBounds, isArenaSized } from './routeBounds';
+import { getRouteBounds } from './routeBounds';
 import { isRelabelled, sortLinesBySpeed } from './routeLines';
 import { RouteMarker } from './RouteMarker';
 import { RouteStroke } from './RouteStroke';

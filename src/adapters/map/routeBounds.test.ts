@@ -1,4 +1,6 @@
-import { getCameraCorners, getRouteBounds, isArenaSized } from './routeBounds';
+import { isArenaSized } from '@/ui/route/routeGeometry';
+
+import { getCameraCorners, getRouteBounds } from './routeBounds';
 
 function buildChunk(...pairs) {
   const coordinates = pairs.map(([latitude, longitude]) => ({ latitude, longitude }));

@@ -6,7 +6,6 @@ import {
 import type { Coordinate, RouteChunk } from '@/domain/track/track';
 import { getRouteGeometry, mergeBounds, type Edges } from '@/ui/route/routeGeometry';
 
-const MAX_ARENA_EXTENT_M = 110;
 /** Keeps the camera from zooming in past the map's detail on the first fixes of a ride. */
 const MIN_CAMERA_EXTENT_M = 60;
 
@@ -20,10 +19,6 @@ export function getRouteBounds(chunks: readonly RouteChunk[]): RouteBounds | nul
   const origin = chunks.find(({ lines }) => lines.length > 0)?.lines[0]?.coordinates[0];
   if (!origin) return null;
   return { origin, ...mergeBounds(chunks.map(({ lines }) => getRouteGeometry(lines, origin))) };
-}
-
-export function isArenaSized({ top, right, bottom, left }: RouteBounds): boolean {
-  return Math.max(right - left, bottom - top) <= MAX_ARENA_EXTENT_M;
 }
 
 function offsetCoordinate(origin: Coordinate, eastM: number, southM: number): Coordinate {

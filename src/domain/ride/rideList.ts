@@ -8,6 +8,7 @@ export const ANY_DELETED_ITEM = 'deleted';
 
 /** An omitted id matches every ride, and `null` the rides for which none was chosen. */
 export interface RideFilter extends Partial<StableSelection> {
+  rideId?: string;
   /** Inclusive. */
   startDate?: LocalDate;
   /** Exclusive. */

@@ -14,6 +14,7 @@ import {
 import {
   BackupScene,
   ErrorScene,
+  ImportScene,
   LockScene,
   NotFoundScene,
   NothingFoundScene,
@@ -41,6 +42,7 @@ const SCENES = {
   lock: LockScene,
   watch: WatchScene,
   backup: BackupScene,
+  import: ImportScene,
 };
 
 export type IllustrationName = keyof typeof SCENES;

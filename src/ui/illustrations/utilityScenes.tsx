@@ -150,3 +150,28 @@ export function BackupScene(): ReactElement {
     </>
   );
 }
+
+/** A route without gaits goes into an open diary, and comes out with them. */
+export function ImportScene(): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <>
+      <Path
+        d="M110 66C92 54 66 52 44 58v84c22-6 48-4 66 8c18-12 44-14 66-8V58c-22-6-48-4-66 8ZM110 66v84"
+        fill={colors.surface}
+        stroke={colors.accent}
+        strokeWidth={6}
+      />
+      <Trail
+        legs={[
+          ['unknown', 'M62 120C58 104 76 106 76 94S84 80 96 88'],
+          ['walk', 'M126 124C140 124 158 124 158 113'],
+          ['trot', 'M158 113C158 102 128 108 127 94'],
+          ['canter', 'M127 94C126 80 144 76 158 79'],
+        ]}
+      />
+      <Circle cx={110} cy={38} r={21} fill={colors.accent} stroke={colors.surface} strokeWidth={4} />
+      <Path d="M110 28v19M101 39l9 9l9-9" stroke={colors.onAccent} strokeWidth={5} />
+    </>
+  );
+}

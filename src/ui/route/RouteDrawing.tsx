@@ -9,14 +9,13 @@ import {
   type Edges,
   fitBounds,
   getRouteGeometry,
+  isArenaSized,
   mergeBounds,
   type Point,
   projectCoordinate,
 } from './routeGeometry';
 import { RouteStrokes } from './RouteStrokes';
 
-/** A route within this extent is an arena, and is drawn thinner so that its laps stay apart. */
-const MAX_ARENA_EXTENT_M = 110;
 const ARENA_STROKE_FACTOR = 0.45;
 const HIGHLIGHT_STROKE_FACTOR = 1.3;
 const DIMMED_OPACITY = 0.3;
@@ -50,7 +49,7 @@ export function RouteDrawing({
   const geometries = drawnGroups.map((lines) => getRouteGeometry(lines, start));
   const bounds = mergeBounds(geometries);
   const { scale, offset } = fitBounds(bounds, viewport);
-  const isArena = Math.max(bounds.right - bounds.left, bounds.bottom - bounds.top) <= MAX_ARENA_EXTENT_M;
+  const isArena = isArenaSized(bounds);
   const strokeWidthM = (strokeWidth * (isArena ? ARENA_STROKE_FACTOR : 1)) / scale;
   const hasHighlight = highlightedLines !== undefined && highlightedLines.length > 0;
 

@@ -6,6 +6,8 @@ const METERS_PER_DEGREE = 111_195;
 /** The smallest extent that fills the view, so that the first strides of a ride are not magnified. */
 const MIN_FITTED_EXTENT_M = 40;
 
+const MAX_ARENA_EXTENT_M = 110;
+
 export interface Point {
   x: number;
   y: number;
@@ -97,4 +99,9 @@ export function fitBounds(bounds: Edges, viewport: Edges): ViewTransform {
       y: (viewport.top + viewport.bottom - (bounds.top + bounds.bottom) * scale) / 2,
     },
   };
+}
+
+/** An arena is drawn thinner, so that its laps stay apart. The edges are in meters. */
+export function isArenaSized({ top, right, bottom, left }: Edges): boolean {
+  return Math.max(right - left, bottom - top) <= MAX_ARENA_EXTENT_M;
 }

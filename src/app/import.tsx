@@ -1,0 +1,1 @@
+export { GpxImportScreen as default } from '@/features/gpx-import/GpxImportScreen';

@@ -1,0 +1,129 @@
+import type { GaitThresholds } from '../gait/gait';
+import { analyzeRide } from '../ride/analyzeRide';
+import type { GaitSegment, Ride } from '../ride/ride';
+import type { RideAnalysis } from '../ride/rideAnalysis';
+import { subtractPauses, type GaitSpan, type RideInputs } from '../ride/rideInputs';
+import { MAX_NOTES_LENGTH } from '../text/optionalTextSchema';
+import { MS_PER_MINUTE, type TimeRange } from '../time/duration';
+import { createTrackPoints } from '../track/trackPoint';
+import type { HeartRateSample } from '../watch/heartRate';
+import { estimateUtcOffsetMin } from './estimateUtcOffset';
+import type { GpxTrackProblem } from './GpxError';
+import type { GpxTrack } from './parseGpx';
+import type { GpxPoint } from './readGpxPoint';
+import type { RideExtension } from './rideExtension';
+import { selectUsablePoints } from './selectUsablePoints';
+
+/** Many devices record sparsely, so this is longer than the recorder's limit. */
+const IMPORTED_MAX_GAP_MS = MS_PER_MINUTE;
+
+export interface ImportedRide {
+  details: Pick<Ride, 'utcOffsetMin' | 'notes'> &
+    Partial<RideExtension['details'] & Pick<Ride, 'nextRideGoal'>>;
+  inputs: RideInputs;
+  analysis: RideAnalysis;
+  heartRateSamples: HeartRateSample[];
+}
+
+export interface ConversionOptions {
+  /** For a track that has none of its own. */
+  thresholds: GaitThresholds;
+  getPhoneUtcOffsetMin: (timestampMs: number) => number;
+}
+
+function createNotes(...paragraphs: (string | null)[]): string | null {
+  const distinctParagraphs = [...new Set(paragraphs)].filter((paragraph) => paragraph !== null);
+  return distinctParagraphs.join('\n').slice(0, MAX_NOTES_LENGTH) || null;
+}
+
+function getTimeRange(points: readonly GpxPoint[]): TimeRange {
+  let startTimestampMs = Infinity;
+  let endTimestampMs = -Infinity;
+  for (const { timestampMs } of points) {
+    if (timestampMs < startTimestampMs) startTimestampMs = timestampMs;
+    if (timestampMs > endTimestampMs) endTimestampMs = timestampMs;
+  }
+  return { startTimestampMs, endTimestampMs };
+}
+
+function hasDuration(range: TimeRange): boolean {
+  return range.endTimestampMs > range.startTimestampMs;
+}
+
+/** The time between segments. When no segment has a duration, as with one point in each, there are no pauses. */
+function findPauses(segments: readonly GpxPoint[][], recordingRange: TimeRange): TimeRange[] {
+  const segmentRanges = segments
+    .map(getTimeRange)
+    .filter(hasDuration)
+    .sort((first, second) => first.startTimestampMs - second.startTimestampMs);
+  return segmentRanges.length === 0 ? [] : subtractPauses(recordingRange, segmentRanges);
+}
+
+function convertForeignTrack(track: GpxTrack, options: ConversionOptions): ImportedRide | GpxTrackProblem {
+  const allPoints = track.segments.flat();
+  const timedPoints = allPoints.filter((point) => !Number.isNaN(point.timestampMs));
+  if (timedPoints.length < 2) return allPoints.length < 2 ? 'tooFewPoints' : 'noTimes';
+
+  const recordingRange = getTimeRange(timedPoints);
+  if (!hasDuration(recordingRange)) return 'noTimes';
+  const points = selectUsablePoints(timedPoints);
+  const [firstPoint] = points;
+  if (!firstPoint || points.length < 2) return 'tooFewPoints';
+
+  const inputs: RideInputs = {
+    recordingRange,
+    trimRange: recordingRange,
+    points,
+    pauses: findPauses(track.segments, recordingRange),
+    buttonPresses: [],
+    relabels: [],
+    thresholds: options.thresholds,
+    maxGapMs: IMPORTED_MAX_GAP_MS,
+  };
+  // Apps write UTC wherever the ride was, so only another offset says something about the place.
+  const utcOffsetMin =
+    timedPoints[0]?.utcOffsetMin ||
+    estimateUtcOffsetMin(firstPoint.longitude, options.getPhoneUtcOffsetMin(firstPoint.timestampMs));
+  const heartRateSamples: HeartRateSample[] = [];
+  for (const { timestampMs, heartRateBpm } of timedPoints) {
+    if (heartRateBpm !== null) heartRateSamples.push({ timestampMs, heartRateBpm });
+  }
+  return {
+    details: { utcOffsetMin, notes: createNotes(track.name, track.description) },
+    inputs,
+    analysis: analyzeRide(inputs),
+    heartRateSamples,
+  };
+}
+
+function haveSameGaits(actual: readonly GaitSegment[], expected: RideExtension['segments']): boolean {
+  return (
+    actual.length === expected.length &&
+    actual.every(
+      ({ gait, endTimestampMs }, index) =>
+        gait === expected[index]?.gait && endTimestampMs === expected[index].endTimestampMs,
+    )
+  );
+}
+
+function convertOwnTrack(track: GpxTrack, extension: RideExtension): ImportedRide {
+  const { details, nextRideGoal, marginPoints, heartRateSamples, segments, ...storedInputs } = extension;
+  const inputs = { ...storedInputs, points: createTrackPoints(track.segments.flat().concat(marginPoints)) };
+  let analysis = analyzeRide(inputs);
+  // Another version of the app can detect differently. The exported gaits then apply as relabels.
+  if (!haveSameGaits(analysis.segments, segments)) {
+    inputs.relabels = segments.filter((segment): segment is GaitSpan => segment.gait !== 'unknown');
+    analysis = analyzeRide(inputs);
+  }
+  return {
+    details: { ...details, notes: createNotes(track.description), nextRideGoal },
+    inputs,
+    analysis,
+    heartRateSamples,
+  };
+}
+
+/** Analyzes `track` with the recorder's code, or returns why it is not a ride. */
+export function convertTrack(track: GpxTrack, options: ConversionOptions): ImportedRide | GpxTrackProblem {
+  return track.extension ? convertOwnTrack(track, track.extension) : convertForeignTrack(track, options);
+}
