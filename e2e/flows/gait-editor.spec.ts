@@ -41,7 +41,7 @@ test('undoes a threshold drag in one step', async ({ app, panel }) => {
 test('trims a final halt from the summary', async ({ app, panel }) => {
   await recordRide(app, panel, 20);
   await panel.chooseOption('Simulated ride', 'Horse', 'Standing still');
-  await panel.skipMinutes(30);
+  await panel.backgroundApp(30);
   await finishRide(app);
 
   await app.pressButton('Trim the last 30 min');

@@ -37,7 +37,7 @@ test('relabel, speeds and trim', async ({ app, panel, scenes }) => {
 test('a long ride that ends in a halt', async ({ app, panel, scenes }) => {
   await recordRide(app, panel, 180);
   await panel.chooseOption('Simulated ride', 'Horse', 'Standing still');
-  await panel.skipMinutes(25);
+  await panel.backgroundApp(25);
   await finishRide(app);
   await expect(app.getByText('Forgot to stop?')).toBeVisible();
   await scenes.captureScene('trim-suggestion');
@@ -58,6 +58,7 @@ test('an indoor ride', async ({ app, panel, scenes }) => {
   await app.pressButton('Start ride');
   await app.getByRole('switch', /Indoor/).click();
   await app.pressButton('Start');
+  await expect(app.getByRole('button', 'Pause')).toBeVisible();
   await panel.skipMinutes(40);
   await finishAndOpenEditor(app);
   await dragHandle(app.getByRole('slider', 'End'), { x: -220 });

@@ -5,7 +5,7 @@ import type { PanelDriver } from './PanelDriver';
 
 const DRAG_STEP_COUNT = 12;
 
-/** Starts an outdoor ride on a new horse, and rides for `durationMin`. */
+/** Starts an outdoor ride on a new horse, and rides for `durationMin` in the background, which skips rendering. */
 export async function recordRide(app: AppDriver, panel: PanelDriver, durationMin: number): Promise<void> {
   await app.pressButton('Start ride');
   await app.pressButton('Add new horse');
@@ -14,7 +14,7 @@ export async function recordRide(app: AppDriver, panel: PanelDriver, durationMin
   await expect(app.getByRole('radio', 'Biscuit')).toBeChecked();
   await app.pressButton('Start');
   await expect(app.getByText('GPS good')).toBeVisible();
-  await panel.skipMinutes(durationMin);
+  await panel.backgroundApp(durationMin);
 }
 
 export async function finishRide(app: AppDriver): Promise<void> {

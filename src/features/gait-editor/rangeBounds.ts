@@ -28,6 +28,7 @@ export function moveRangeBound(
   rideTimeMs: number,
   minDurationMs: number,
 ): TimeRange {
+  if (axis.durationMs === 0) return { startTimestampMs, endTimestampMs };
   const isAtEnd = rideTimeMs >= axis.durationMs;
   const roundedMs = isAtEnd ? axis.durationMs : Math.round(rideTimeMs / MS_PER_SECOND) * MS_PER_SECOND;
   if (bound === 'startTimestampMs') {
