@@ -12,7 +12,7 @@ import { RouteMap } from '../common/RouteMap';
 
 /** What the bars and the Relabel controls need. The map takes the rest of the window, within its limits. */
 const CONTROLS_HEIGHT = 672;
-const MIN_HEIGHT = 104;
+const MIN_HEIGHT = 96;
 const MAX_HEIGHT = 320;
 const ACTION_PADDING = { top: 0, right: 84, bottom: 0, left: 0 };
 

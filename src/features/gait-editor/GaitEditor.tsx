@@ -5,11 +5,14 @@ import type { TimeRange } from '@/domain/time/duration';
 import type { EditableRide } from '@/services/RideEditor';
 import { SegmentedControl } from '@/ui/controls/SegmentedControl';
 import { useToast } from '@/ui/feedback/Toast';
+import { GaitRows } from '@/ui/gait/GaitRows';
+import { Card } from '@/ui/layout/Card';
 
 import { useServices } from '../common/AppEnvironment';
 import { useStable } from '../common/baseQueries';
 import { SAVE_FAILURE_MESSAGE } from '../common/failureMessages';
 import { FormScreen } from '../common/FormScreen';
+import { isGpsExpected } from '../common/rides/rideLabels';
 import { useAction } from '../common/useAction';
 import { EditorFooter } from './EditorFooter';
 import { EditorMap } from './EditorMap';
@@ -20,7 +23,7 @@ import { LearnButton } from './speeds/LearnButton';
 import { RememberSwitch } from './speeds/RememberSwitch';
 import { SpeedsPanel } from './speeds/SpeedsPanel';
 import { TrimPanel } from './trim/TrimPanel';
-import { useRideDraft } from './useRideDraft';
+import { useRideDraft, useUntrimmedAnalysis } from './useRideDraft';
 
 const MODE_OPTIONS = [
   { value: 'relabel', label: 'Relabel' },
@@ -44,11 +47,12 @@ export function GaitEditor({
   const showToast = useToast();
   const horse = useStable().horses.find(({ id }) => id === ride.horseId);
   const draft = useRideDraft(inputs, hasSuggestedTrim);
-  const { hasTrack } = draft.untrimmedAnalysis;
+  const hasTrack = draft.measuredPoints.some((point) => point.isConnected);
   const modeOptions = MODE_OPTIONS.filter(({ value }) => hasTrack || value !== 'speeds');
   const [mode, setMode] = useState(
     modeOptions.find(({ value }) => value === initialMode)?.value ?? 'relabel',
   );
+  const untrimmedAnalysis = useUntrimmedAnalysis(draft, mode === 'trim');
   const [chosenRange, setChosenRange] = useState<TimeRange | null>(null);
   const [shouldRemember, setShouldRemember] = useState(false);
   const selection = resolveSelection(chosenRange, draft.analysis.segments, draft.inputs.trimRange);
@@ -90,7 +94,7 @@ export function GaitEditor({
       <SegmentedControl label="Editing tool" options={modeOptions} value={mode} onChange={setMode} />
       {hasTrack && (
         <EditorMap
-          analysis={mode === 'trim' ? draft.untrimmedAnalysis : draft.analysis}
+          analysis={untrimmedAnalysis ?? draft.analysis}
           measuredPoints={draft.measuredPoints}
           shownRange={mode === 'trim' ? inputs.recordingRange : draft.inputs.trimRange}
           highlightedRange={{ relabel: selection, speeds: null, trim: draft.inputs.trimRange }[mode]}
@@ -106,11 +110,21 @@ export function GaitEditor({
           draft={draft}
           selection={selection}
           onSelect={setChosenRange}
-          isGpsExpected={!ride.isIndoor}
+          isGpsExpected={isGpsExpected(ride)}
         />
       )}
       {mode === 'speeds' && <SpeedsPanel draft={draft} rememberSwitch={rememberSwitch} />}
-      {mode === 'trim' && <TrimPanel draft={draft} ride={ride} />}
+      {untrimmedAnalysis && (
+        <TrimPanel draft={draft} untrimmedAnalysis={untrimmedAnalysis} isGpsExpected={isGpsExpected(ride)} />
+      )}
+      {mode === 'relabel' && !hasTrack && (
+        <Card>
+          <GaitRows
+            durationSecByGait={draft.analysis.totals.durationSecByGait}
+            isGpsExpected={isGpsExpected(ride)}
+          />
+        </Card>
+      )}
     </FormScreen>
   );
 }

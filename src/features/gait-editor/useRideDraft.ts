@@ -1,7 +1,7 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 
 import { applyEdit, closeEditGroup, createEditHistory, undoEdit } from '@/domain/editing/editHistory';
-import { areRangesEqual, getRideEdits, type RideEdits } from '@/domain/editing/rideEdits';
+import { getRideEdits, type RideEdits } from '@/domain/editing/rideEdits';
 import { suggestTrim } from '@/domain/editing/suggestTrim';
 import { analyzeRide, measureTrack } from '@/domain/ride/analyzeRide';
 import type { RideAnalysis } from '@/domain/ride/rideAnalysis';
@@ -11,11 +11,9 @@ import type { MeasuredPoint } from '@/domain/track/TrackMeasurer';
 export interface RideDraft {
   /** What the controls show, and what Save stores. */
   edits: RideEdits;
-  /** The ride with `edits`. During a drag it skips values, so that the handle never waits for an analysis. */
+  /** The ride with `edits`. It is deferred, so a fast drag skips the analysis of intermediate values. */
   inputs: RideInputs;
   analysis: RideAnalysis;
-  /** The same without the trim. */
-  untrimmedAnalysis: RideAnalysis;
   measuredPoints: readonly MeasuredPoint[];
   canUndo: boolean;
   /** Consecutive calls with one `groupKey` are one undo step, until `closeGroup`. */
@@ -37,33 +35,44 @@ export function useRideDraft(storedInputs: RideInputs, hasSuggestedTrim: boolean
   });
 
   const deferredEdits = useDeferredValue(history.edits);
-  const { relabels, thresholds } = deferredEdits;
   const inputs = useMemo(() => ({ ...storedInputs, ...deferredEdits }), [storedInputs, deferredEdits]);
-  const untrimmedAnalysis = useMemo(
-    () =>
-      analyzeRide(
-        { ...storedInputs, relabels, thresholds, trimRange: storedInputs.recordingRange },
-        measuredPoints,
-      ),
-    [storedInputs, relabels, thresholds, measuredPoints],
-  );
-  const analysis = useMemo(
-    () =>
-      areRangesEqual(inputs.trimRange, inputs.recordingRange)
-        ? untrimmedAnalysis
-        : analyzeRide(inputs, measuredPoints),
-    [inputs, untrimmedAnalysis, measuredPoints],
-  );
+  const analysis = useMemo(() => analyzeRide(inputs, measuredPoints), [inputs, measuredPoints]);
 
   return {
     edits: history.edits,
     inputs,
     analysis,
-    untrimmedAnalysis,
     measuredPoints,
     canUndo: history.undoStack.length > 0,
     changeEdits: (changes, groupKey) => setHistory((current) => applyEdit(current, changes, groupKey)),
     closeGroup: () => setHistory(closeEditGroup),
     undoChange: () => setHistory(undoEdit),
   };
+}
+
+/** The draft's analysis over the whole recording. `null` unless `isEnabled`, which spares other drags its cost. */
+export function useUntrimmedAnalysis(
+  { inputs, measuredPoints }: RideDraft,
+  isEnabled: boolean,
+): RideAnalysis | null {
+  const { recordingRange, points, pauses, buttonPresses, relabels, thresholds, maxGapMs } = inputs;
+  // The dependencies leave out the trim range, so that dragging it does not repeat this analysis.
+  return useMemo(() => {
+    if (!isEnabled) return null;
+    const trimRange = recordingRange;
+    return analyzeRide(
+      { recordingRange, trimRange, points, pauses, buttonPresses, relabels, thresholds, maxGapMs },
+      measuredPoints,
+    );
+  }, [
+    isEnabled,
+    recordingRange,
+    points,
+    pauses,
+    buttonPresses,
+    relabels,
+    thresholds,
+    maxGapMs,
+    measuredPoints,
+  ]);
 }

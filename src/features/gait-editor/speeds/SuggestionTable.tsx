@@ -40,6 +40,9 @@ export function SuggestionTable({ draft, suggestedThresholds }: SuggestionTableP
         With these speeds
       </Text>
       <GaitTimeline segments={suggestedAnalysis.segments} height={32} hasAxis={false} />
+      <Text variant="label" color="textSecondary">
+        Starting speed and time
+      </Text>
       {GAIT_BOUNDARIES.map(({ fasterGait: gait, thresholdName }) => (
         <View key={gait} style={styles.row}>
           <GaitSwatch gait={gait} />

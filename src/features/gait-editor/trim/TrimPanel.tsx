@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { areRangesEqual } from '@/domain/editing/rideEdits';
 import { MIN_TRIMMED_DURATION_MS, suggestTrim } from '@/domain/editing/suggestTrim';
-import type { Ride } from '@/domain/ride/ride';
+import type { RideAnalysis } from '@/domain/ride/rideAnalysis';
 import { MS_PER_SECOND } from '@/domain/time/duration';
 import { Button } from '@/ui/controls/Button';
 import { useFormatter } from '@/ui/format/FormatterProvider';
@@ -18,9 +18,15 @@ import type { RideDraft } from '../useRideDraft';
 
 const TRIM_STEP_MS = 10 * MS_PER_SECOND;
 
-export function TrimPanel({ draft, ride }: { draft: RideDraft; ride: Ride }): ReactNode {
+interface TrimPanelProps {
+  draft: RideDraft;
+  untrimmedAnalysis: RideAnalysis;
+  isGpsExpected: boolean;
+}
+
+export function TrimPanel({ draft, untrimmedAnalysis, isGpsExpected }: TrimPanelProps): ReactNode {
   const { getDistanceParts, getDurationParts } = useFormatter();
-  const { inputs, analysis, untrimmedAnalysis, edits } = draft;
+  const { inputs, analysis, edits } = draft;
   const suggestion = useMemo(() => suggestTrim(inputs, analysis), [inputs, analysis]);
   const removedDurationSec = untrimmedAnalysis.totals.rideDurationSec - analysis.totals.rideDurationSec;
 
@@ -31,7 +37,7 @@ export function TrimPanel({ draft, ride }: { draft: RideDraft; ride: Ride }): Re
         range={edits.trimRange}
         stepMs={TRIM_STEP_MS}
         minDurationMs={MIN_TRIMMED_DURATION_MS}
-        isGpsExpected={!ride.isIndoor}
+        isGpsExpected={isGpsExpected}
         onChange={(trimRange, bound) => draft.changeEdits({ trimRange }, bound)}
         onDragEnd={draft.closeGroup}
         header={
