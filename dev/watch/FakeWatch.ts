@@ -108,8 +108,9 @@ export class FakeWatch implements WatchEndpoint {
     this.status = status;
     if (!this.workout) return;
     const rideId = this.getRide()?.rideId;
-    this.workout.rideId ??= rideId;
-    if (!status.isPremium || this.workout.rideId !== rideId) this.endWorkout();
+    if (this.clock.getTimeMs() - status.sentAtMs <= START_EXPIRY_MS) this.workout.rideId ??= rideId;
+    const hasRideEnded = this.workout.rideId !== undefined && this.workout.rideId !== rideId;
+    if (!status.isPremium || hasRideEnded) this.endWorkout();
   }
 
   private startWorkout(): void {
