@@ -20,6 +20,8 @@ const PERMISSION_TEXTS = {
     'This lets a ride keep recording with your phone in your pocket, and start from your watch. Your location is only recorded during a ride.',
   calendar: 'Lessons you choose are added to your calendar, and kept up to date when you change them.',
   faceId: 'Face ID unlocks your riding log.',
+  readHealth: 'Your heart rate and calories are recorded with your ride.',
+  saveHealth: 'Each ride with your watch is saved to Health as a workout.',
   readPhotos: 'Choose photos of your horses and your rides.',
   savePhotos: 'Save a picture of your ride to your photos.',
 };
@@ -80,7 +82,13 @@ const appConfig: ExpoConfig = {
     bundleIdentifier: APP_ID,
     appleTeamId: APPLE_TEAM_ID,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { NSPhotoLibraryAddUsageDescription: PERMISSION_TEXTS.savePhotos },
+    // The phone needs HealthKit to launch the watch app.
+    entitlements: { 'com.apple.developer.healthkit': true },
+    infoPlist: {
+      NSHealthShareUsageDescription: PERMISSION_TEXTS.readHealth,
+      NSHealthUpdateUsageDescription: PERMISSION_TEXTS.saveHealth,
+      NSPhotoLibraryAddUsageDescription: PERMISSION_TEXTS.savePhotos,
+    },
   },
   android: {
     package: APP_ID,
@@ -98,6 +106,7 @@ const appConfig: ExpoConfig = {
     blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
   },
   plugins: [
+    '@bacons/apple-targets',
     'expo-router',
     'expo-localization',
     'expo-sqlite',

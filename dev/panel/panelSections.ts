@@ -6,8 +6,10 @@ import { GpsSection } from './sections/GpsSection';
 import { LocationAccessSection } from './sections/LocationAccessSection';
 import { LockSection } from './sections/LockSection';
 import { NotificationsSection } from './sections/NotificationsSection';
+import { PremiumSection } from './sections/PremiumSection';
 import { SampleDataSection } from './sections/SampleDataSection';
 import { TimeSection } from './sections/TimeSection';
+import { WatchSection } from './sections/WatchSection';
 import { WeatherSection } from './sections/WeatherSection';
 
 export const PANEL_SECTIONS: readonly ComponentType[] = [
@@ -15,6 +17,8 @@ export const PANEL_SECTIONS: readonly ComponentType[] = [
   TimeSection,
   GpsSection,
   AppSection,
+  WatchSection,
+  PremiumSection,
   LockSection,
   LocationAccessSection,
   NotificationsSection,

@@ -1,6 +1,8 @@
 import { ClimateWeatherSource } from '@/adapters/climate/ClimateWeatherSource';
 import type { Database } from '@/database/createDatabase';
 import { insertFinishedRide, type RideDetails } from '@/database/insertRide';
+import { replaceRideRows } from '@/database/replaceRideRows';
+import { updateHeartRateTotals } from '@/database/rideEditRepository';
 import { insertWeather } from '@/database/weatherRepository';
 import { DEFAULT_GAIT_THRESHOLDS } from '@/domain/gait/gait';
 import { RECORDED_MAX_GAP_MS, type GaitButtonPress } from '@/domain/ride/rideInputs';
@@ -9,11 +11,14 @@ import { createTrackPoints } from '@/domain/track/trackPoint';
 
 import { FakeClock } from '../fakes/FakeClock';
 import type { GaitStep } from '../simulation/gaitPlan';
+import { simulateHeartRate } from '../simulation/simulateHeartRate';
 import { simulateRide } from '../simulation/simulateRide';
 import type { SampleRide } from './planSampleRides';
 
 /** Sparser than a real recording, so that a year loads in seconds. An arena's tight turns need more points. */
 const SAMPLE_INTERVAL_SEC = { hack: 5, arena: 2 };
+/** The rides on this horse have heart rate and calories. */
+const WATCH_HORSE_NAME = 'Biscuit';
 
 function createButtonPresses(gaitPlan: readonly GaitStep[], startTimestampMs: number): GaitButtonPress[] {
   const buttonPresses: GaitButtonPress[] = [];
@@ -39,9 +44,20 @@ export async function insertSampleRide(
   const clock = new FakeClock(startTimestampMs);
   const utcOffsetMin = clock.getUtcOffsetMin(startTimestampMs);
 
-  await insertFinishedRide(
+  const workout = ride.horseName === WATCH_HORSE_NAME ? simulateHeartRate(gaitPlan, startTimestampMs) : null;
+
+  const rideKey = await insertFinishedRide(
     database,
-    { ...ids, source: 'recorded', utcOffsetMin, isIndoor, rating, notes, nextRideGoal },
+    {
+      ...ids,
+      source: 'recorded',
+      utcOffsetMin,
+      isIndoor,
+      rating,
+      notes,
+      nextRideGoal,
+      energyKcal: workout?.energyKcal,
+    },
     {
       recordingRange: range,
       trimRange: range,
@@ -53,6 +69,11 @@ export async function insertSampleRide(
       maxGapMs: RECORDED_MAX_GAP_MS,
     },
   );
+
+  if (workout) {
+    await replaceRideRows(database, 'heartRateSamples', rideKey, workout.samples);
+    await updateHeartRateTotals(database, rideKey);
+  }
 
   const [firstPoint] = points;
   if (!firstPoint) return;

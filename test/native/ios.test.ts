@@ -12,6 +12,8 @@ test('declares only the permissions that the app uses', () => {
     'NSCalendarsFullAccessUsageDescription',
     'NSCalendarsUsageDescription',
     'NSFaceIDUsageDescription',
+    'NSHealthShareUsageDescription',
+    'NSHealthUpdateUsageDescription',
     // A build phase of expo-dev-launcher removes this key from release builds.
     'NSLocalNetworkUsageDescription',
     'NSLocationAlwaysAndWhenInUseUsageDescription',
@@ -29,8 +31,10 @@ test('runs in the background for location only', () => {
   expect(infoPlist.UIBackgroundModes).toEqual(['location']);
 });
 
-test('has no push or data protection entitlement', () => {
-  expect(Object.keys(readProjectPlist('default', ENTITLEMENTS_PATH))).toEqual([]);
+test('has no entitlement other than HealthKit', () => {
+  expect(Object.keys(readProjectPlist('default', ENTITLEMENTS_PATH))).toEqual([
+    'com.apple.developer.healthkit',
+  ]);
 });
 
 test('is named Horse Riding Log', () => {

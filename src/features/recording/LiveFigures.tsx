@@ -2,10 +2,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { RecordingStatus } from '@/domain/ride/recordingStatus';
+import { getFreshHeartRateBpm } from '@/domain/watch/heartRate';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 import { Metric, MetricRow } from '@/ui/metric/Metric';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme/tokens';
+
+import { useServices } from '../common/AppEnvironment';
+import { useVisibleSnapshot } from './useVisibleSnapshot';
 
 interface LiveFiguresProps {
   status: RecordingStatus;
@@ -18,6 +22,12 @@ export function LiveFigures({ status, hasTrack, isCompact }: LiveFiguresProps): 
   const { rideDurationSec, distanceM, speedMps } = status;
   const stopwatchText = formatter.formatStopwatch(rideDurationSec);
   const size = isCompact ? 'small' : 'medium';
+  const latestSample = useVisibleSnapshot(useServices().watch.sync.heartRate);
+  const heartRateBpm = getFreshHeartRateBpm(latestSample, status.timestampMs);
+  const heartMetric =
+    heartRateBpm === null ? null : (
+      <Metric label="Heart" size={size} value={[{ value: String(heartRateBpm), unit: 'bpm' }]} />
+    );
 
   function renderSpeed(label: string, valueMps: number | null): ReactNode {
     const missingParts = [{ value: '–', unit: formatter.speedUnitLabel }];
@@ -47,18 +57,21 @@ export function LiveFigures({ status, hasTrack, isCompact }: LiveFiguresProps): 
         <MetricRow>
           <Metric label="Distance" size={size} value={formatter.getDistanceParts(distanceM, 2)} />
           {renderSpeed('Speed', speedMps)}
-          {renderSpeed('Average', distanceM > 0 && rideDurationSec > 0 ? distanceM / rideDurationSec : null)}
+          {heartMetric ??
+            renderSpeed('Average', distanceM > 0 && rideDurationSec > 0 ? distanceM / rideDurationSec : null)}
         </MetricRow>
       ) : (
         <Text color="textSecondary" align="center" style={styles.startTime}>
           Started at {formatter.formatTime(status.startTimestampMs)}
         </Text>
       )}
+      {!hasTrack && heartMetric && <View style={styles.soleMetric}>{heartMetric}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   figures: { gap: SPACING.xs, paddingHorizontal: SPACING.sm },
+  soleMetric: { alignItems: 'center', marginBottom: SPACING.sm },
   startTime: { marginTop: -SPACING.xs, marginBottom: SPACING.sm },
 });

@@ -14,6 +14,7 @@ import { RideTrimSuggestion } from '../common/rides/RideTrimSuggestion';
 import { DeleteRideButton } from './DeleteRideButton';
 import { DiarySaveBanner } from './diary/DiarySaveBanner';
 import { GaitsCard } from './GaitsCard';
+import { HeartRateCard } from './heart/HeartRateCard';
 import { HighlightsCard } from './HighlightsCard';
 import { NotesCard } from './NotesCard';
 import { RideDetailLayout } from './RideDetailLayout';
@@ -63,6 +64,12 @@ function RideDetail({ ride }: { ride: Ride }): ReactNode {
       )}
       <NotesCard ride={ride} />
       {hasKnownGait(ride) && <HighlightsCard ride={ride} />}
+      <HeartRateCard
+        ride={ride}
+        track={track}
+        cursorTimestampMs={cursorTimestampMs}
+        onCursorChange={setCursorTimestampMs}
+      />
       <WeatherCard ride={ride} />
       <DeleteRideButton ride={ride} />
     </RideDetailLayout>

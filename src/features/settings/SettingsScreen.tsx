@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { TabScreen } from '@/ui/layout/TabScreen';
 
+import { WatchSection } from '../watch/WatchSection';
 import { AboutSection } from './AboutSection';
 import { DeleteAllSection } from './DeleteAllSection';
 import { GaitSection } from './GaitSection';
@@ -15,6 +16,7 @@ export function SettingsScreen(): ReactNode {
       <StableSection />
       <GaitSection />
       <UnitsSection />
+      <WatchSection />
       <PrivacySection />
       <AboutSection />
       <DeleteAllSection />

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useScheduleReconciliation } from '../lessons/useScheduleReconciliation';
 import { OpenRideBar } from '../recording/OpenRideBar';
 import { useReopenRecording } from '../recording/useReopenRecording';
+import { usePendingLessonNavigation } from '../watch/usePendingLessonNavigation';
 import { TabBar, TABS } from './TabBar';
 import { useNotificationNavigation } from './useNotificationNavigation';
 
@@ -19,6 +20,7 @@ function renderTabBar(props: BottomTabBarProps): ReactNode {
 export function TabsLayout(): ReactNode {
   useReopenRecording();
   useNotificationNavigation();
+  usePendingLessonNavigation();
   useScheduleReconciliation();
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={renderTabBar}>

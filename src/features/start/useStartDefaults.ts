@@ -17,13 +17,15 @@ const BLANK_DEFAULTS: StartDefaults = {
   lesson: null,
 };
 
-async function loadStartDefaults({ lessons, rides }: Services, lessonId: string | null): Promise<StartDefaults> {
+async function loadStartDefaults(
+  { lessons, rides, watch }: Services,
+  lessonId: string | null,
+): Promise<StartDefaults> {
   const lastChoices = { ...BLANK_DEFAULTS.choices, ...(await rides.getLastRideChoices()) };
-  if (lessonId === null) return { choices: lastChoices, lesson: null };
-  const lesson = await lessons.getLesson(lessonId);
-  if (!lesson) return BLANK_DEFAULTS;
+  const lesson = await (lessonId === null ? watch.pendingLessons.getLesson() : lessons.getLesson(lessonId));
+  if (!lesson) return lessonId === null ? { choices: lastChoices, lesson: null } : BLANK_DEFAULTS;
   const { horseId, instructorId, disciplineId } = lesson;
-  return { choices: { ...lastChoices, horseId, instructorId, disciplineId, lessonId }, lesson };
+  return { choices: { ...lastChoices, horseId, instructorId, disciplineId, lessonId: lesson.id }, lesson };
 }
 
 /** `null` while loading. A failed query gives blank choices, since it must not keep the rider from starting. */

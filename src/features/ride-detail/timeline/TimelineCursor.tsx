@@ -13,6 +13,7 @@ const CURSOR_WIDTH = 4;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface TimelineCursorProps {
+  label?: string;
   scale: TimelineScale;
   segments: readonly TimeRange[];
   timestampMs: number | null;
@@ -27,6 +28,7 @@ function getMidpointMs({ startTimestampMs, endTimestampMs }: TimeRange): number 
 
 /** Follows a tap or a drag. A screen reader steps it from one segment's midpoint to the next. */
 export function TimelineCursor({
+  label = 'Position in the ride',
   scale,
   segments,
   timestampMs,
@@ -61,7 +63,7 @@ export function TimelineCursor({
       <View
         accessible
         role="slider"
-        aria-label="Position in the ride"
+        aria-label={label}
         aria-valuetext={valueText}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={stepCursor}
