@@ -10,7 +10,7 @@ test('a reminder opens the Start screen for its lesson, after a restart', async 
   await app.fillField('Time', '10:30');
   await app.getByRole('radio', 'Otto').click();
   await app.pressButton('Save');
-  await expect(app.getByText('Riding lesson on Otto')).toBeVisible();
+  await expect(app.getByRole('button', 'Next lesson, Today, 10:30, Riding lesson on Otto')).toBeVisible();
 
   await panel.restartApp();
   await panel.skipMinutes(20);

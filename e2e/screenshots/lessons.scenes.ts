@@ -32,7 +32,8 @@ test('first lesson', async ({ app, panel, scenes }) => {
   await expect(app.getByText('Calendar access is off')).toBeVisible();
   await scenes.captureScene('permissions-denied', { includeSmall: true });
 
-  await panel.backgroundApp(26 * 60);
+  await panel.restartApp(26 * 60);
+  await app.openTab('Lessons');
   await expect(app.getByText('Book your next lesson')).toBeVisible();
   await scenes.captureScene('nothing-upcoming');
 });

@@ -16,7 +16,7 @@ async function bookLesson(phone = createTestServices()) {
   const app = await openNewLesson(phone);
   await typeText('Date', '2027-06-10');
   await typeText('Time', '10:00');
-  await pressByRole('radio', '30 min');
+  await pressByRole('radio', '30');
   await pressButton('Save');
   return app;
 }

@@ -4,9 +4,8 @@ import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
 import { REMINDER_OFFSETS_MIN } from '@/domain/lesson/lesson';
-import { Chip, ChipGroup } from '@/ui/controls/Chip';
+import { SegmentedControl } from '@/ui/controls/SegmentedControl';
 import { Banner } from '@/ui/feedback/Banner';
-import { useFormatter } from '@/ui/format/FormatterProvider';
 import { Section } from '@/ui/layout/Section';
 
 import { useServices } from '../common/AppEnvironment';
@@ -14,6 +13,11 @@ import { useAction } from '../common/useAction';
 import { useCurrentTimeMs } from '../common/useCurrentTimeMs';
 import type { LessonFormControl } from './lessonFormControl';
 import { hasPendingReminder } from './lessonLabels';
+
+const REMINDER_OPTIONS = REMINDER_OFFSETS_MIN.map((value) => ({
+  value,
+  label: value === 0 ? 'None' : String(value),
+}));
 
 const EXACT_ALARM_MESSAGE =
   'Android can hold a reminder back for up to an hour, unless you allow “Alarms & reminders” for this app.';
@@ -36,7 +40,6 @@ function ExactAlarmBanner(): ReactNode {
 
 export function ReminderField({ control }: { control: LessonFormControl }): ReactNode {
   const { notifier } = useServices().context;
-  const { formatDuration } = useFormatter();
   const timeMs = useCurrentTimeMs();
   const startTimestampMs = useWatch({ control, name: 'startTimestampMs' });
   const {
@@ -45,17 +48,13 @@ export function ReminderField({ control }: { control: LessonFormControl }): Reac
   const isPending = hasPendingReminder({ startTimestampMs, reminderMin }, timeMs);
 
   return (
-    <Section label="Remind me before">
-      <ChipGroup label="Reminder">
-        {REMINDER_OFFSETS_MIN.map((offsetMin) => (
-          <Chip
-            key={offsetMin}
-            label={offsetMin === 0 ? 'None' : formatDuration(offsetMin * 60)}
-            isSelected={offsetMin === reminderMin}
-            onPress={() => onChange(offsetMin)}
-          />
-        ))}
-      </ChipGroup>
+    <Section label="Reminder · minutes before">
+      <SegmentedControl
+        label="Reminder, minutes before"
+        options={REMINDER_OPTIONS}
+        value={reminderMin}
+        onChange={onChange}
+      />
       {reminderMin !== 0 && !isPending && startTimestampMs > timeMs && (
         <Banner icon={BellOff} message="That reminder time has passed, so no reminder will sound." />
       )}
