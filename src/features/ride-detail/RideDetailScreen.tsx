@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 
 import type { Ride } from '@/domain/ride/ride';
@@ -37,7 +38,16 @@ function RideDetail({ ride }: { ride: Ride }): ReactNode {
   return (
     <RideDetailLayout
       title={getRideTitle(ride, stable)}
-      actions={<IconButton icon={Pencil} label="Edit ride" onPress={() => router.navigate(editPath)} />}
+      actions={
+        <>
+          <IconButton
+            icon={Share}
+            label="Share ride"
+            onPress={() => router.navigate(`/ride/${ride.id}/share`)}
+          />
+          <IconButton icon={Pencil} label="Edit ride" onPress={() => router.navigate(editPath)} />
+        </>
+      }
       map={
         ride.hasTrack ? (
           <RideMapHeader ride={ride} track={track} cursorTimestampMs={cursorTimestampMs} />
