@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { GaitRows } from '@/ui/gait/GaitRows';
 import { Card } from '@/ui/layout/Card';
+import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme/tokens';
 
-import { isGpsExpected } from '../common/rides/rideLabels';
+import { hasKnownGait, isGpsExpected } from '../common/rides/rideLabels';
 import { RideTimeline, type RideTimelineProps } from './timeline/RideTimeline';
 
 /** The timeline, and the gait rows that are also the map's legend. */
@@ -21,9 +22,13 @@ export function GaitsCard(timelineProps: RideTimelineProps): ReactNode {
         onPress: () => router.navigate(`/ride/${ride.id}/gaits`),
       }}
     >
-      <View style={styles.timeline}>
-        <RideTimeline {...timelineProps} />
-      </View>
+      {hasKnownGait(ride) || ride.hasTrack ? (
+        <View style={styles.timeline}>
+          <RideTimeline {...timelineProps} />
+        </View>
+      ) : (
+        <Text color="textSecondary">No gaits were recorded. Press Edit to mark them yourself.</Text>
+      )}
       <GaitRows
         durationSecByGait={ride.totals.durationSecByGait}
         distanceMByGait={ride.hasTrack ? ride.totals.distanceMByGait : undefined}

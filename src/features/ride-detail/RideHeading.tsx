@@ -17,7 +17,7 @@ import { StableHorseAvatar } from '../common/StableHorseAvatar';
 import { useCurrentTimeMs } from '../common/useCurrentTimeMs';
 
 const AVATAR_SIZE = 48;
-/** A longer name is set smaller, so that it takes two lines and not four. */
+/** A longer name is set smaller, so that its words fit the width. */
 const MAX_LARGE_TITLE_LENGTH = 16;
 
 /** Who, what and when, and the ride's main figures. */
