@@ -1,14 +1,28 @@
 import type { ReactNode } from 'react';
 
+import { ErrorState } from '@/ui/feedback/ErrorState';
+import { LoadingState } from '@/ui/feedback/LoadingState';
 import { StackScreen } from '@/ui/layout/StackScreen';
 
+import { useBackupStatus } from '../common/backup/useBackup';
 import { navigateBack } from '../common/navigateBack';
 import { BackupSection } from './BackupSection';
+import { CsvSection } from './CsvSection';
 
 export function DataScreen(): ReactNode {
+  const { data: status, isPending, refetch } = useBackupStatus();
   return (
     <StackScreen title="Your data" onBack={navigateBack}>
-      <BackupSection />
+      {isPending && <LoadingState />}
+      {!isPending && !status && (
+        <ErrorState title="Your log couldn’t be read" message="Nothing has been lost." onRetry={() => void refetch()} />
+      )}
+      {status && (
+        <>
+          <BackupSection status={status} />
+          <CsvSection rideCount={status.counts.rideCount} />
+        </>
+      )}
     </StackScreen>
   );
 }

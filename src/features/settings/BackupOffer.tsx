@@ -1,0 +1,35 @@
+import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/ui/controls/Button';
+import { Banner } from '@/ui/feedback/Banner';
+import { Text } from '@/ui/Text';
+
+import {
+  BACKUP_MADE_MESSAGE,
+  describeBackupFailure,
+  useLastBackupText,
+  useShareBackup,
+} from '../common/backup/useBackup';
+
+/** Offered before "Delete all data". */
+export function BackupOffer(): ReactNode {
+  const lastBackupText = useLastBackupText();
+  const shareBackup = useShareBackup();
+  return (
+    <>
+      <Button
+        label="Back up first"
+        variant="tint"
+        icon={Share}
+        isBusy={shareBackup.isPending}
+        onPress={() => shareBackup.runAction()}
+      />
+      <Text variant="secondary" color="textSecondary" align="center">
+        {lastBackupText ? `Last backup: ${lastBackupText}` : 'You have no backup yet.'}
+      </Text>
+      {shareBackup.isSuccess && <Banner title="Backup made" message={BACKUP_MADE_MESSAGE} />}
+      {shareBackup.error && <Banner tone="error" message={describeBackupFailure(shareBackup.error)} />}
+    </>
+  );
+}
