@@ -1,5 +1,15 @@
-import { mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
-import { copyFile, open, readFile } from 'node:fs/promises';
+import {
+  closeSync,
+  copyFileSync,
+  mkdirSync,
+  openSync,
+  readdirSync,
+  readSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
 import { basename, join } from 'node:path';
 
 import {
@@ -26,17 +36,17 @@ function createDatabaseFile(path: string): DatabaseFile {
   };
 }
 
-async function readFirstBytes(path: string, byteCount: number): Promise<Uint8Array> {
-  const handle = await open(path);
+function readFirstBytes(path: string, byteCount: number): Uint8Array {
+  const buffer = Buffer.alloc(byteCount);
+  const descriptor = openSync(path, 'r');
   try {
-    const { buffer, bytesRead } = await handle.read(Buffer.alloc(byteCount), 0, byteCount, 0);
-    return buffer.subarray(0, bytesRead);
+    return buffer.subarray(0, readSync(descriptor, buffer));
   } finally {
-    await handle.close();
+    closeSync(descriptor);
   }
 }
 
-/** A document picker and a share sheet on real files under `rootDirectory`, which is created on first use. */
+/** A document picker and a share sheet on real files. Its I/O is synchronous, so it completes under fake timers. */
 export class NodeFileExchange implements FileExchange {
   /** The paths that the next `pickFiles` returns. Empty means that the rider cancels. */
   selectedPaths: string[] = [];
@@ -108,15 +118,15 @@ export class NodeFileExchange implements FileExchange {
     return {
       name,
       sizeBytes: statSync(path).size,
-      readText: () => {
+      readText: async () => {
         this.readFileNames.push(name);
-        return readFile(path, 'utf8');
+        return readFileSync(path, 'utf8');
       },
-      readFirstBytes: (byteCount) => readFirstBytes(path, byteCount),
+      readFirstBytes: async (byteCount) => readFirstBytes(path, byteCount),
       copyToDatabaseFile: async () => {
         this.readFileNames.push(name);
         const copyPath = this.reserveFile('imports', 'import.db');
-        await copyFile(path, copyPath);
+        copyFileSync(path, copyPath);
         return createDatabaseFile(copyPath);
       },
     };

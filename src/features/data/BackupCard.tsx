@@ -26,7 +26,9 @@ export function BackupCard({ status: { laterRideCount } }: { status: BackupStatu
   return (
     <IntroductionCard
       title={lastBackupText ? 'Last backup' : 'No backup yet'}
-      message={lastBackupText ?? 'Your log is only on this phone. One file keeps every ride, lesson and horse safe.'}
+      message={
+        lastBackupText ?? 'Your log is only on this phone. One file keeps every ride, lesson and horse safe.'
+      }
     >
       {lastBackupText && laterRideCount > 0 && (
         <StatusPill tone="warning" label={`${formatCount(laterRideCount, 'ride')} since then`} />
@@ -34,7 +36,12 @@ export function BackupCard({ status: { laterRideCount } }: { status: BackupStatu
       {hasOpenRide && <Banner message="The ride in progress won’t be in a backup until you finish it." />}
       {shareBackup.isSuccess && <Banner title="Backup made" message={BACKUP_MADE_MESSAGE} />}
       {shareBackup.error && <Banner tone="error" message={describeBackupFailure(shareBackup.error)} />}
-      <Button label="Back up now" icon={Share} isBusy={shareBackup.isPending} onPress={() => shareBackup.runAction()} />
+      <Button
+        label="Back up now"
+        icon={Share}
+        isBusy={shareBackup.isPending}
+        onPress={() => shareBackup.runAction()}
+      />
       <Text variant="secondary" color="textSecondary" align="center">
         Save it away from this phone, somewhere private: it has your routes and no password.
       </Text>

@@ -36,7 +36,11 @@ export function CsvSection({ rideCount }: { rideCount: number }): ReactNode {
               ? `${formatCount(rideCount, 'ride')} with time per gait, as CSV for Excel or Numbers`
               : 'Available after your first ride'
           }
-          trailing={shareRides.isPending ? <ActivityIndicator aria-label="Exporting" color={colors.accent} /> : undefined}
+          trailing={
+            shareRides.isPending ? (
+              <ActivityIndicator aria-label="Exporting" color={colors.accent} />
+            ) : undefined
+          }
           isDisabled={rideCount === 0}
           onPress={() => shareRides.runAction()}
         />

@@ -14,9 +14,7 @@ export function DataScreen(): ReactNode {
   return (
     <StackScreen title="Your data" onBack={navigateBack}>
       {isPending && <LoadingState />}
-      {!isPending && !status && (
-        <ErrorState title="Your log couldn’t be read" message="Nothing has been lost." onRetry={() => void refetch()} />
-      )}
+      {!isPending && !status && <ErrorState onRetry={() => void refetch()} />}
       {status && (
         <>
           <BackupSection status={status} />

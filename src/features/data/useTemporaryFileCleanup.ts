@@ -6,6 +6,8 @@ import { useServices } from '../common/AppEnvironment';
 export function useTemporaryFileCleanup(): void {
   const { fileExchange, logger } = useServices().context;
   useEffect(() => {
-    fileExchange.deleteTemporaryFiles().catch((error) => logger.logError('Deleting temporary files failed', error));
+    fileExchange
+      .deleteTemporaryFiles()
+      .catch((error) => logger.logError('Deleting temporary files failed', error));
   }, [fileExchange, logger]);
 }

@@ -19,6 +19,7 @@ import { useWeekSummary } from './useWeekSummary';
 
 const START_ACTION = { label: 'Start ride', icon: Play, onPress: () => router.navigate('/start') };
 const PAST_RIDE_ACTION = { label: 'Add a past ride', onPress: () => router.navigate('/ride/new') };
+const RESTORE_ACTION = { label: 'Restore or import rides', onPress: () => router.navigate('/data') };
 
 export function RidesScreen(): ReactNode {
   const query = useRideList({});
@@ -53,7 +54,7 @@ export function RidesScreen(): ReactNode {
             title="No rides yet"
             message="Press Start, pocket your phone, and see every walk, trot and canter afterwards."
             action={START_ACTION}
-            secondaryActions={[PAST_RIDE_ACTION]}
+            secondaryActions={[PAST_RIDE_ACTION, RESTORE_ACTION]}
           />
         }
       />

@@ -13,6 +13,7 @@ import { SPACING } from '@/ui/theme/tokens';
 
 import { useServices } from '../common/AppEnvironment';
 import { useStable } from '../common/baseQueries';
+import { BackupOffer } from './BackupOffer';
 
 /** Says what "Delete all data" removes and what it keeps. */
 export function DeletionSummary(): ReactNode {
@@ -33,6 +34,7 @@ export function DeletionSummary(): ReactNode {
         </Text>
         <Text color="textSecondary">Your whole log will be erased from this phone.</Text>
       </View>
+      <BackupOffer />
       <ListCard>
         <ListRow
           icon={HorseAndRiderIcon}

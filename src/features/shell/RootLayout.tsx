@@ -9,6 +9,7 @@ import { SheetHost } from '@/ui/sheet/SheetHost';
 import { useTheme } from '@/ui/theme/useTheme';
 
 import { useNativeViews } from '../common/AppEnvironment';
+import { useTemporaryFileCleanup } from '../data/useTemporaryFileCleanup';
 import { LockGate } from '../lock/LockGate';
 import { StartupGate } from './StartupGate';
 
@@ -38,6 +39,7 @@ export function RootLayout(): ReactNode {
 /** Every screen is a card: a native modal would cover the sheets, the lock and the app-switcher blur. */
 function RootStack(): ReactNode {
   const { colorScheme, colors } = useTheme();
+  useTemporaryFileCleanup();
   const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
   return (
     <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}>
