@@ -4,6 +4,7 @@ import { TabScreen } from '@/ui/layout/TabScreen';
 
 import { WatchSection } from '../watch/WatchSection';
 import { AboutSection } from './AboutSection';
+import { DataSection } from './DataSection';
 import { DeleteAllSection } from './DeleteAllSection';
 import { GaitSection } from './GaitSection';
 import { PrivacySection } from './PrivacySection';
@@ -17,6 +18,7 @@ export function SettingsScreen(): ReactNode {
       <GaitSection />
       <UnitsSection />
       <WatchSection />
+      <DataSection />
       <PrivacySection />
       <AboutSection />
       <DeleteAllSection />

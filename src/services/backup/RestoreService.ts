@@ -11,7 +11,7 @@ import type { ServiceContext } from '../ServiceContext';
 
 /** The drivers report SQLite's errors as text only. */
 const INVALID_CONTENT_PATTERN =
-  /malformed|not a database|unsupported file format|constraint failed|cannot store|already exists|no such/i;
+  /malformed|not a database|unsupported file format|constraint failed|cannot store|already exists|no such (table|column)/i;
 
 /** A checked copy of a backup, which stays on the phone until `discardBackup`. */
 export interface OpenedBackup extends BackupPreview {
@@ -19,8 +19,8 @@ export interface OpenedBackup extends BackupPreview {
 }
 
 function convertContentError(error: unknown): unknown {
-  const isInvalidContent = error instanceof Error && INVALID_CONTENT_PATTERN.test(error.message);
-  return isInvalidContent ? new BackupFileError('damaged', error.message) : error;
+  const message = String(error);
+  return INVALID_CONTENT_PATTERN.test(message) ? new BackupFileError('damaged', message) : error;
 }
 
 export class RestoreService {
