@@ -8,6 +8,7 @@ import { useBackupStatus } from '../common/backup/useBackup';
 import { navigateBack } from '../common/navigateBack';
 import { BackupSection } from './BackupSection';
 import { CsvSection } from './CsvSection';
+import { ImportSection } from './ImportSection';
 
 export function DataScreen(): ReactNode {
   const { data: status, isPending, refetch } = useBackupStatus();
@@ -18,6 +19,7 @@ export function DataScreen(): ReactNode {
       {status && (
         <>
           <BackupSection status={status} />
+          <ImportSection />
           <CsvSection rideCount={status.counts.rideCount} />
         </>
       )}
