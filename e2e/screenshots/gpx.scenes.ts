@@ -22,7 +22,7 @@ test('import', async ({ app, page, panel, scenes }) => {
     'Morning hack (1).gpx': simulateDay(1),
     'activity_18234455021.gpx': simulateDay(3).slice(0, 5000),
   });
-  await expect(app.getByText('2 rides imported')).toBeVisible();
+  await expect(app.getByRole('button', /2 May 2025/)).toBeVisible();
   await scenes.captureScene('report', { includeSmall: true });
 
   await app.pressButton('Import more files');
@@ -61,6 +61,7 @@ test('share with a long name', async ({ app, page, scenes }) => {
   await app.pressButton('Add new horse');
   await app.fillField('Name', LONG_HORSE_NAME);
   await app.pressButton('Save');
+  await expect(app.getByRole('radio', LONG_HORSE_NAME)).toBeChecked();
   await chooseGpxFiles(page, app, { 'Lesson.gpx': simulateDay(2, 'arena') });
   await app.pressButton(/2 May 2025/);
   await app.pressButton('Share ride');

@@ -64,6 +64,12 @@ test('ignores a point from an unset clock', () => {
   );
 });
 
+test.each([1999, 2099])('ignores a point misdated to %d', (year) => {
+  const ride = convertSegments([{ ...FIXES[0], timestampMs: Date.UTC(year, 0, 1) }, ...FIXES]);
+
+  expect(ride.analysis).toEqual(convertSegments(FIXES).analysis);
+});
+
 test('ignores speeds in km/h', () => {
   const text = buildGpx(buildGpxSegment(FIXES, (fix) => `<speed>${fix.speedMps * 3.6}</speed>`));
 

@@ -2,15 +2,15 @@ import type { GaitThresholds } from '../gait/gait';
 import { analyzeRide } from '../ride/analyzeRide';
 import type { GaitSegment, Ride } from '../ride/ride';
 import type { RideAnalysis } from '../ride/rideAnalysis';
-import { subtractPauses, type GaitSpan, type RideInputs } from '../ride/rideInputs';
+import type { GaitSpan, RideInputs } from '../ride/rideInputs';
 import { MAX_NOTES_LENGTH } from '../text/optionalTextSchema';
-import { MS_PER_MINUTE, type TimeRange } from '../time/duration';
+import { MS_PER_MINUTE } from '../time/duration';
 import { createTrackPoints } from '../track/trackPoint';
 import type { HeartRateSample } from '../watch/heartRate';
 import { estimateUtcOffsetMin } from './estimateUtcOffset';
+import { findRideRanges } from './findRideRanges';
 import type { GpxTrackProblem } from './GpxError';
 import type { GpxTrack } from './parseGpx';
-import type { GpxPoint } from './readGpxPoint';
 import type { RideExtension } from './rideExtension';
 import { selectUsablePoints } from './selectUsablePoints';
 
@@ -36,45 +36,20 @@ function createNotes(...paragraphs: (string | null)[]): string | null {
   return distinctParagraphs.join('\n').slice(0, MAX_NOTES_LENGTH) || null;
 }
 
-function getTimeRange(points: readonly GpxPoint[]): TimeRange {
-  let startTimestampMs = Infinity;
-  let endTimestampMs = -Infinity;
-  for (const { timestampMs } of points) {
-    if (timestampMs < startTimestampMs) startTimestampMs = timestampMs;
-    if (timestampMs > endTimestampMs) endTimestampMs = timestampMs;
-  }
-  return { startTimestampMs, endTimestampMs };
-}
-
-function hasDuration(range: TimeRange): boolean {
-  return range.endTimestampMs > range.startTimestampMs;
-}
-
-/** The time between segments. When no segment has a duration, as with one point in each, there are no pauses. */
-function findPauses(segments: readonly GpxPoint[][], recordingRange: TimeRange): TimeRange[] {
-  const segmentRanges = segments
-    .map(getTimeRange)
-    .filter(hasDuration)
-    .sort((first, second) => first.startTimestampMs - second.startTimestampMs);
-  return segmentRanges.length === 0 ? [] : subtractPauses(recordingRange, segmentRanges);
-}
-
 function convertForeignTrack(track: GpxTrack, options: ConversionOptions): ImportedRide | GpxTrackProblem {
-  const allPoints = track.segments.flat();
-  const timedPoints = allPoints.filter((point) => !Number.isNaN(point.timestampMs));
-  if (timedPoints.length < 2) return allPoints.length < 2 ? 'tooFewPoints' : 'noTimes';
+  const timedSegments = track.segments.map((segment) => segment.filter((point) => !Number.isNaN(point.timestampMs)));
+  const ranges = findRideRanges(timedSegments.map((segment) => segment.map((point) => point.timestampMs)));
+  if (!ranges) return track.segments.flat().length < 2 ? 'tooFewPoints' : 'noTimes';
 
-  const recordingRange = getTimeRange(timedPoints);
-  if (!hasDuration(recordingRange)) return 'noTimes';
+  const timedPoints = timedSegments.flat();
   const points = selectUsablePoints(timedPoints);
   const [firstPoint] = points;
   if (!firstPoint || points.length < 2) return 'tooFewPoints';
 
   const inputs: RideInputs = {
-    recordingRange,
-    trimRange: recordingRange,
+    ...ranges,
+    trimRange: ranges.recordingRange,
     points,
-    pauses: findPauses(track.segments, recordingRange),
     buttonPresses: [],
     relabels: [],
     thresholds: options.thresholds,
@@ -83,7 +58,7 @@ function convertForeignTrack(track: GpxTrack, options: ConversionOptions): Impor
   // Apps write UTC wherever the ride was, so only another offset says something about the place.
   const utcOffsetMin =
     timedPoints[0]?.utcOffsetMin ||
-    estimateUtcOffsetMin(firstPoint.longitude, options.getPhoneUtcOffsetMin(firstPoint.timestampMs));
+    estimateUtcOffsetMin(firstPoint.longitude, options.getPhoneUtcOffsetMin(ranges.recordingRange.startTimestampMs));
   const heartRateSamples: HeartRateSample[] = [];
   for (const { timestampMs, heartRateBpm } of timedPoints) {
     if (heartRateBpm !== null) heartRateSamples.push({ timestampMs, heartRateBpm });

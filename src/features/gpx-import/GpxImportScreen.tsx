@@ -93,8 +93,8 @@ export function GpxImportScreen(): ReactNode {
       }
     >
       <ImportHeading
-        title="Bring your rides with you"
-        message="Each track becomes a ride, with its gaits worked out from speed. Choose a horse if the rides were all on one."
+        title="Bring your history"
+        message="Each track becomes a ride, with its gaits. Choose a horse now, or for each ride later."
       />
       <StableItemPicker kind="horse" selectedId={horseId} onChange={setHorseId} />
       <Section

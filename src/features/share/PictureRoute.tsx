@@ -9,7 +9,8 @@ import { fitBounds, getRouteGeometry, isArenaSized, mergeBounds } from '@/ui/rou
 import { PICTURE_COLORS } from './pictureStyle';
 
 const STROKE_WIDTH = 4.5;
-const ARENA_STROKE_WIDTH = 1.2;
+const ROUTE_INSET = 9;
+const ARENA_STROKE_WIDTH = 0.9;
 
 interface PictureRouteProps {
   lines: readonly RouteLine[];
@@ -23,7 +24,7 @@ export function PictureRoute({ lines, size, scale }: PictureRouteProps): ReactNo
   if (!origin) return null;
   const geometry = getRouteGeometry(lines, origin);
   const bounds = mergeBounds([geometry]);
-  const inset = STROKE_WIDTH * scale;
+  const inset = ROUTE_INSET * scale;
   const viewport = { left: inset, top: inset, right: size.width - inset, bottom: size.height - inset };
   const { scale: pointsPerMeter, offset } = fitBounds(bounds, viewport);
   const strokeWidthM = ((isArenaSized(bounds) ? ARENA_STROKE_WIDTH : STROKE_WIDTH) * scale) / pointsPerMeter;

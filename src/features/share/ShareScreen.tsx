@@ -18,6 +18,7 @@ import { ListCard } from '@/ui/layout/Card';
 import { ListRow } from '@/ui/layout/ListRow';
 import { StackScreen } from '@/ui/layout/StackScreen';
 import { RADIUS, SPACING } from '@/ui/theme/tokens';
+import { useTheme } from '@/ui/theme/useTheme';
 
 import { useNativeViews, useServices } from '../common/AppEnvironment';
 import { useStable } from '../common/baseQueries';
@@ -57,6 +58,7 @@ function ShareOptions({ ride, track }: { ride: Ride; track: RideTrack }): ReactN
   const { rideExporter } = useServices();
   const { captureView } = useNativeViews();
   const content = getPictureContent(ride, useStable(), useFormatter());
+  const { colors } = useTheme();
   const frame = useSafeAreaFrame();
   const pictureRef = useRef<View>(null);
   const [hasRoute, setHasRoute] = useState(false);
@@ -105,7 +107,7 @@ function ShareOptions({ ride, track }: { ride: Ride; track: RideTrack }): ReactN
             <SwitchRow
               icon={Route}
               title="Show the route"
-              subtitle="Can reveal where the horse lives"
+              subtitle="It can reveal your yard"
               value={hasRoute}
               onChange={setHasRoute}
             />
@@ -114,7 +116,7 @@ function ShareOptions({ ride, track }: { ride: Ride; track: RideTrack }): ReactN
             icon={FileText}
             title="Export a GPX file"
             subtitle={ride.hasTrack ? 'Exact route, heart rate and notes' : 'Gaits and notes, with no route'}
-            trailing={share.isPending && format === 'gpx' ? <ActivityIndicator aria-hidden /> : undefined}
+            trailing={share.isPending && format === 'gpx' ? <ActivityIndicator aria-hidden color={colors.accent} /> : undefined}
             onPress={() => share.runAction('gpx')}
           />
         </ListCard>
