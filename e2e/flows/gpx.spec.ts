@@ -37,7 +37,7 @@ test('a deleted ride comes back from its GPX export', async ({ app, page }) => {
     .getByRole('dialog')
     .getByRole('button', { name: /^Delete/ })
     .click();
-  await app.pressButton('Import more files');
+  await app.pressButton('Import more');
 
   await chooseGpxFiles(page, app, { 'export.gpx': exportedGpx });
 

@@ -25,12 +25,12 @@ test('import', async ({ app, page, panel, scenes }) => {
   await expect(app.getByRole('button', /2 May 2025/)).toBeVisible();
   await scenes.captureScene('report', { includeSmall: true });
 
-  await app.pressButton('Import more files');
+  await app.pressButton('Import more');
   await chooseGpxFiles(page, app, { 'Beach loop.gpx': '<gpx><rte/></gpx>', 'export.zip': 'PK' });
   await expect(app.getByText('No rides imported')).toBeVisible();
   await scenes.captureScene('report-refused');
 
-  await app.pressButton('Import more files');
+  await app.pressButton('Import more');
   // A read that never ends holds the import at its first file.
   await page.evaluate(() => (File.prototype.text = () => new Promise(() => {})));
   await chooseGpxFiles(page, app, { 'Morning hack.gpx': ' ', 'Lesson.gpx': ' ', 'Beach.gpx': ' ' });
@@ -54,6 +54,35 @@ test('share', async ({ app, page, panel, scenes }) => {
   const downloadPromise = page.waitForEvent('download');
   await app.pressButton('Share picture');
   await (await downloadPromise).saveAs('screenshots/gpx/picture.png');
+});
+
+test('share with a photo', async ({ app, page, panel, scenes }) => {
+  await panel.loadSampleRides();
+  await app.openRoute('/stable/horse');
+  await app.pressButton(/^Biscuit/);
+  const chooserPromise = page.waitForEvent('filechooser');
+  await app.pressButton('Add photo');
+  await (await chooserPromise).setFiles('assets/icon.png');
+  await expect(app.getByRole('button', 'Change photo')).toBeVisible();
+
+  await app
+    .getByRole('button', /Hacking.*km/)
+    .first()
+    .click();
+  await app.pressButton('Share ride');
+  await app.getByRole('switch', /^Show the route/).click();
+  await scenes.captureScene('share-photo-route');
+  await app.getByRole('switch', /^Show the route/).click();
+  await scenes.captureScene('share-photo');
+
+  await app.openRoute('/');
+  await app
+    .getByRole('button', /Dressage.*Indoor/)
+    .first()
+    .click();
+  await app.pressButton('Share ride');
+  await expect(app.getByRole('img', /^Picture of/)).toBeVisible();
+  await scenes.captureScene('share-indoor');
 });
 
 test('share with a long name', async ({ app, page, scenes }) => {

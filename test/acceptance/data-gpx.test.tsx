@@ -50,7 +50,7 @@ test('says that a ride was already in the log', async () => {
 
   await pressButton('Choose GPX files');
 
-  expect(screen.getByText('1 ride was already in your log. Nothing has changed.')).toBeOnTheScreen();
+  expect(screen.getByText('1 ride was already in your log.\nNothing has changed.')).toBeOnTheScreen();
 });
 
 test.each([

@@ -37,7 +37,9 @@ function createNotes(...paragraphs: (string | null)[]): string | null {
 }
 
 function convertForeignTrack(track: GpxTrack, options: ConversionOptions): ImportedRide | GpxTrackProblem {
-  const timedSegments = track.segments.map((segment) => segment.filter((point) => !Number.isNaN(point.timestampMs)));
+  const timedSegments = track.segments.map((segment) =>
+    segment.filter((point) => !Number.isNaN(point.timestampMs)),
+  );
   const ranges = findRideRanges(timedSegments.map((segment) => segment.map((point) => point.timestampMs)));
   if (!ranges) return track.segments.flat().length < 2 ? 'tooFewPoints' : 'noTimes';
 
@@ -58,7 +60,10 @@ function convertForeignTrack(track: GpxTrack, options: ConversionOptions): Impor
   // Apps write UTC wherever the ride was, so only another offset says something about the place.
   const utcOffsetMin =
     timedPoints[0]?.utcOffsetMin ||
-    estimateUtcOffsetMin(firstPoint.longitude, options.getPhoneUtcOffsetMin(ranges.recordingRange.startTimestampMs));
+    estimateUtcOffsetMin(
+      firstPoint.longitude,
+      options.getPhoneUtcOffsetMin(ranges.recordingRange.startTimestampMs),
+    );
   const heartRateSamples: HeartRateSample[] = [];
   for (const { timestampMs, heartRateBpm } of timedPoints) {
     if (heartRateBpm !== null) heartRateSamples.push({ timestampMs, heartRateBpm });

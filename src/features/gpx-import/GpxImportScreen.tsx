@@ -1,5 +1,6 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { MAX_GPX_FILE_SIZE_MB } from '@/domain/gpx/importReport';
 import { Button } from '@/ui/controls/Button';
@@ -8,6 +9,7 @@ import { ListCard } from '@/ui/layout/Card';
 import { ListRow } from '@/ui/layout/ListRow';
 import { Section } from '@/ui/layout/Section';
 import { StackScreen } from '@/ui/layout/StackScreen';
+import { SPACING } from '@/ui/theme/tokens';
 
 import { navigateBack } from '../common/navigateBack';
 import { StableItemPicker } from '../common/pickers/StableItemPicker';
@@ -60,10 +62,10 @@ export function GpxImportScreen(): ReactNode {
         onBack={navigateBack}
         isScrollable={false}
         footer={
-          <>
-            <Button label="Done" onPress={navigateBack} />
-            <Button label="Import more files" variant="text" onPress={clearReport} />
-          </>
+          <View style={styles.buttonRow}>
+            <Button label="Import more" variant="secondary" onPress={clearReport} style={styles.button} />
+            <Button label="Done" onPress={navigateBack} style={styles.button} />
+          </View>
         }
       >
         <ImportReportList report={report} />
@@ -110,3 +112,8 @@ export function GpxImportScreen(): ReactNode {
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  buttonRow: { flexDirection: 'row', gap: SPACING.sm },
+  button: { flex: 1 },
+});

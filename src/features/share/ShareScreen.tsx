@@ -116,7 +116,11 @@ function ShareOptions({ ride, track }: { ride: Ride; track: RideTrack }): ReactN
             icon={FileText}
             title="Export a GPX file"
             subtitle={ride.hasTrack ? 'Exact route, heart rate and notes' : 'Gaits and notes, with no route'}
-            trailing={share.isPending && format === 'gpx' ? <ActivityIndicator aria-hidden color={colors.accent} /> : undefined}
+            trailing={
+              share.isPending && format === 'gpx' ? (
+                <ActivityIndicator aria-hidden color={colors.accent} />
+              ) : undefined
+            }
             onPress={() => share.runAction('gpx')}
           />
         </ListCard>
