@@ -1,4 +1,4 @@
-import { useIsFocused, useScrollToTop } from 'expo-router';
+import { useScrollToTop } from 'expo-router';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
@@ -25,21 +25,19 @@ export function LessonList({ lessons }: { lessons: readonly LessonWithRide[] }):
   const timeMs = useCurrentTimeMs();
   const listRef = useRef<SectionList<LessonWithRide, LessonSection>>(null);
   useScrollToTop(listRef);
-  // A sheet covers every screen, including one that a reminder opens.
-  const isFocused = useIsFocused();
   const [isExpanded, setIsExpanded] = useState(false);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedLesson = lessons.find((lesson) => lesson.id === selectedId);
   const nextLesson = findNextLesson(lessons, timeMs);
 
-  const { upcomingSections, pastSections, foldedCount } = useMemo(() => {
+  const { upcomingSections, pastSections, collapsedCount } = useMemo(() => {
     const upcoming = lessons.filter((lesson) => isLessonUpcoming(lesson, timeMs) && lesson !== nextLesson);
     const past = lessons.filter((lesson) => !isLessonUpcoming(lesson, timeMs)).reverse();
     const shownUpcoming = isExpanded ? upcoming : upcoming.slice(0, COLLAPSED_UPCOMING_COUNT);
     return {
       upcomingSections: buildLessonSections(shownUpcoming, 'Upcoming', timeMs, formatter),
       pastSections: buildLessonSections(past, 'Past', timeMs, formatter),
-      foldedCount: upcoming.length - COLLAPSED_UPCOMING_COUNT,
+      collapsedCount: upcoming.length - COLLAPSED_UPCOMING_COUNT,
     };
   }, [formatter, isExpanded, lessons, nextLesson, timeMs]);
 
@@ -56,7 +54,7 @@ export function LessonList({ lessons }: { lessons: readonly LessonWithRide[] }):
   const expandButton = (
     <Button
       variant="text"
-      label={isExpanded ? 'Show fewer' : `Show ${formatter.formatCount(foldedCount, 'more lesson')}`}
+      label={isExpanded ? 'Show fewer' : `Show ${formatter.formatCount(collapsedCount, 'more lesson')}`}
       style={styles.expandButton}
       onPress={() => setIsExpanded(!isExpanded)}
     />
@@ -79,7 +77,7 @@ export function LessonList({ lessons }: { lessons: readonly LessonWithRide[] }):
           </View>
         )}
         renderSectionFooter={({ section }) =>
-          foldedCount > 0 && section.key === upcomingSections.at(-1)?.key ? expandButton : null
+          collapsedCount > 0 && section.key === upcomingSections.at(-1)?.key ? expandButton : null
         }
         renderItem={({ item, index, section }) => (
           <LessonRow
@@ -91,7 +89,7 @@ export function LessonList({ lessons }: { lessons: readonly LessonWithRide[] }):
           />
         )}
       />
-      {selectedLesson && isFocused && (
+      {selectedLesson && (
         <LessonSheet lesson={selectedLesson} timeMs={timeMs} onClose={() => setSelectedId(null)} />
       )}
     </>

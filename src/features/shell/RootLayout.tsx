@@ -11,6 +11,7 @@ import { useTheme } from '@/ui/theme/useTheme';
 import { useNativeViews } from '../common/AppEnvironment';
 import { useTemporaryFileCleanup } from '../data/useTemporaryFileCleanup';
 import { LockGate } from '../lock/LockGate';
+import { renderScreenLayout } from './renderScreenLayout';
 import { StartupGate } from './StartupGate';
 
 export function RootLayout(): ReactNode {
@@ -43,7 +44,7 @@ function RootStack(): ReactNode {
   const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
   return (
     <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }} />
     </ThemeProvider>
   );
 }

@@ -5,6 +5,7 @@ import { useScheduleReconciliation } from '../lessons/useScheduleReconciliation'
 import { OpenRideBar } from '../recording/OpenRideBar';
 import { useReopenRecording } from '../recording/useReopenRecording';
 import { usePendingLessonNavigation } from '../watch/usePendingLessonNavigation';
+import { renderScreenLayout } from './renderScreenLayout';
 import { TabBar, TABS } from './TabBar';
 import { useNotificationNavigation } from './useNotificationNavigation';
 
@@ -23,7 +24,7 @@ export function TabsLayout(): ReactNode {
   usePendingLessonNavigation();
   useScheduleReconciliation();
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
+    <Tabs screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
       {TABS.map(({ routeName, label }) => (
         <Tabs.Screen key={routeName} name={routeName} options={{ title: label }} />
       ))}

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode, use } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeOut, SlideInDown, SlideOutDown } from 'react-native-reanimated';
@@ -10,6 +10,7 @@ import { useAnnouncement } from '../feedback/useAnnouncement';
 import { Text } from '../Text';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { MOTION_DURATION_MS, RADIUS, SPACING } from '../theme/tokens';
+import { IsScreenFocusedContext } from './IsScreenFocusedContext';
 import { SheetPortal } from './SheetHost';
 import { useBackButton } from './useBackButton';
 
@@ -25,9 +26,13 @@ interface SheetProps {
   children?: ReactNode;
 }
 
-/** A bottom sheet. Its children are mounted only while it is open, and cannot read a route's contexts. */
+/**
+ * A bottom sheet. Its children are mounted only while it is open and its screen is focused, and cannot read a
+ * route's contexts.
+ */
 export function Sheet({ isOpen, ...panelProps }: SheetProps): ReactElement | null {
-  if (!isOpen) return null;
+  const isScreenFocused = use(IsScreenFocusedContext);
+  if (!isOpen || !isScreenFocused) return null;
   return (
     <SheetPortal>
       <SheetPanel {...panelProps} />
