@@ -6,14 +6,14 @@ import { addTestSelection, saveTestLesson } from '../builders/saveTestLesson';
 import { createTestServices } from '../createTestServices';
 import { flushUpdates, pressButton, pressByRole, renderApp, runOutsideUi, typeText } from '../renderApp';
 
-async function openNewLesson(phone = createTestServices()) {
-  const app = await renderApp(phone, { initialUrl: '/lessons' });
+async function openNewLesson(testServices = createTestServices()) {
+  const app = await renderApp(testServices, { initialUrl: '/lessons' });
   await pressButton('Add lesson');
   return app;
 }
 
-async function bookLesson(phone = createTestServices()) {
-  const app = await openNewLesson(phone);
+async function bookLesson(testServices = createTestServices()) {
+  const app = await openNewLesson(testServices);
   await typeText('Date', '2027-06-10');
   await typeText('Time', '10:00');
   await pressByRole('radio', '30');
@@ -62,10 +62,10 @@ describe('booking', () => {
   });
 
   test('a new lesson starts with the choices of the latest one', async () => {
-    const phone = createTestServices();
-    await saveTestLesson(phone, { selection: await addTestSelection(phone) });
+    const testServices = createTestServices();
+    await saveTestLesson(testServices, { selection: await addTestSelection(testServices) });
 
-    await openNewLesson(phone);
+    await openNewLesson(testServices);
 
     expect(screen.getByRole('radio', { name: 'Biscuit' })).toBeChecked();
   });
@@ -88,13 +88,25 @@ describe('booking', () => {
   });
 
   test('the form offers the exact alarm setting where the phone has one', async () => {
-    const phone = createTestServices();
-    phone.notifier.isExactAlarmSettingAvailable = true;
-    await openNewLesson(phone);
+    const testServices = createTestServices();
+    testServices.notifier.isExactAlarmSettingAvailable = true;
+    await openNewLesson(testServices);
 
     await pressButton('Check the setting');
 
-    expect(phone.notifier.exactAlarmSettingsOpenCount).toBe(1);
+    expect(testServices.notifier.exactAlarmSettingsOpenCount).toBe(1);
+  });
+
+  test('a dismissed exact alarm hint stays hidden after a restart', async () => {
+    const testServices = createTestServices();
+    testServices.notifier.isExactAlarmSettingAvailable = true;
+    const { unmount } = await openNewLesson(testServices);
+    await pressButton('Dismiss');
+    unmount();
+
+    await openNewLesson(createTestServices(testServices.adapters));
+
+    expect(screen.queryByRole('button', { name: 'Check the setting' })).toBeNull();
   });
 });
 
@@ -139,43 +151,43 @@ describe('past times', () => {
   });
 
   test('the notes of an old lesson with a reminder can be edited', async () => {
-    const phone = createTestServices();
-    const id = await saveTestLesson(phone);
-    phone.clock.advanceTimeMs(7 * MS_PER_DAY);
-    await renderApp(phone, { initialUrl: `/lesson/${id}` });
+    const testServices = createTestServices();
+    const id = await saveTestLesson(testServices);
+    testServices.clock.advanceTimeMs(7 * MS_PER_DAY);
+    await renderApp(testServices, { initialUrl: `/lesson/${id}` });
 
     await typeText('Notes', 'Good canter');
     await pressButton('Save');
 
-    expect(await phone.lessons.getLesson(id)).toMatchObject({ notes: 'Good canter' });
+    expect(await testServices.lessons.getLesson(id)).toMatchObject({ notes: 'Good canter' });
   });
 });
 
 describe('permissions', () => {
   test('refused calendar access still saves the lesson and its reminder, and explains', async () => {
-    const phone = createTestServices();
-    phone.calendar.permissionAnswer = 'denied';
+    const testServices = createTestServices();
+    testServices.calendar.permissionAnswer = 'denied';
 
-    await bookLesson(phone);
+    await bookLesson(testServices);
 
     expect(screen.getByText('Calendar access is off')).toBeOnTheScreen();
-    expect(phone.notifier.scheduledReminders).toHaveLength(1);
+    expect(testServices.notifier.scheduledReminders).toHaveLength(1);
   });
 
   test('refused notifications still save the lesson and its event, and explain', async () => {
-    const phone = createTestServices();
-    phone.notifier.permissionAnswer = 'denied';
+    const testServices = createTestServices();
+    testServices.notifier.permissionAnswer = 'denied';
 
-    await bookLesson(phone);
+    await bookLesson(testServices);
 
     expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
-    expect(phone.calendar.events).toHaveLength(1);
+    expect(testServices.calendar.events).toHaveLength(1);
   });
 
   test('a dismissed explanation returns with the next lesson', async () => {
-    const phone = createTestServices();
-    phone.calendar.permissionAnswer = 'denied';
-    await bookLesson(phone);
+    const testServices = createTestServices();
+    testServices.calendar.permissionAnswer = 'denied';
+    await bookLesson(testServices);
     await pressButton('Dismiss');
 
     await pressButton('Add lesson');
@@ -185,10 +197,10 @@ describe('permissions', () => {
   });
 
   test('a phone without a writable calendar still saves the lesson, and explains', async () => {
-    const phone = createTestServices();
-    phone.calendar.hasWritableCalendar = false;
+    const testServices = createTestServices();
+    testServices.calendar.hasWritableCalendar = false;
 
-    await bookLesson(phone);
+    await bookLesson(testServices);
 
     expect(screen.getByText('No calendar to add to')).toBeOnTheScreen();
     expect(screen.getByText('Tomorrow, 10:00')).toBeOnTheScreen();
@@ -205,23 +217,23 @@ describe('permissions', () => {
   });
 
   test('calendar access allowed later adds the missing event', async () => {
-    const phone = createTestServices();
-    phone.calendar.permissionAnswer = 'denied';
-    await bookLesson(phone);
-    phone.calendar.permission = 'granted';
+    const testServices = createTestServices();
+    testServices.calendar.permissionAnswer = 'denied';
+    await bookLesson(testServices);
+    testServices.calendar.permission = 'granted';
 
-    await runOutsideUi(() => phone.appLifecycle.setState('active'));
+    await runOutsideUi(() => testServices.appLifecycle.setState('active'));
 
-    expect(phone.calendar.events).toHaveLength(1);
+    expect(testServices.calendar.events).toHaveLength(1);
   });
 
   test('a launch restores reminders that the phone lost', async () => {
-    const phone = createTestServices();
-    await saveTestLesson(phone);
-    phone.notifier.scheduledReminders = [];
+    const testServices = createTestServices();
+    await saveTestLesson(testServices);
+    testServices.notifier.scheduledReminders = [];
 
-    await renderApp(createTestServices(phone.adapters));
+    await renderApp(createTestServices(testServices.adapters));
 
-    expect(phone.notifier.scheduledReminders).toHaveLength(1);
+    expect(testServices.notifier.scheduledReminders).toHaveLength(1);
   });
 });

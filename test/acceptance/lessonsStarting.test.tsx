@@ -9,11 +9,11 @@ import { pressButton, renderApp, runOutsideUi } from '../renderApp';
 
 const LESSON_NAMES = ['Biscuit', 'Jumping', 'Coach A'];
 
-async function createPhoneWithLesson(start = '2027-06-09T17:30') {
-  const phone = createTestServices();
-  const selection = await addTestSelection(phone);
-  const lessonId = await saveTestLesson(phone, { selection, startTimestampMs: Date.parse(start) });
-  return { phone, lessonId, selection };
+async function createServicesWithLesson(start = '2027-06-09T17:30') {
+  const testServices = createTestServices();
+  const selection = await addTestSelection(testServices);
+  const lessonId = await saveTestLesson(testServices, { selection, startTimestampMs: Date.parse(start) });
+  return { testServices, lessonId, selection };
 }
 
 function getSelectedNames() {
@@ -27,8 +27,8 @@ function tapReminder({ notifier }: TestServices) {
 
 describe('the Start screen is filled in', () => {
   test('from the next lesson', async () => {
-    const { phone } = await createPhoneWithLesson();
-    await renderApp(phone, { initialUrl: '/lessons' });
+    const { testServices } = await createServicesWithLesson();
+    await renderApp(testServices, { initialUrl: '/lessons' });
 
     await pressButton('Start ride');
 
@@ -36,9 +36,9 @@ describe('the Start screen is filled in', () => {
   });
 
   test('from any other lesson', async () => {
-    const { phone } = await createPhoneWithLesson();
-    phone.clock.advanceTimeMs(MS_PER_DAY);
-    await renderApp(phone, { initialUrl: '/lessons' });
+    const { testServices } = await createServicesWithLesson();
+    testServices.clock.advanceTimeMs(MS_PER_DAY);
+    await renderApp(testServices, { initialUrl: '/lessons' });
 
     await pressButton(/^Wed,? 9 June/);
     await pressButton('Start ride for this lesson');
@@ -47,8 +47,8 @@ describe('the Start screen is filled in', () => {
   });
 
   test("from today's lesson on an empty Rides tab", async () => {
-    const { phone } = await createPhoneWithLesson();
-    await renderApp(phone);
+    const { testServices } = await createServicesWithLesson();
+    await renderApp(testServices);
 
     await pressButton('Start today’s lesson');
 
@@ -56,39 +56,39 @@ describe('the Start screen is filled in', () => {
   });
 
   test('from a reminder while the app is open', async () => {
-    const { phone } = await createPhoneWithLesson();
-    await renderApp(phone, { initialUrl: '/settings' });
+    const { testServices } = await createServicesWithLesson();
+    await renderApp(testServices, { initialUrl: '/settings' });
 
-    await runOutsideUi(() => tapReminder(phone));
+    await runOutsideUi(() => tapReminder(testServices));
 
     expect(getSelectedNames()).toEqual(LESSON_NAMES);
   });
 
   test('from a reminder while a blank Start screen is open', async () => {
-    const { phone } = await createPhoneWithLesson();
-    await renderApp(phone, { initialUrl: '/start' });
+    const { testServices } = await createServicesWithLesson();
+    await renderApp(testServices, { initialUrl: '/start' });
 
-    await runOutsideUi(() => tapReminder(phone));
+    await runOutsideUi(() => tapReminder(testServices));
 
     expect(getSelectedNames()).toEqual(LESSON_NAMES);
   });
 
   test('from a reminder that launches the app', async () => {
-    const { phone } = await createPhoneWithLesson();
-    tapReminder(phone);
+    const { testServices } = await createServicesWithLesson();
+    tapReminder(testServices);
 
-    await renderApp(createTestServices(phone.adapters));
+    await renderApp(createTestServices(testServices.adapters));
 
     expect(getSelectedNames()).toEqual(LESSON_NAMES);
   });
 
   test('from a reminder that was tapped while the app was locked', async () => {
-    const { phone } = await createPhoneWithLesson();
-    await phone.settings.updateSettings({ isLockEnabled: true });
-    phone.authenticator.result = 'failed';
-    tapReminder(phone);
-    await renderApp(createTestServices(phone.adapters));
-    phone.authenticator.result = 'success';
+    const { testServices } = await createServicesWithLesson();
+    await testServices.settings.updateSettings({ isLockEnabled: true });
+    testServices.authenticator.result = 'failed';
+    tapReminder(testServices);
+    await renderApp(createTestServices(testServices.adapters));
+    testServices.authenticator.result = 'success';
 
     await pressButton('Unlock');
 
@@ -96,67 +96,76 @@ describe('the Start screen is filled in', () => {
   });
 
   test('from a deep link that launches the app', async () => {
-    const { phone, lessonId } = await createPhoneWithLesson();
+    const { testServices, lessonId } = await createServicesWithLesson();
 
-    await renderApp(phone, { initialUrl: `/start?lessonId=${lessonId}` });
+    await renderApp(testServices, { initialUrl: `/start?lessonId=${lessonId}` });
 
     expect(getSelectedNames()).toEqual(LESSON_NAMES);
   });
 });
 
 test('an unknown lesson id opens the Start screen unfilled', async () => {
-  const { phone, selection } = await createPhoneWithLesson();
-  await insertTestRide(phone, selection);
+  const { testServices, selection } = await createServicesWithLesson();
+  await insertTestRide(testServices, selection);
 
-  await renderApp(phone, { initialUrl: '/start?lessonId=unknown' });
+  await renderApp(testServices, { initialUrl: '/start?lessonId=unknown' });
 
   expect(screen.getByText('Start a ride')).toBeOnTheScreen();
   expect(getSelectedNames()).toEqual([]);
 });
 
 test("tomorrow's lesson is not on the Rides tab", async () => {
-  const { phone } = await createPhoneWithLesson('2027-06-10T00:00');
+  const { testServices } = await createServicesWithLesson('2027-06-10T00:00');
 
-  await renderApp(phone);
+  await renderApp(testServices);
 
   expect(screen.queryByRole('button', { name: 'Start today’s lesson' })).toBeNull();
 });
 
-test('a lesson that has been ridden leaves the Rides tab', async () => {
-  const { phone, lessonId } = await createPhoneWithLesson();
-  await insertTestRide(phone, { lessonId });
+test('a lesson that runs past midnight stays on the Rides tab as "On now"', async () => {
+  const { testServices } = await createServicesWithLesson('2027-06-09T23:30');
+  testServices.clock.advanceTimeMs(Date.parse('2027-06-10T00:10') - testServices.clock.getTimeMs());
 
-  await renderApp(phone);
+  await renderApp(testServices);
+
+  expect(screen.getByText('On now · 23:30')).toBeOnTheScreen();
+});
+
+test('a lesson that has been ridden leaves the Rides tab', async () => {
+  const { testServices, lessonId } = await createServicesWithLesson();
+  await insertTestRide(testServices, { lessonId });
+
+  await renderApp(testServices);
 
   expect(screen.queryByRole('button', { name: 'Start today’s lesson' })).toBeNull();
 });
 
 test('a lesson stays upcoming until it ends', async () => {
-  const { phone } = await createPhoneWithLesson('2027-06-09T11:00');
-  await renderApp(phone, { initialUrl: '/lessons' });
+  const { testServices } = await createServicesWithLesson('2027-06-09T11:00');
+  await renderApp(testServices, { initialUrl: '/lessons' });
 
-  await runOutsideUi(() => phone.clock.advanceTimeMs(2 * MS_PER_HOUR - MS_PER_MINUTE));
+  await runOutsideUi(() => testServices.clock.advanceTimeMs(2 * MS_PER_HOUR - MS_PER_MINUTE));
 
   expect(screen.getByText('On now')).toBeOnTheScreen();
 });
 
 test('a ride started from a lesson is linked to it', async () => {
-  const { phone, lessonId } = await createPhoneWithLesson();
-  await renderApp(phone, { initialUrl: `/start?lessonId=${lessonId}` });
+  const { testServices, lessonId } = await createServicesWithLesson();
+  await renderApp(testServices, { initialUrl: `/start?lessonId=${lessonId}` });
   await pressButton('Start');
 
   await runOutsideUi(() => {
-    phone.clock.advanceTimeMs(45 * MS_PER_MINUTE);
-    return phone.recorder.finishRide();
+    testServices.clock.advanceTimeMs(45 * MS_PER_MINUTE);
+    return testServices.recorder.finishRide();
   });
 
-  expect(await phone.lessons.getLessons()).toMatchObject([{ ride: { rideDurationSec: 2700 } }]);
+  expect(await testServices.lessons.getLessons()).toMatchObject([{ ride: { rideDurationSec: 2700 } }]);
 });
 
 test('a ridden lesson opens its ride', async () => {
-  const { phone, lessonId } = await createPhoneWithLesson();
-  const rideId = await insertTestRide(phone, { lessonId });
-  const app = await renderApp(phone, { initialUrl: '/lessons' });
+  const { testServices, lessonId } = await createServicesWithLesson();
+  const rideId = await insertTestRide(testServices, { lessonId });
+  const app = await renderApp(testServices, { initialUrl: '/lessons' });
 
   await pressButton(/^View ride/);
 
@@ -164,18 +173,18 @@ test('a ridden lesson opens its ride', async () => {
 });
 
 test('deleting a lesson keeps its ride', async () => {
-  const { phone, lessonId } = await createPhoneWithLesson();
-  const rideId = await insertTestRide(phone, { lessonId });
+  const { testServices, lessonId } = await createServicesWithLesson();
+  const rideId = await insertTestRide(testServices, { lessonId });
 
-  await phone.lessons.deleteLesson(lessonId);
+  await testServices.lessons.deleteLesson(lessonId);
 
-  expect(await phone.rides.getRide(rideId)).toMatchObject({ lessonId: null });
+  expect(await testServices.rides.getRide(rideId)).toMatchObject({ lessonId: null });
 });
 
 test('"Log ride" opens the past-ride form filled in', async () => {
-  const { phone } = await createPhoneWithLesson();
-  phone.clock.advanceTimeMs(MS_PER_DAY);
-  await renderApp(phone, { initialUrl: '/lessons' });
+  const { testServices } = await createServicesWithLesson();
+  testServices.clock.advanceTimeMs(MS_PER_DAY);
+  await renderApp(testServices, { initialUrl: '/lessons' });
 
   await pressButton(/^Log ride for/);
 

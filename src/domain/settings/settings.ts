@@ -24,6 +24,7 @@ export interface Settings {
   isWatchLinked: boolean;
   pendingLesson: PendingLesson | null;
   lastBackupTimestampMs: number | null;
+  isExactAlarmHintDismissed: boolean;
 }
 
 export function createDefaultSettings(locale: LocalePreferences): Settings {
@@ -36,5 +37,6 @@ export function createDefaultSettings(locale: LocalePreferences): Settings {
     isWatchLinked: false,
     pendingLesson: null,
     lastBackupTimestampMs: null,
+    isExactAlarmHintDismissed: false,
   };
 }

@@ -30,7 +30,7 @@ export function TodayLessonCard({ style }: { style?: StyleProp<ViewStyle> }): Re
     <View style={[styles.card, style]}>
       <View accessible style={styles.texts}>
         <Text variant="label" color="onAccent">
-          Today · {formatTime(lesson.startTimestampMs)}
+          {lesson.startTimestampMs > timeMs ? 'Today' : 'On now'} · {formatTime(lesson.startTimestampMs)}
         </Text>
         <Text variant="cardTitle" color="onAccent" numberOfLines={2}>
           {describeLesson({ ...lesson, instructorId: null }, stable)}
