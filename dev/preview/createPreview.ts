@@ -109,10 +109,11 @@ export function createPreview(): Preview {
     watch: new FakeWatch(device.watchLink, time.clock, services.context.idGenerator),
     weatherSource,
   };
+  // Before the stored link state applies, so that the panel can leave the Android state without a restart.
+  void services.watch.sync.startSync();
   persistPhoneState(preview);
   time.addStepListener((range) => deliverFixes(preview, range));
   time.addStepListener((range) => device.notifier.deliverDueReminders(range.endTimestampMs));
   time.addStepListener(() => deliverHeartRate(preview));
-  void services.watch.sync.startSync();
   return preview;
 }

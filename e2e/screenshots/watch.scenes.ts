@@ -7,7 +7,7 @@ test.describe('with a store that fails', () => {
 
   test('upgrade', async ({ app, panel, scenes }) => {
     await app.openTab('Settings');
-    await app.getByText('Your privacy').scrollIntoViewIfNeeded();
+    await app.getByText('Restore purchase').scrollIntoViewIfNeeded();
     await scenes.captureScene('settings-free', { includeSmall: true });
 
     await app.pressButton(/^Link watch/);
@@ -74,7 +74,7 @@ test('ride', async ({ app, panel, page, scenes }) => {
   await scenes.captureScene('recording', { includeSmall: true });
 
   await panel.operatePanel(async () => {
-    await page.getByText('No lesson reminder to start').scrollIntoViewIfNeeded();
+    await page.getByRole('group', { name: 'Watch face' }).scrollIntoViewIfNeeded();
     await scenes.captureScene('control-panel');
   });
 
@@ -88,12 +88,13 @@ test('ride', async ({ app, panel, page, scenes }) => {
   await scenes.captureScene('heart-rate');
 
   await app.getByRole('slider', 'Position in the heart rate chart').click({ position: { x: 110, y: 40 } });
-  await expect(app.getByText(/^\d+ bpm at /)).toBeVisible();
+  await expect(app.getByText(/^\d+ bpm · /)).toBeVisible();
   await scenes.captureScene('heart-rate-cursor', { includeSmall: true });
 
   await app.openRoute('/start');
   await app.getByRole('switch', /Indoor arena/).click();
   await app.pressButton('Start');
+  await expect(app.getByRole('timer', /^Ride time/)).toBeVisible();
   await panel.skipMinutes(2);
   await expect(app.getByRole('group', /^Heart, /)).toBeVisible();
   await scenes.captureScene('recording-indoor', { includeSmall: true });

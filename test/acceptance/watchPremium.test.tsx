@@ -16,7 +16,7 @@ async function openUpgradeSheet() {
 }
 
 async function pressRestoreInSheet() {
-  const sheet = within(screen.getByLabelText('Upgrade to Premium'));
+  const sheet = within(screen.getByLabelText('Get Premium'));
   fireEvent.press(sheet.getByRole('button', { name: 'Restore purchase' }));
   await flushUpdates();
 }
@@ -25,7 +25,7 @@ describe('without premium', () => {
   test('Link watch opens the upgrade sheet', async () => {
     await openUpgradeSheet();
 
-    expect(screen.getByRole('heading', { name: 'Upgrade to Premium' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Get Premium' })).toBeOnTheScreen();
   });
 
   test('Link watch starts no watch session', async () => {

@@ -155,6 +155,6 @@ describe('ride detail', () => {
     fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
     await flushUpdates();
 
-    expect(slider).toHaveAccessibilityValue({ text: /^124 bpm at 0:3\d$/ });
+    expect(slider).toHaveAccessibilityValue({ text: /^124 bpm · 0:3\d$/ });
   });
 });

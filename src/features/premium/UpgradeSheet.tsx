@@ -1,5 +1,6 @@
 import Watch from 'lucide-react-native/icons/watch';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/ui/controls/Button';
 import { Banner } from '@/ui/feedback/Banner';
@@ -15,6 +16,8 @@ import { usePremiumActions } from './usePremiumActions';
 import { WatchBenefits } from './WatchBenefits';
 
 const ILLUSTRATION_WIDTH = 132;
+/** Below this window height the benefits need the drawing's space. */
+const SHORT_WINDOW_HEIGHT = 700;
 const IPHONE_NOTICE = 'Premium is for Apple Watch, which needs an iPhone. It adds nothing on this phone.';
 
 interface UpgradeSheetProps {
@@ -26,6 +29,7 @@ interface UpgradeSheetProps {
 export function UpgradeSheet({ onClose, onLinkWatch }: UpgradeSheetProps): ReactNode {
   const { isPremium, isWatchLinked } = useSettings();
   const isSupported = useSnapshot(useServices().watch.linkState) !== 'unsupported';
+  const isWindowShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const { purchase, restore, problem } = usePremiumActions();
 
   if (isPremium) {
@@ -71,12 +75,9 @@ export function UpgradeSheet({ onClose, onLinkWatch }: UpgradeSheetProps): React
     </>
   );
   return (
-    <Sheet isOpen title="Upgrade to Premium" onClose={onClose} footer={footer}>
-      {isSupported ? (
-        <Illustration name="watch" width={ILLUSTRATION_WIDTH} />
-      ) : (
-        <Banner tone="warning" icon={Watch} message={IPHONE_NOTICE} />
-      )}
+    <Sheet isOpen title="Get Premium" onClose={onClose} footer={footer}>
+      {!isSupported && <Banner tone="warning" icon={Watch} message={IPHONE_NOTICE} />}
+      {isSupported && !isWindowShort && <Illustration name="watch" width={ILLUSTRATION_WIDTH} />}
       <WatchBenefits />
       <Text variant="secondary" color="textSecondary" align="center">
         It unlocks on this phone. No payment is taken.

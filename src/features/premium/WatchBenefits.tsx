@@ -9,21 +9,13 @@ import { ListRow } from '@/ui/layout/ListRow';
 export function WatchBenefits(): ReactNode {
   return (
     <ListCard>
-      <ListRow
-        icon={Play}
-        title="Start and stop from your wrist"
-        subtitle="Your phone stays in your pocket"
-      />
+      <ListRow icon={Play} title="Start from your wrist" subtitle="And stop, with your phone in a pocket" />
       <ListRow
         icon={HeartPulse}
         title="Heart rate and calories"
         subtitle="Live, and charted against your gaits"
       />
-      <ListRow
-        icon={BellRing}
-        title="Start from a lesson reminder"
-        subtitle="Horse and instructor filled in"
-      />
+      <ListRow icon={BellRing} title="Lesson reminders" subtitle="One tap fills in horse and instructor" />
     </ListCard>
   );
 }

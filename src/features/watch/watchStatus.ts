@@ -31,7 +31,7 @@ export const WATCH_STATUS_TEXTS: Record<WatchStatus, { label: string; title: str
   reachable: {
     label: 'Linked',
     title: 'Your watch is linked',
-    message: 'Start a ride on either one, and the other follows.',
+    message: 'Start a ride on your phone or your watch, and the other follows.',
   },
   unreachable: {
     label: 'Out of reach',

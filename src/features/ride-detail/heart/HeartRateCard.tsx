@@ -43,7 +43,7 @@ export function HeartRateCard({
     const moment = getRideMoment(track.analysis, cursorTimestampMs);
     const heartRateBpm = findHeartRateBpm(samples, cursorTimestampMs);
     const reading = heartRateBpm === null ? 'No reading' : `${heartRateBpm} bpm`;
-    return moment && `${reading} at ${formatStopwatch(moment.rideTimeSec)}`;
+    return moment && `${reading} · ${formatStopwatch(moment.rideTimeSec)}`;
   }
 
   const cursorText = describeCursor();
