@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Illustration } from '@/ui/illustrations/Illustration';
+import { Illustration, type IllustrationName } from '@/ui/illustrations/Illustration';
 import { Card } from '@/ui/layout/Card';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme/tokens';
@@ -9,15 +9,21 @@ import { SPACING } from '@/ui/theme/tokens';
 const ILLUSTRATION_WIDTH = 120;
 
 interface IntroductionCardProps {
+  illustration: IllustrationName;
   title: string;
   message: string;
   children: ReactNode;
 }
 
-export function IntroductionCard({ title, message, children }: IntroductionCardProps): ReactNode {
+export function IntroductionCard({
+  illustration,
+  title,
+  message,
+  children,
+}: IntroductionCardProps): ReactNode {
   return (
     <Card>
-      <Illustration name="backup" width={ILLUSTRATION_WIDTH} />
+      <Illustration name={illustration} width={ILLUSTRATION_WIDTH} />
       <View style={styles.texts}>
         <Text role="heading" variant="heading" align="center">
           {title}

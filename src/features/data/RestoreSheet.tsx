@@ -19,7 +19,7 @@ type StateAt<Step> = Extract<RestoreState, { step: Step }>;
 
 function BackupDate({ createdAtMs }: { createdAtMs: number }): ReactNode {
   const dateText = useFormatter().formatDateTime(createdAtMs, useCurrentTimeMs());
-  return <Text variant="bodyStrong">Made: {dateText}</Text>;
+  return <Text color="textSecondary">Backed up: {dateText}</Text>;
 }
 
 function getRefusedContent({ error }: StateAt<'refused'>, { chooseFile, closeSheet }: Restore): SheetContent {

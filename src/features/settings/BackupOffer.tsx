@@ -1,9 +1,11 @@
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/ui/controls/Button';
 import { Banner } from '@/ui/feedback/Banner';
 import { Text } from '@/ui/Text';
+import { SPACING } from '@/ui/theme/tokens';
 
 import {
   BACKUP_MADE_MESSAGE,
@@ -17,7 +19,7 @@ export function BackupOffer(): ReactNode {
   const lastBackupText = useLastBackupText();
   const shareBackup = useShareBackup();
   return (
-    <>
+    <View style={styles.offer}>
       <Button
         label="Back up first"
         variant="tint"
@@ -30,6 +32,10 @@ export function BackupOffer(): ReactNode {
       </Text>
       {shareBackup.isSuccess && <Banner title="Backup made" message={BACKUP_MADE_MESSAGE} />}
       {shareBackup.error && <Banner tone="error" message={describeBackupFailure(shareBackup.error)} />}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  offer: { gap: SPACING.sm, paddingVertical: SPACING.xs },
+});

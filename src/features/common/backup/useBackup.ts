@@ -10,8 +10,7 @@ import { useAction, type Action } from '../useAction';
 import { useCurrentTimeMs } from '../useCurrentTimeMs';
 
 /** The share sheet does not report whether the file was saved, so the rider has to know. */
-export const BACKUP_MADE_MESSAGE =
-  'If you closed the share sheet without saving or sending the file, back up again.';
+export const BACKUP_MADE_MESSAGE = 'If you didn’t save or send the file just now, back up again.';
 
 export function useBackupStatus(): UseQueryResult<BackupStatus> {
   const { backup } = useServices();
