@@ -43,7 +43,6 @@ test('backup and restore', async ({ app, page, panel, scenes }) => {
   await expect(app.getByText('Restore this backup?')).toBeVisible();
   await scenes.captureScene('preview', { includeSmall: true });
   await app.pressButton('Restore');
-  await page.screenshot({ path: '/tmp/backup/restoring.png' });
   await expect(app.getByText('Your log is back')).toBeVisible();
   await scenes.captureScene('restored');
 

@@ -4,7 +4,7 @@ import { createBackupBytes, createFilledPhone, editDatabaseBytes } from '../buil
 import { insertTestRide } from '../builders/buildRide';
 import { startTestRide } from '../builders/startTestRide';
 import { createTestServices, TEST_START_TIMESTAMP_MS } from '../createTestServices';
-import { flushUpdates, pressButton, renderApp } from '../renderApp';
+import { flushUpdates, pressButton, renderApp, typeText } from '../renderApp';
 
 async function chooseBackup(bytes: Uint8Array | string, phone = createTestServices()) {
   const app = await renderApp(phone, { initialUrl: '/data' });
@@ -64,6 +64,16 @@ test('offers a backup before deleting all data', async () => {
   await pressButton('Back up first');
 
   expect(fileExchange.sharedFiles).toMatchObject([{ name: 'horse-riding-log-2027-06-09.ridelog' }]);
+});
+
+test('cannot delete all data while the backup is being made', async () => {
+  const { fileExchange } = await renderApp(await createFilledPhone(), { initialUrl: '/settings/delete-all' });
+  fileExchange.createExportDatabaseFile = () => new Promise(() => {});
+  await typeText(/to confirm/, 'DELETE');
+
+  await pressButton('Back up first');
+
+  expect(screen.getByRole('button', { name: 'Delete everything' })).toBeDisabled();
 });
 
 test('deletes an earlier export at launch', async () => {

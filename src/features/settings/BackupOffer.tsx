@@ -7,17 +7,12 @@ import { Banner } from '@/ui/feedback/Banner';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme/tokens';
 
-import {
-  BACKUP_MADE_MESSAGE,
-  describeBackupFailure,
-  useLastBackupText,
-  useShareBackup,
-} from '../common/backup/useBackup';
+import { BACKUP_MADE_MESSAGE, describeBackupFailure, useLastBackupText } from '../common/backup/useBackup';
+import type { Action } from '../common/useAction';
 
 /** Offered before "Delete all data". */
-export function BackupOffer(): ReactNode {
+export function BackupOffer({ shareBackup }: { shareBackup: Action<void> }): ReactNode {
   const lastBackupText = useLastBackupText();
-  const shareBackup = useShareBackup();
   return (
     <View style={styles.offer}>
       <Button

@@ -11,9 +11,11 @@ import { useToast } from '@/ui/feedback/Toast';
 import { StackScreen } from '@/ui/layout/StackScreen';
 
 import { useServices } from '../common/AppEnvironment';
+import { useShareBackup } from '../common/backup/useBackup';
 import { navigateBack } from '../common/navigateBack';
 import { useAction } from '../common/useAction';
 import { useHasOpenRide } from '../common/useHasOpenRide';
+import { BackupOffer } from './BackupOffer';
 import { DeletionSummary } from './DeletionSummary';
 
 const TITLE = 'Delete all data';
@@ -24,6 +26,7 @@ export function DeleteAllScreen(): ReactNode {
   const queryClient = useQueryClient();
   const showToast = useToast();
   const hasOpenRide = useHasOpenRide();
+  const shareBackup = useShareBackup();
   const [confirmationText, setConfirmationText] = useState('');
   const [hasLeftoverEvents, setHasLeftoverEvents] = useState(false);
 
@@ -83,14 +86,15 @@ export function DeleteAllScreen(): ReactNode {
         label="Delete everything"
         variant="destructiveFilled"
         isBusy={deleteAll.isPending || deleteAll.isSuccess}
-        isDisabled={foldText(confirmationText) !== foldText(CONFIRMATION_WORD)}
+        // Deleting would also remove a backup that is still being written or shared.
+        isDisabled={shareBackup.isPending || foldText(confirmationText) !== foldText(CONFIRMATION_WORD)}
         onPress={() => deleteAll.runAction()}
       />
     </>
   );
   return (
     <StackScreen title={TITLE} onBack={navigateBack} footer={footer}>
-      <DeletionSummary />
+      <DeletionSummary backupOffer={<BackupOffer shareBackup={shareBackup} />} />
     </StackScreen>
   );
 }

@@ -13,10 +13,9 @@ import { SPACING } from '@/ui/theme/tokens';
 
 import { useServices } from '../common/AppEnvironment';
 import { useStable } from '../common/baseQueries';
-import { BackupOffer } from './BackupOffer';
 
 /** Says what "Delete all data" removes and what it keeps. */
-export function DeletionSummary(): ReactNode {
+export function DeletionSummary({ backupOffer }: { backupOffer: ReactNode }): ReactNode {
   const { dataEraser } = useServices();
   const { formatCount } = useFormatter();
   const { horses, instructors, disciplines } = useStable();
@@ -34,7 +33,7 @@ export function DeletionSummary(): ReactNode {
         </Text>
         <Text color="textSecondary">Your whole log will be erased from this phone.</Text>
       </View>
-      <BackupOffer />
+      {backupOffer}
       <ListCard>
         <ListRow
           icon={HorseAndRiderIcon}

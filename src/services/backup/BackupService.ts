@@ -29,7 +29,7 @@ export class BackupService {
 
   /** Writes a backup and opens the share sheet. An open ride is left out and keeps recording. */
   async shareBackup(): Promise<void> {
-    const { clock, database, fileExchange } = this.context;
+    const { clock, database, fileExchange, logger } = this.context;
     const createdAtMs = clock.getTimeMs();
     const file = await fileExchange.createExportDatabaseFile(createExportFileName(clock, 'ridelog'));
     try {
@@ -39,6 +39,9 @@ export class BackupService {
       await file.deleteFile();
       throw error;
     }
-    await this.settings.updateSettings({ lastBackupTimestampMs: createdAtMs });
+    // The rider has the file by now, so a failure here is not a failed backup.
+    await this.settings
+      .updateSettings({ lastBackupTimestampMs: createdAtMs })
+      .catch((error) => logger.logError('Storing lastBackupTimestampMs failed', error));
   }
 }
