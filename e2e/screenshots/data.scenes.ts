@@ -39,7 +39,7 @@ test('backup and restore', async ({ app, page, panel, scenes }) => {
   await expect(app.getByText('That backup is damaged')).toBeVisible();
   await scenes.captureScene('damaged');
 
-  await uploadFiles(page, () => app.pressButton('Choose a file'), backup);
+  await uploadFiles(page, () => app.pressButton('Choose another file'), backup);
   await expect(app.getByText('Restore this backup?')).toBeVisible();
   await scenes.captureScene('preview', { includeSmall: true });
   await app.pressButton('Restore');

@@ -21,11 +21,14 @@ const INVALID_ROW_CONDITIONS: [TableName, RawBuilder<unknown>][] = [
   ['rides', sql`state != 'finished' OR endTimestampMs IS NULL OR date(localDate) IS NOT localDate`],
   ['rides', sql`max(abs(startTimestampMs), abs(endTimestampMs)) > ${MAX_TIMESTAMP_MS}`],
   ['rides', sql`abs(utcOffsetMin) > ${MAX_UTC_OFFSET_MIN}`],
-  ['routeThumbnails', sql`NOT json_valid(linesJson) OR json_type(linesJson) != 'array' OR EXISTS (
+  [
+    'routeThumbnails',
+    sql`NOT json_valid(linesJson) OR json_type(linesJson) != 'array' OR EXISTS (
       SELECT 1 FROM json_each(linesJson)
       WHERE json_type(value, '$.points') IS NOT 'array'
         OR ifnull(value ->> 'gait', '') NOT IN (${sql.join(SEGMENT_GAITS)})
-    )`],
+    )`,
+  ],
   ['weatherSnapshots', sql`condition NOT IN (${sql.join(WEATHER_CONDITIONS)})`],
 ];
 

@@ -38,8 +38,7 @@ export function BackupSection({ status }: { status: BackupStatus }): ReactNode {
               icon={ArchiveRestore}
               title={RESTORE_LABEL}
               subtitle={hasOpenRide ? 'Finish your ride first' : 'Adds what this phone is missing'}
-              isDisabled={hasOpenRide}
-              onPress={restore.chooseFile}
+              onPress={hasOpenRide ? undefined : restore.chooseFile}
             />
           </ListCard>
         </>

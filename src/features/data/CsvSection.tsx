@@ -41,8 +41,7 @@ export function CsvSection({ rideCount }: { rideCount: number }): ReactNode {
               <ActivityIndicator aria-label="Exporting" color={colors.accent} />
             ) : undefined
           }
-          isDisabled={rideCount === 0}
-          onPress={() => shareRides.runAction()}
+          onPress={rideCount > 0 ? () => shareRides.runAction() : undefined}
         />
       </ListCard>
       {shareRides.error && <Banner tone="error" message={describeExportFailure(shareRides.error)} />}

@@ -9,6 +9,7 @@ import { useFormatter } from '@/ui/format/FormatterProvider';
 import { Sheet } from '@/ui/sheet/Sheet';
 import { Text } from '@/ui/Text';
 
+import { ScheduleProblemBanners } from '../common/lessons/ScheduleProblemBanners';
 import { useCurrentTimeMs } from '../common/useCurrentTimeMs';
 import { BackupContents } from './BackupContents';
 import { describeRestoreFailure } from './describeRestoreFailure';
@@ -19,7 +20,11 @@ type StateAt<Step> = Extract<RestoreState, { step: Step }>;
 
 function BackupDate({ createdAtMs }: { createdAtMs: number }): ReactNode {
   const dateText = useFormatter().formatDateTime(createdAtMs, useCurrentTimeMs());
-  return <Text color="textSecondary">Backed up: {dateText}</Text>;
+  return (
+    <Text variant="secondary" color="textSecondary" align="center">
+      Backed up: {dateText}
+    </Text>
+  );
 }
 
 function getRefusedContent({ error }: StateAt<'refused'>, { chooseFile, closeSheet }: Restore): SheetContent {
@@ -28,7 +33,7 @@ function getRefusedContent({ error }: StateAt<'refused'>, { chooseFile, closeShe
     title,
     onClose: closeSheet,
     children: <Text color="textSecondary">{message}</Text>,
-    footer: <Button label="Choose a file" onPress={chooseFile} />,
+    footer: <Button label="Choose another file" onPress={chooseFile} />,
   };
 }
 
@@ -43,13 +48,13 @@ function getPreviewContent(
     children: (
       <>
         {error && <Banner tone="error" {...describeRestoreFailure(error)} />}
-        <BackupDate createdAtMs={backup.createdAtMs} />
-        <BackupContents counts={backup.counts} newCounts={addedCounts} hasPreferences={hasAddedPreferences} />
-        <Text variant="secondary" color="textSecondary">
+        <Text color="textSecondary">
           {hasChanges
-            ? 'Restoring adds what is missing. Nothing on this phone is replaced or removed.'
+            ? 'This adds what is missing. Nothing on this phone is replaced or removed.'
             : 'Everything in this backup is already on this phone.'}
         </Text>
+        <BackupContents counts={backup.counts} newCounts={addedCounts} hasPreferences={hasAddedPreferences} />
+        <BackupDate createdAtMs={backup.createdAtMs} />
       </>
     ),
     footer: hasChanges ? (
@@ -71,6 +76,7 @@ function getRestoredContent({ result }: StateAt<'restored'>, { closeSheet }: Res
     children: (
       <>
         <Text color="textSecondary">Everything in the backup is now on this phone.</Text>
+        <ScheduleProblemBanners />
         <BackupContents counts={result.addedCounts} hasPreferences={result.hasAddedPreferences} />
       </>
     ),

@@ -8,13 +8,13 @@ import { useFormatter } from '@/ui/format/FormatterProvider';
 import { Section } from '@/ui/layout/Section';
 import { SPACING } from '@/ui/theme/tokens';
 
+import { ScheduleProblemBanners } from '../common/lessons/ScheduleProblemBanners';
 import { useCurrentTimeMs } from '../common/useCurrentTimeMs';
 import { buildLessonSections, type LessonSection } from './buildLessonSections';
 import { LessonRow } from './LessonRow';
 import { LessonSheet } from './LessonSheet';
 import { NextLessonCard } from './NextLessonCard';
 import { NoUpcomingLessonCard } from './NoUpcomingLessonCard';
-import { ScheduleProblemBanners } from './ScheduleProblemBanners';
 
 /** Keeps the past lessons within reach under a long series. */
 const COLLAPSED_UPCOMING_COUNT = 3;

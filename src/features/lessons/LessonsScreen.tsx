@@ -7,10 +7,10 @@ import { ErrorState } from '@/ui/feedback/ErrorState';
 import { LoadingState } from '@/ui/feedback/LoadingState';
 import { TabScreen } from '@/ui/layout/TabScreen';
 
+import { ScheduleProblemBanners } from '../common/lessons/ScheduleProblemBanners';
 import { useLessons } from '../common/lessons/useLessons';
 import { LessonList } from './LessonList';
 import { openNewLesson } from './lessonNavigation';
-import { ScheduleProblemBanners } from './ScheduleProblemBanners';
 
 export function LessonsScreen(): ReactNode {
   const { data: lessons, isError, refetch } = useLessons();

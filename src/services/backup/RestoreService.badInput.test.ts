@@ -47,6 +47,11 @@ test.each([
   ['a view', 'damaged', () => editBackup('CREATE VIEW extra AS SELECT 1')],
   ['an invalid date', 'damaged', () => editBackup("UPDATE rides SET localDate = 'June'")],
   ['an unfinished ride', 'damaged', () => editBackup("UPDATE rides SET state = 'paused'")],
+  [
+    'a thumbnail without points',
+    'damaged',
+    () => editBackup(`UPDATE routeThumbnails SET linesJson = '[{"gait":"walk"}]'`),
+  ],
   ['an invalid thumbnail', 'damaged', () => editBackup("UPDATE routeThumbnails SET linesJson = '[{'")],
   [
     'an unknown unit',

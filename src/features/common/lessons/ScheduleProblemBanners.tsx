@@ -8,10 +8,10 @@ import type { CalendarProblem, ReminderProblem } from '@/services/lessons/schedu
 import { Banner } from '@/ui/feedback/Banner';
 import type { IconComponent } from '@/ui/icons/Icon';
 
-import { useServices } from '../common/AppEnvironment';
-import { useLessons } from '../common/lessons/useLessons';
-import { useAction } from '../common/useAction';
-import { useSnapshot } from '../common/useSnapshot';
+import { useServices } from '../AppEnvironment';
+import { useLessons } from './useLessons';
+import { useAction } from '../useAction';
+import { useSnapshot } from '../useSnapshot';
 
 interface ProblemTexts {
   title: string;
