@@ -40,6 +40,19 @@ function buildDriftingFixes(speedMps: number | null) {
   );
 }
 
+/** Moves each fix by up to 1.5 m on each axis. */
+function addPositionNoise(fixes: LocationFix[]) {
+  return fixes.map(({ timestampMs, speedMps, ...origin }, index) =>
+    buildFix({
+      origin,
+      timestampMs,
+      speedMps,
+      offsetEastM: 1.5 * Math.sin(index * 2.1),
+      offsetNorthM: 1.5 * Math.sin(index * 2.9),
+    }),
+  );
+}
+
 describe('gait detection', () => {
   test('dates a gait change from when the median crossed the threshold', () => {
     expect(formatSegments(analyzeLegs([WALK, TROT]))).toEqual(['walk 0-63', 'trot 63-120']);
@@ -132,6 +145,28 @@ describe('distance', () => {
     fixes[0] = buildFix({ offsetNorthM });
 
     expect(analyzeFixes(fixes).totals.distanceM).toBeCloseTo(88.5, 0);
+  });
+
+  test.each([12, 30])('excludes the jump from a first fix that is 150 m off and %d s early', (earlySec) => {
+    const distantFix = buildFix({ timestampMs: getTimestampMs(-earlySec), offsetNorthM: 150 });
+
+    const { totals } = analyzeFixes([distantFix, ...buildTrack([WALK])]);
+
+    expect(totals.distanceM).toBeCloseTo(90, 0);
+  });
+
+  test('includes a gap after the first fix that the reported speed accounts for', () => {
+    expect(analyzeLegs([{ ...TROT, hasSignal: false }, TROT]).totals.distanceM).toBeCloseTo(360, 0);
+  });
+
+  test.each([0.5, 1, 2])('stays within 4%% under position noise at one fix every %d s', (intervalSec) => {
+    const fixes = addPositionNoise(buildTrack([{ ...WALK, durationSec: 600 }], { intervalSec }));
+
+    expect(Math.abs(analyzeFixes(fixes).totals.distanceM - 900)).toBeLessThan(36);
+  });
+
+  test('keeps the straight line when the reported speed is too low', () => {
+    expect(analyzeFixes(replaceSpeeds(buildTrack([TROT]), 1)).totals.distanceM).toBeCloseTo(180, 0);
   });
 
   test('excludes the way covered during a pause', () => {

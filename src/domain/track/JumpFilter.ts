@@ -7,6 +7,10 @@ export const MAX_SPEED_MPS = 15;
 /** This many consecutive points that agree with each other replace the reference point. */
 const REPLACEMENT_POINT_COUNT = 3;
 
+/** A first step is a jump when it exceeds this multiple of what the reported speed covers, plus the margin. */
+const MAX_FIRST_STEP_RATIO = 2;
+const FIRST_STEP_MARGIN_M = 25;
+
 /** Returns the distance between the points, or `Infinity` when it implies more than `MAX_SPEED_MPS`. */
 function getPlausibleDistanceM(from: TrackPoint, to: TrackPoint): number {
   const distanceM = getDistanceM(from, to);
@@ -14,9 +18,18 @@ function getPlausibleDistanceM(from: TrackPoint, to: TrackPoint): number {
   return distanceM <= maxDistanceM ? distanceM : Infinity;
 }
 
+/** A first fix can be a cached or network position, which a long step makes plausible under `MAX_SPEED_MPS`. */
+function isFirstStepJump(from: TrackPoint, to: TrackPoint, distanceM: number): boolean {
+  const reportedSpeedMps = Math.max(from.speedMps ?? 0, to.speedMps ?? 0);
+  if (reportedSpeedMps === 0) return false;
+  const reportedDistanceM = (reportedSpeedMps * (to.timestampMs - from.timestampMs)) / MS_PER_SECOND;
+  return distanceM > reportedDistanceM * MAX_FIRST_STEP_RATIO + FIRST_STEP_MARGIN_M;
+}
+
 /** Drops points that imply an impossible speed, and recovers when the reference point was the wrong one. */
 export class JumpFilter {
   private reference: TrackPoint | null = null;
+  private isReferenceConnected = false;
   private candidates: TrackPoint[] = [];
 
   /** `stepDistanceM` is `null` for a point that is not connected to the previous accepted one. */
@@ -43,7 +56,8 @@ export class JumpFilter {
       this.candidates = [point];
     } else {
       if (lastCandidate) this.candidates = [];
-      this.acceptPoint(point, referenceDistanceM);
+      const isJump = !this.isReferenceConnected && isFirstStepJump(this.reference, point, referenceDistanceM);
+      this.acceptPoint(point, isJump ? null : referenceDistanceM);
     }
   }
 
@@ -55,6 +69,7 @@ export class JumpFilter {
 
   private acceptPoint(point: TrackPoint, stepDistanceM: number | null): void {
     this.reference = point;
+    this.isReferenceConnected = stepDistanceM !== null;
     this.onAccept(point, stepDistanceM);
   }
 }

@@ -1,4 +1,4 @@
-import { MS_PER_MINUTE } from '../time/duration';
+import { MS_PER_DAY, MS_PER_MINUTE } from '../time/duration';
 import type { TrackPoint } from './trackPoint';
 
 export const MAX_FUTURE_MS = MS_PER_MINUTE;
@@ -7,6 +7,8 @@ export const MAX_FUTURE_MS = MS_PER_MINUTE;
 const CORRECTION_BATCH_COUNT = 3;
 /** Delivery delays make the offsets of such batches differ by up to this much. */
 const OFFSET_TOLERANCE_MS = 30_000;
+/** The GPS week number wraps after 1024 weeks, and some receivers then report a date that much earlier. */
+const WEEK_ROLLOVER_MS = 1024 * 7 * MS_PER_DAY;
 
 interface MisdatedBatch {
   points: readonly TrackPoint[];
@@ -32,6 +34,11 @@ function shiftIntoRide(points: readonly TrackPoint[], offsetMs: number, times: R
   );
 }
 
+function correctWeekRollover(point: TrackPoint, currentTimestampMs: number): TrackPoint {
+  const isRolledOver = Math.abs(currentTimestampMs - point.timestampMs - WEEK_ROLLOVER_MS) < MS_PER_DAY;
+  return isRolledOver ? { ...point, timestampMs: point.timestampMs + WEEK_ROLLOVER_MS } : point;
+}
+
 /** Drops points dated outside the ride, and corrects a receiver whose date is consistently wrong. */
 export class PointDateFilter {
   private misdatedBatches: MisdatedBatch[] = [];
@@ -42,8 +49,9 @@ export class PointDateFilter {
     return this.offsetMs;
   }
 
-  /** Returns ascending `points` in the ride's time, preceded by any held batches that a correction releases. */
-  filterBatch(points: readonly TrackPoint[], times: RideTimes): TrackPoint[] {
+  /** Returns ascending `batch` in the ride's time, preceded by any held batches that a correction releases. */
+  filterBatch(batch: readonly TrackPoint[], times: RideTimes): TrackPoint[] {
+    const points = batch.map((point) => correctWeekRollover(point, times.currentTimestampMs));
     const newestTimestampMs = points[points.length - 1]?.timestampMs;
     if (newestTimestampMs === undefined) return [];
 
@@ -59,8 +67,8 @@ export class PointDateFilter {
     this.holdBatch({ points, newestTimestampMs, offsetMs: ageMs });
     if (this.misdatedBatches.length < CORRECTION_BATCH_COUNT) return [];
     const heldBatches = this.misdatedBatches.splice(0);
-    this.offsetMs = Math.min(...heldBatches.map((batch) => batch.offsetMs));
-    return heldBatches.flatMap((batch) => shiftIntoRide(batch.points, this.offsetMs, times));
+    this.offsetMs = Math.min(...heldBatches.map((held) => held.offsetMs));
+    return heldBatches.flatMap((held) => shiftIntoRide(held.points, this.offsetMs, times));
   }
 
   private holdBatch(batch: MisdatedBatch): void {

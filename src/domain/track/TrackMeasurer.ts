@@ -2,6 +2,7 @@ import type { TimeRange } from '../time/duration';
 import { JumpFilter } from './JumpFilter';
 import { MovingMedian } from './MovingMedian';
 import { SpeedEstimator } from './SpeedEstimator';
+import { StepDistanceLimiter } from './StepDistanceLimiter';
 import type { TimedCoordinate, TrackPoint } from './trackPoint';
 
 const SPEED_WINDOW_MS = 5000;
@@ -31,6 +32,7 @@ export class TrackMeasurer {
   );
   private speedEstimator = new SpeedEstimator(0);
   private speedMedian = new MovingMedian(SPEED_WINDOW_MS);
+  private distanceLimiter = new StepDistanceLimiter();
   private pauseIndex = 0;
   private lastAddedTimestampMs = -Infinity;
   private lastMeasuredTimestampMs = -Infinity;
@@ -63,8 +65,11 @@ export class TrackMeasurer {
     if (isRunStart) {
       this.speedEstimator = new SpeedEstimator(timestampMs);
       this.speedMedian = new MovingMedian(SPEED_WINDOW_MS);
+      this.distanceLimiter = new StepDistanceLimiter();
     }
-    const instantSpeedMps = this.speedEstimator.estimateSpeedMps(point, stepDistanceM ?? 0);
+    const straightDistanceM = stepDistanceM ?? 0;
+    const instantSpeedMps = this.speedEstimator.estimateSpeedMps(point, straightDistanceM);
+    const step = { distanceM: straightDistanceM, durationMs: stepMs, speedMps: instantSpeedMps };
     const isStepAverage =
       !isRunStart && stepMs >= SPEED_WINDOW_MS && !this.speedEstimator.isSpeedReported(point);
     this.lastMeasuredTimestampMs = timestampMs;
@@ -75,7 +80,7 @@ export class TrackMeasurer {
       longitude: point.longitude,
       isConnected: stepDistanceM !== null,
       isRunStart,
-      stepDistanceM: stepDistanceM ?? 0,
+      stepDistanceM: this.distanceLimiter.limitStepDistanceM(point, step),
       instantSpeedMps,
       speedMps: instantSpeedMps === null ? null : this.speedMedian.addValue(timestampMs, instantSpeedMps),
       speedStartTimestampMs: isStepAverage ? timestampMs - stepMs : timestampMs,

@@ -1,4 +1,4 @@
-import { buildFix } from '../../../test/builders/buildFix';
+import { buildFix, buildTrack } from '../../../test/builders/buildFix';
 import { playSteadyTrack, startTestRide } from '../../../test/builders/startTestRide';
 import {
   createTestServices,
@@ -31,14 +31,27 @@ describe('a wrong receiver date', () => {
     },
   );
 
-  test('stops being corrected when the receiver recovers', async () => {
+  test('is corrected in a single batch after a week rollover', async () => {
     const phone = await startTestRide();
-    await playSteadyTrack(phone, { ...WALK, fixOffsetMs: -GPS_WEEK_ROLLOVER_MS });
+    const startTimestampMs = TEST_START_TIMESTAMP_MS - GPS_WEEK_ROLLOVER_MS;
+    phone.clock.advanceTimeMs(30_000);
 
-    await playSteadyTrack(phone, WALK);
+    await phone.recorder.recordLocations(buildTrack([WALK], { startTimestampMs }));
 
-    expect(await finishAndGetTotals(phone)).toMatchObject(UNBROKEN_MINUTE);
+    expect((await finishAndGetTotals(phone))?.distanceM).toBeCloseTo(45, 0);
   });
+
+  test.each([-GPS_WEEK_ROLLOVER_MS, 24 * HOUR_MS])(
+    'stops being corrected when the receiver recovers from an offset of %d ms',
+    async (fixOffsetMs) => {
+      const phone = await startTestRide();
+      await playSteadyTrack(phone, { ...WALK, fixOffsetMs });
+
+      await playSteadyTrack(phone, WALK);
+
+      expect(await finishAndGetTotals(phone)).toMatchObject(UNBROKEN_MINUTE);
+    },
+  );
 
   test('is not inferred from a cached fix that is delivered repeatedly', async () => {
     const { recorder, clock, context } = await startTestRide();
