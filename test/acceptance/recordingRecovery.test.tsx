@@ -60,6 +60,23 @@ test('counts the dead time when the rider never stopped', async () => {
   expect(screen.getByLabelText('Ride time, 12:00')).toBeOnTheScreen();
 });
 
+test.each([true, false])(
+  'counts the dead time of a ride without fixes on Resume, with isIndoor=%p',
+  async (isIndoor) => {
+    await relaunchApp(await startTestRide({ isIndoor }), 1800);
+
+    await pressButton('Resume');
+
+    expect(screen.getByLabelText('Ride time, 30:00')).toBeOnTheScreen();
+  },
+);
+
+test('does not count the dead time of an indoor ride that was left open for over two hours', async () => {
+  await relaunchApp(await startTestRide({ isIndoor: true }), 7201);
+
+  expect(screen.getByRole('switch', { name: /I never stopped riding/ })).not.toBeChecked();
+});
+
 test('finishes at the last point by default', async () => {
   const app = await relaunchApp(await recordTwoMinutes(), 600);
 

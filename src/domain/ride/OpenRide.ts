@@ -165,13 +165,7 @@ export class OpenRide {
   }
 
   pressGaitButton(button: GaitButton, timestampMs: number): void {
-    if (button === (this.getManualGait() ?? 'auto')) return;
-    if (this.buttonPresses[this.buttonPresses.length - 1]?.timestampMs === timestampMs)
-      this.buttonPresses.pop();
-    const press = { timestampMs, button };
-    this.buttonPresses.push(press);
-    this.unsavedChanges.buttonPresses.push(press);
-    this.registerActivity(timestampMs);
+    if (button !== this.getSelectedButton()) this.addButtonPress(button, timestampMs);
   }
 
   pause(timestampMs: number): void {
@@ -186,12 +180,29 @@ export class OpenRide {
 
   /** The time since an interruption becomes a pause, unless `wasRiding`. */
   resume(timestampMs: number, wasRiding: boolean): void {
-    if (this.isInterrupted && !wasRiding) this.pause(this.lastActivityTimestampMs);
+    if (this.isInterrupted) {
+      // Repeating the selected button changes no gait, and stores that the ride reached `timestampMs`.
+      if (wasRiding) this.addButtonPress(this.getSelectedButton(), timestampMs);
+      else this.pause(this.lastActivityTimestampMs);
+    }
     this.registerActivity(timestampMs);
     const pause = this.getOpenPause();
     if (!pause) return;
     pause.endTimestampMs = timestampMs;
     this.unsavedChanges.pauses.push(pause);
+  }
+
+  private getSelectedButton(): GaitButton {
+    return this.getManualGait() ?? 'auto';
+  }
+
+  private addButtonPress(button: GaitButton, timestampMs: number): void {
+    if (this.buttonPresses[this.buttonPresses.length - 1]?.timestampMs === timestampMs)
+      this.buttonPresses.pop();
+    const press = { timestampMs, button };
+    this.buttonPresses.push(press);
+    this.unsavedChanges.buttonPresses.push(press);
+    this.registerActivity(timestampMs);
   }
 
   private registerActivity(timestampMs: number): void {

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import type { RecordingStatus } from '@/domain/ride/recordingStatus';
-import { findEndTimeProblem } from '@/domain/ride/rideEnd';
+import { findEndTimeProblem, isProbablyStillRiding } from '@/domain/ride/rideEnd';
 import { SwitchRow } from '@/ui/controls/SwitchRow';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 import { Card, ListCard } from '@/ui/layout/Card';
@@ -22,7 +22,7 @@ export function InterruptedRide({ status }: { status: RecordingStatus }): ReactN
   const { formatTime } = useFormatter();
   const isCompact = useIsCompactWindow();
   const [endDate, setEndDate] = useState(() => new Date(status.lastActivityTimestampMs));
-  const [wasRiding, setWasRiding] = useState(false);
+  const [wasRiding, setWasRiding] = useState(() => isProbablyStillRiding(status));
   const [isFinishing, setIsFinishing] = useState(false);
   const lastActivityText = formatTime(status.lastActivityTimestampMs);
   const problem = findEndTimeProblem(status, endDate.getTime());

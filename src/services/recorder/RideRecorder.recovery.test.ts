@@ -65,6 +65,25 @@ test('counts the dead time when the rider was riding', async () => {
   expect(recorder.status.getSnapshot()).toMatchObject({ phase: 'recording', rideDurationSec: 621 });
 });
 
+test('keeps the dead time that the rider confirmed through a second restart', async () => {
+  const phone = await restartApp(await startTestRide({ isIndoor: true }), 600);
+  await phone.recorder.resumeRide({ wasRiding: true });
+
+  const { recorder } = await restartApp(phone, 300);
+
+  expect(recorder.status.getSnapshot()).toMatchObject({ phase: 'interrupted', rideDurationSec: 600 });
+});
+
+test('a restored time-only ride keeps counting while the app is suspended', async () => {
+  const { recorder, appLifecycle, clock } = await restartApp(await startTestRide({ isIndoor: true }), 30);
+  appLifecycle.setState('background');
+
+  clock.setTimeMs(TEST_START_TIMESTAMP_MS + 1_800_000);
+  appLifecycle.setState('active');
+
+  expect(recorder.status.getSnapshot()).toMatchObject({ phase: 'recording', rideDurationSec: 1800 });
+});
+
 test('finishes an interrupted ride at its last point', async () => {
   const { recorder, rides } = await restartApp(await startWalkedRide(), 600);
 
