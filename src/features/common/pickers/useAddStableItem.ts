@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { getStableItems, type StableItemKind } from '@/domain/stable/stable';
 
@@ -13,16 +13,21 @@ import { useStable } from '../baseQueries';
 export function useAddStableItem(kind: StableItemKind, onAdded?: (id: string) => void): () => void {
   const { idGenerator } = useServices().context;
   const [newItemId, setNewItemId] = useState<string | null>(null);
+  const usedIdRef = useRef<string | null>(null);
   const isSaved = getStableItems(useStable(), kind).some((item) => item.id === newItemId);
 
-  const reportAdded = useEffectEvent((id: string) => onAdded?.(id));
+  const reportAdded = useEffectEvent((id: string) => {
+    // Reusing the id after its item is deleted would give the next item the deleted one's rides.
+    usedIdRef.current = id;
+    onAdded?.(id);
+  });
   useEffect(() => {
     if (isSaved && newItemId !== null) reportAdded(newItemId);
   }, [isSaved, newItemId]);
 
   return function openEditor() {
     // An unused id is kept, so that a double tap navigates to the same route twice and opens one editor.
-    const id = newItemId === null || isSaved ? idGenerator.generateId() : newItemId;
+    const id = newItemId === null || newItemId === usedIdRef.current ? idGenerator.generateId() : newItemId;
     setNewItemId(id);
     router.navigate(`/stable/${kind}/${id}`);
   };
