@@ -23,27 +23,34 @@ interface StableItemPickerProps {
   onChange: (id: string | null) => void;
 }
 
-/** The selected id is always included, also when its item is archived, deleted or late in a long list. */
-function getInlineIds(items: readonly StableItem[], selectedId: string | null): string[] {
+/** `extraId` comes first unless it is included anyway. Its item is archived, deleted or late in a long list. */
+function getInlineIds(items: readonly StableItem[], extraId: string | null): string[] {
   const inlineCount = items.length > MAX_INLINE_ITEM_COUNT ? MAX_INLINE_ITEM_COUNT - 1 : items.length;
   const ids = items.slice(0, inlineCount).map((item) => item.id);
-  if (selectedId === null || ids.includes(selectedId)) return ids;
-  return [selectedId, ...ids.slice(0, inlineCount < items.length ? -1 : undefined)];
+  if (extraId === null || ids.includes(extraId)) return ids;
+  return [extraId, ...ids.slice(0, inlineCount < items.length ? -1 : undefined)];
 }
 
 /** An optional choice from one list. Pressing the selected item clears the choice. */
 export function StableItemPicker({ kind, selectedId, onChange }: StableItemPickerProps): ReactNode {
   const stable = useStable();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // The first option stays after a press, so that no option moves and the press can be undone.
+  const [retainedId, setRetainedId] = useState<string | null>(null);
   const openEditor = useAddStableItem(kind, onChange);
 
   const allItems = getStableItems(stable, kind);
   const offeredItems = kind === 'horse' ? stable.horses.filter((horse) => !horse.isArchived) : allItems;
-  const itemOptions = getInlineIds(offeredItems, selectedId).map((id) => ({
+  const retainedIds = getInlineIds(offeredItems, retainedId);
+  const inlineIds =
+    selectedId === null || retainedIds.includes(selectedId)
+      ? retainedIds
+      : getInlineIds(offeredItems, selectedId);
+  const itemOptions = inlineIds.map((id) => ({
     id,
     label: getItemName(allItems, id) ?? '',
     isSelected: id === selectedId,
-    onPress: () => onChange(id === selectedId ? null : id),
+    onPress: () => toggleItem(id),
   }));
   const showAllOption = {
     label: `All ${offeredItems.length}`,
@@ -59,6 +66,11 @@ export function StableItemPicker({ kind, selectedId, onChange }: StableItemPicke
   };
   const actionOptions =
     offeredItems.length > MAX_INLINE_ITEM_COUNT ? [showAllOption, addOption] : [addOption];
+
+  function toggleItem(id: string): void {
+    setRetainedId(inlineIds[0] ?? null);
+    onChange(id === selectedId ? null : id);
+  }
 
   function selectFromSheet(id: string): void {
     setIsSheetOpen(false);
