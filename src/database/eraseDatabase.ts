@@ -22,11 +22,12 @@ async function deleteRows(transaction: Database): Promise<void> {
     if (!SKIPPED_TABLE_NAMES.includes(name)) await transaction.deleteFrom(name).execute();
   }
   await transaction.deleteFrom('settings').where('name', 'not in', KEPT_SETTING_NAMES).execute();
+  await transaction.insertInto('pendingDeletion').values({ singletonKey: 1 }).execute();
 }
 
 /**
- * Empties the tables that the file itself lists, in one transaction. Their bytes remain until `compactDatabase`.
- * Rejects with `OpenRideError` during a ride.
+ * Empties the tables that the file itself lists, in one transaction. Their bytes remain until `compactDatabase`,
+ * so it also marks the deletion as pending. Rejects with `OpenRideError` during a ride.
  */
 export async function deleteAllRows(database: Database): Promise<void> {
   await database.connection().execute(async (connection) => {
@@ -47,6 +48,14 @@ export async function deleteAllRows(database: Database): Promise<void> {
 export async function compactDatabase(database: Database): Promise<void> {
   await sql`VACUUM`.execute(database);
   await truncateWriteAheadLog(database);
+}
+
+export async function isDeletionPending(database: Database): Promise<boolean> {
+  return (await countRows(database, 'pendingDeletion')) > 0;
+}
+
+export async function clearPendingDeletion(database: Database): Promise<void> {
+  await database.deleteFrom('pendingDeletion').execute();
 }
 
 export interface RecordCounts {

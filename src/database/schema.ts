@@ -114,6 +114,8 @@ export interface TrackPointsTable {
 
 export interface Schema {
   settings: { name: string; valueJson: string };
+  /** Has a row from the commit of "Delete all data" until the deleted content has left the files. */
+  pendingDeletion: { singletonKey: number };
   horses: HorsesTable;
   horsePhotos: { horseId: string; jpegBase64: string };
   instructors: StableItemColumns & { notes: string | null };

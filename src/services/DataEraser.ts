@@ -1,7 +1,9 @@
 import { selectCalendarEventLinks } from '@/database/calendarEventRepository';
 import {
+  clearPendingDeletion,
   compactDatabase,
   deleteAllRows,
+  isDeletionPending,
   selectRecordCounts,
   type RecordCounts,
 } from '@/database/eraseDatabase';
@@ -28,13 +30,20 @@ export class DataEraser {
 
   /** Keeps premium and the lock. Rejects with `OpenRideError` during a ride. Safe to repeat after a rejection. */
   async deleteAllData(): Promise<DeletionResult> {
-    const { database, changeNotifier, fileExchange } = this.context;
+    const { database, changeNotifier } = this.context;
     await deleteAllRows(database);
     changeNotifier.publishChange(...DATA_TOPICS);
-    // Before the calendar, which can be slow, so that ending the process early leaves no content behind.
-    await compactDatabase(database);
-    await fileExchange.deleteTemporaryFiles();
+    await this.completePendingDeletion();
     await this.lessonScheduler.reconcileSchedule();
     return { leftoverEventCount: (await selectCalendarEventLinks(database)).length };
+  }
+
+  /** Removes deleted content from the files. Does nothing unless a deletion was committed and not completed. */
+  async completePendingDeletion(): Promise<void> {
+    const { database, fileExchange } = this.context;
+    if (!(await isDeletionPending(database))) return;
+    await compactDatabase(database);
+    await fileExchange.deleteTemporaryFiles();
+    await clearPendingDeletion(database);
   }
 }

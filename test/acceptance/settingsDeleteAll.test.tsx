@@ -117,6 +117,17 @@ describe('the deletion', () => {
     expect(readDatabaseBytes(sqliteDriver.databasePath).toString('latin1')).not.toMatch(/biscuit/i);
   });
 
+  test('is completed at the next launch when it ended between the commit and VACUUM', async () => {
+    const { adapters, dataEraser, sqliteDriver } = await createFilledPhone();
+    sqliteDriver.shouldFail = (statement) => statement === 'VACUUM';
+    await expect(dataEraser.deleteAllData()).rejects.toThrow();
+    sqliteDriver.stopFailing();
+
+    await renderApp(createTestServices(adapters));
+
+    expect(readDatabaseBytes(sqliteDriver.databasePath).toString('latin1')).not.toMatch(/biscuit/i);
+  });
+
   test('empties every table, including one that it was never told about', async () => {
     const phone = await createFilledPhone();
     await sql`CREATE TABLE saddles AS SELECT 'Dressage' AS name`.execute(phone.context.database);

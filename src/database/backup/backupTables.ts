@@ -30,6 +30,7 @@ export const ROLE_BY_TABLE: Record<TableName, TableRole> = {
   weatherSnapshots: 'rideChild',
   calendarEvents: 'phoneOnly',
   openRide: 'phoneOnly',
+  pendingDeletion: 'phoneOnly',
   watchMessages: 'phoneOnly',
 };
 

@@ -8,6 +8,10 @@ CREATE TABLE settings (
   valueJson TEXT NOT NULL
 ) STRICT;
 
+CREATE TABLE pendingDeletion (
+  singletonKey INTEGER PRIMARY KEY CHECK (singletonKey = 1)
+) STRICT;
+
 CREATE TABLE horses (
   id TEXT PRIMARY KEY,
   name TEXT NOT NULL,

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useScheduleReconciliation } from '../lessons/useScheduleReconciliation';
 import { OpenRideBar } from '../recording/OpenRideBar';
 import { useReopenRecording } from '../recording/useReopenRecording';
+import { usePendingDeletion } from '../settings/usePendingDeletion';
 import { usePendingLessonNavigation } from '../watch/usePendingLessonNavigation';
 import { renderScreenLayout } from './renderScreenLayout';
 import { TabBar, TABS } from './TabBar';
@@ -23,6 +24,7 @@ export function TabsLayout(): ReactNode {
   useNotificationNavigation();
   usePendingLessonNavigation();
   useScheduleReconciliation();
+  usePendingDeletion();
   return (
     <Tabs screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
       {TABS.map(({ routeName, label }) => (
