@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createTestServices } from '../createTestServices';
+import { createTestServices, TEST_START_TIMESTAMP_MS } from '../createTestServices';
 import { pressButton, pressByRole } from '../renderApp';
 import { renderRide } from '../renderRide';
 
@@ -17,7 +17,7 @@ test('pictures the horse and the figures', async () => {
   await openShareScreen({ horseId }, testServices);
 
   expect(
-    screen.getByRole('img', { name: /^Picture of Biscuit, 9 Jun 2027, 3 min, 0.6 km/ }),
+    screen.getByRole('img', { name: /^Picture of Biscuit, 9 Jun 2027, Ride time 3 min, Distance 0.6 km/ }),
   ).toBeOnTheScreen();
 });
 
@@ -39,6 +39,17 @@ test('draws the route once it is switched on', async () => {
   await pressByRole('switch', /^Show the route/);
 
   expect(screen.getByTestId('picture-route')).toBeOnTheScreen();
+});
+
+test('pictures transitions in place of distance for an indoor ride', async () => {
+  const buttonPresses = ['walk', 'trot'].map((button, index) => ({
+    timestampMs: TEST_START_TIMESTAMP_MS + index * 60_000,
+    button,
+  }));
+
+  await openShareScreen({ isIndoor: true, inputs: { buttonPresses } });
+
+  expect(screen.getByRole('img', { name: /Ride time 3 min, Transitions 1,/ })).toBeOnTheScreen();
 });
 
 test('offers no route for an indoor ride', async () => {

@@ -12,8 +12,8 @@ import { StackScreen } from '@/ui/layout/StackScreen';
 import { SPACING } from '@/ui/theme/tokens';
 
 import { navigateBack } from '../common/navigateBack';
+import { PageIntroduction } from '../common/PageIntroduction';
 import { StableItemPicker } from '../common/pickers/StableItemPicker';
-import { ImportHeading } from './ImportHeading';
 import { ImportProgressView } from './ImportProgressView';
 import { ImportReportList } from './ImportReportList';
 import { useGpxImport } from './useGpxImport';
@@ -94,7 +94,8 @@ export function GpxImportScreen(): ReactNode {
         </>
       }
     >
-      <ImportHeading
+      <PageIntroduction
+        illustration="import"
         title="Bring your history"
         message="Each track becomes a ride, with its gaits. Choose a horse now, or for each ride later."
       />

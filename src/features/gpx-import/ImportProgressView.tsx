@@ -7,7 +7,7 @@ import { useFormatter } from '@/ui/format/FormatterProvider';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme/tokens';
 
-import { ImportHeading } from './ImportHeading';
+import { PageIntroduction } from '../common/PageIntroduction';
 
 export function ImportProgressView({ progress }: { progress: ImportProgress }): ReactNode {
   const { formatNumber } = useFormatter();
@@ -15,7 +15,7 @@ export function ImportProgressView({ progress }: { progress: ImportProgress }): 
   const positionText = `File ${formatNumber(fileIndex + 1)} of ${formatNumber(fileCount)}`;
   return (
     <View style={styles.container}>
-      <ImportHeading title="Importing your rides" message={positionText} />
+      <PageIntroduction illustration="import" title="Importing your rides" message={positionText} />
       <ProgressBar label={positionText} fraction={fileIndex / fileCount} />
       <Text variant="secondary" color="textSecondary" align="center" numberOfLines={1} ellipsizeMode="middle">
         {fileName}

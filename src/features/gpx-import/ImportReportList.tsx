@@ -13,9 +13,9 @@ import { ListRow } from '@/ui/layout/ListRow';
 import { Section } from '@/ui/layout/Section';
 import { SPACING } from '@/ui/theme/tokens';
 
+import { PageIntroduction } from '../common/PageIntroduction';
 import { describeReport } from './describeReport';
 import { ImportedRideRow } from './ImportedRideRow';
-import { ImportHeading } from './ImportHeading';
 
 export function ImportReportList({ report }: { report: ImportReport }): ReactNode {
   const { title, message, isFailure, sections } = describeReport(report, useFormatter());
@@ -26,7 +26,7 @@ export function ImportReportList({ report }: { report: ImportReport }): ReactNod
       stickySectionHeadersEnabled={false}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
-        <ImportHeading illustration={isFailure ? 'error' : 'import'} title={title} message={message} />
+        <PageIntroduction illustration={isFailure ? 'error' : 'import'} title={title} message={message} />
       }
       renderSectionHeader={({ section }) => <Section label={section.label} />}
       renderItem={({ item }) => <EntryRow entry={item} />}

@@ -7,7 +7,7 @@ import { StackScreen } from '@/ui/layout/StackScreen';
 
 import { useServices } from '../common/AppEnvironment';
 import { navigateBack } from '../common/navigateBack';
-import { PageIntroduction } from './PageIntroduction';
+import { PageIntroduction } from '../common/PageIntroduction';
 
 export function AboutScreen(): ReactNode {
   const { appInfo } = useServices().context;

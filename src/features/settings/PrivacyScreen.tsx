@@ -10,7 +10,7 @@ import { Section } from '@/ui/layout/Section';
 import { StackScreen } from '@/ui/layout/StackScreen';
 
 import { navigateBack } from '../common/navigateBack';
-import { PageIntroduction } from './PageIntroduction';
+import { PageIntroduction } from '../common/PageIntroduction';
 
 export function PrivacyScreen(): ReactNode {
   return (

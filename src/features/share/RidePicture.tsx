@@ -84,9 +84,11 @@ export function RidePicture({ ref, ride, track, content, hasRoute, width }: Ride
                 <PictureText key={`${unit}-value`} fontSize={26 * scale} family="bold">
                   {value}
                 </PictureText>,
-                <PictureText key={unit} fontSize={12 * scale} isSecondary>
-                  {unit}
-                </PictureText>,
+                unit && (
+                  <PictureText key={unit} fontSize={12 * scale} isSecondary>
+                    {unit}
+                  </PictureText>
+                ),
               ])}
             </View>
           </View>

@@ -32,7 +32,7 @@ import { RidePicture } from './RidePicture';
 const SCREEN_TITLE = 'Share ride';
 const MAX_PICTURE_WIDTH = 420;
 /** Keeps the route switch in view under the picture on a short screen. */
-const MAX_PICTURE_WIDTH_PER_HEIGHT = 0.42;
+const MAX_PICTURE_WIDTH_PER_HEIGHT = 0.43;
 
 export function ShareScreen(): ReactNode {
   return <RideLoader>{(ride) => <TrackLoader ride={ride} />}</RideLoader>;
@@ -115,7 +115,7 @@ function ShareOptions({ ride, track }: { ride: Ride; track: RideTrack }): ReactN
           <ListRow
             icon={FileText}
             title="Export a GPX file"
-            subtitle={ride.hasTrack ? 'Exact route, heart rate and notes' : 'Gaits and notes, with no route'}
+            subtitle={ride.hasTrack ? 'Exact route, heart rate and notes' : 'Gaits, heart rate and notes'}
             trailing={
               share.isPending && format === 'gpx' ? (
                 <ActivityIndicator aria-hidden color={colors.accent} />

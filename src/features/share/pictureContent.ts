@@ -13,13 +13,21 @@ export interface PictureContent {
 
 /** The picture's texts. They leave out the time of day, the instructor and the notes. */
 export function getPictureContent(ride: Ride, stable: Stable, formatter: Formatter): PictureContent {
-  const { rideDurationSec, distanceM } = ride.totals;
+  const { rideDurationSec, distanceM, transitionCount, longestCanterSec } = ride.totals;
   const figures = [{ label: 'Ride time', parts: formatter.getDurationParts(rideDurationSec) }];
   if (hasDistance(ride) && rideDurationSec > 0) {
     figures.push(
       { label: 'Distance', parts: formatter.getDistanceParts(distanceM) },
       { label: 'Avg speed', parts: formatter.getSpeedParts(distanceM / rideDurationSec) },
     );
+  } else if (transitionCount > 0) {
+    figures.push({ label: 'Transitions', parts: [{ value: formatter.formatNumber(transitionCount) }] });
+    if (longestCanterSec > 0) {
+      figures.push({
+        label: 'Longest canter',
+        parts: [{ value: formatter.formatStopwatch(longestCanterSec) }],
+      });
+    }
   }
   // "(deleted)" means nothing to the people who see the picture.
   const namedRide = {
@@ -35,7 +43,7 @@ export function getPictureContent(ride: Ride, stable: Stable, formatter: Formatt
 }
 
 export function describePicture({ title, subtitle, figures }: PictureContent, hasRoute: boolean): string {
-  const figureTexts = figures.map(({ parts }) => joinMetricParts(parts));
+  const figureTexts = figures.map(({ label, parts }) => `${label} ${joinMetricParts(parts)}`);
   return [
     `Picture of ${title}`,
     subtitle,

@@ -10,7 +10,7 @@ import { useServices } from '../common/AppEnvironment';
 import { navigateBack } from '../common/navigateBack';
 import { useAction } from '../common/useAction';
 import { WatchBenefits } from '../premium/WatchBenefits';
-import { PageIntroduction } from '../settings/PageIntroduction';
+import { PageIntroduction } from '../common/PageIntroduction';
 import { useLinkWatch } from './useLinkWatch';
 import { isLinkedStatus, useWatchStatus, WATCH_STATUS_TEXTS } from './watchStatus';
 
