@@ -73,6 +73,15 @@ test('ten years of lessons', async ({ app, panel, scenes }) => {
   await scenes.captureScene('save-series');
   await app.getByRole('dialog', 'Save your changes').getByRole('button', { name: 'Cancel' }).click();
 
+  await app.getByRole('radio', '2 weeks').click();
+  await scenes.captureScene('form-new-repeat', { includeSmall: true });
+  await app.pressButton('Save');
+  await scenes.captureScene('save-new-repeat');
+  await app
+    .getByRole('dialog', 'Change the following lessons?')
+    .getByRole('button', { name: 'Cancel' })
+    .click();
+
   await app.pressButton('Delete lesson');
   await scenes.captureScene('delete-series', { includeSmall: true });
 });

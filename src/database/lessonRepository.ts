@@ -65,3 +65,17 @@ export async function upsertLesson(database: Database, lesson: Lesson): Promise<
 export async function deleteLessons(database: Database, ids: readonly string[]): Promise<void> {
   await database.deleteFrom('lessons').where('id', 'in', ids).execute();
 }
+
+/** The ids among `lessonIds` that have a finished or an open ride. */
+export async function selectRiddenLessonIds(
+  database: Database,
+  lessonIds: readonly string[],
+): Promise<Set<string>> {
+  const rows = await database
+    .selectFrom('lessons')
+    .innerJoin('rides', 'rides.lessonId', 'lessons.id')
+    .select('lessons.id')
+    .where('lessons.id', 'in', lessonIds)
+    .execute();
+  return new Set(rows.map((row) => row.id));
+}

@@ -3,7 +3,6 @@ import {
   addMonths,
   addWeeks,
   addYears,
-  lightFormat,
   parseISO,
   startOfDay,
   startOfMonth,
@@ -12,7 +11,7 @@ import {
 } from 'date-fns';
 
 import type { LocalePreferences } from '../settings/settings';
-import type { LocalDate } from '../time/localDate';
+import { toLocalDate, type LocalDate } from '../time/localDate';
 
 export type FirstWeekday = LocalePreferences['firstWeekday'];
 export type CalendarUnit = 'day' | 'week' | 'month' | 'year';
@@ -24,10 +23,6 @@ export interface DateRange {
 }
 
 const ADD_BY_UNIT = { day: addDays, week: addWeeks, month: addMonths, year: addYears };
-
-function toLocalDate(date: Date): LocalDate {
-  return lightFormat(date, 'yyyy-MM-dd');
-}
 
 /** Clamps to the end of a shorter month: one month before 31 March is 28 February. */
 export function shiftDate(date: LocalDate, unit: CalendarUnit, count: number): LocalDate {

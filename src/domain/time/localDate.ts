@@ -1,3 +1,5 @@
+import { lightFormat } from 'date-fns';
+
 import { MS_PER_MINUTE } from './duration';
 
 /** A calendar date without a time zone, as `YYYY-MM-DD`. Text order equals date order. */
@@ -6,4 +8,9 @@ export type LocalDate = string;
 /** Returns the calendar date at `timestampMs` in a zone `utcOffsetMin` minutes east of UTC. */
 export function getLocalDate(timestampMs: number, utcOffsetMin: number): LocalDate {
   return new Date(timestampMs + utcOffsetMin * MS_PER_MINUTE).toISOString().slice(0, 10);
+}
+
+/** Returns the calendar date of `time` in the phone's time zone. */
+export function toLocalDate(time: Date | number): LocalDate {
+  return lightFormat(time, 'yyyy-MM-dd');
 }

@@ -1,8 +1,9 @@
-import { format, startOfMinute } from 'date-fns';
+import { startOfMinute } from 'date-fns';
 import type { ReactNode } from 'react';
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { toLocalDate } from '@/domain/time/localDate';
 import { FieldError } from '@/ui/controls/FieldError';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 import { Text } from '@/ui/Text';
@@ -48,7 +49,7 @@ export function FormDateTimeField<Input extends FieldValues, Output>({
           mode="date"
           accessibilityLabel="Date"
           value={date}
-          valueText={formatDate(format(date, 'yyyy-MM-dd'), 'full')}
+          valueText={formatDate(toLocalDate(date), 'full')}
           maximumDate={maximumDate}
           onChange={changeDate}
         />

@@ -7,6 +7,7 @@ import { createLessonSchema, type LessonInput } from '@/domain/lesson/lessonSche
 import { SwitchRow } from '@/ui/controls/SwitchRow';
 import { useToast } from '@/ui/feedback/Toast';
 import { Card, ListCard } from '@/ui/layout/Card';
+import { ConfirmSheet } from '@/ui/sheet/ConfirmSheet';
 import { SPACING } from '@/ui/theme/tokens';
 
 import { useServices } from '../common/AppEnvironment';
@@ -33,7 +34,7 @@ interface LessonFormProps {
 export function LessonForm({ id, original, initialInput, hasFollowingLessons }: LessonFormProps): ReactNode {
   const { context, lessons } = useServices();
   const [isDeleted, setIsDeleted] = useState(false);
-  const [isScopeSheetOpen, setIsScopeSheetOpen] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'scope' | 'newRepeat' | null>(null);
   const { control, formState, getValues, handleSubmit, subscribe, trigger } = useForm({
     resolver: zodResolver(createLessonSchema({ clock: context.clock, original })),
     defaultValues: initialInput,
@@ -56,13 +57,13 @@ export function LessonForm({ id, original, initialInput, hasFollowingLessons }: 
     });
   }, [isSubmitted, subscribe, trigger]);
 
-  const submitForm = handleSubmit(() => {
-    if (hasFollowingLessons && formState.isDirty) setIsScopeSheetOpen(true);
+  const submitForm = handleSubmit(({ repeat }) => {
+    if (hasFollowingLessons && formState.isDirty) setOpenSheet(repeat ? 'newRepeat' : 'scope');
     else save.runAction('single');
   });
 
   function saveInScope(scope: SeriesScope): void {
-    setIsScopeSheetOpen(false);
+    setOpenSheet(null);
     save.runAction(scope);
   }
 
@@ -90,7 +91,7 @@ export function LessonForm({ id, original, initialInput, hasFollowingLessons }: 
           inputMode="numeric"
           selectTextOnFocus
         />
-        {!original?.seriesId && <RepeatFields control={control} />}
+        <RepeatFields control={control} seriesIntervalWeeks={original?.repeatIntervalWeeks ?? null} />
       </Card>
       <Controller
         control={control}
@@ -127,13 +128,21 @@ export function LessonForm({ id, original, initialInput, hasFollowingLessons }: 
           onDeleted={() => setIsDeleted(true)}
         />
       )}
-      {isScopeSheetOpen && (
+      <ConfirmSheet
+        isOpen={openSheet === 'newRepeat'}
+        title="Change the following lessons?"
+        message="They’ll follow the new pattern, and any that don’t fit it are deleted. Earlier lessons and those you’ve ridden stay."
+        confirmLabel="Save changes"
+        onConfirm={() => saveInScope('following')}
+        onCancel={() => setOpenSheet(null)}
+      />
+      {openSheet === 'scope' && (
         <SeriesScopeSheet
           title="Save your changes"
           message="This lesson repeats. Which lessons should change?"
           confirmLabel="Save changes"
           onConfirm={saveInScope}
-          onCancel={() => setIsScopeSheetOpen(false)}
+          onCancel={() => setOpenSheet(null)}
         />
       )}
     </FormScreen>

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { describeLesson } from '@/domain/lesson/describeLesson';
 import type { LessonWithRide } from '@/domain/lesson/lesson';
 import { getItemName } from '@/domain/stable/stable';
+import { toLocalDate } from '@/domain/time/localDate';
 import { Touchable } from '@/ui/controls/Touchable';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 import { Icon } from '@/ui/icons/Icon';
@@ -16,7 +17,6 @@ import { createThemedStyles } from '@/ui/theme/createThemedStyles';
 import { RADIUS, SPACING } from '@/ui/theme/tokens';
 
 import { useStable } from '../common/baseQueries';
-import { getPhoneDate } from './lessonLabels';
 import { openPastRideForm, openRide } from './lessonNavigation';
 
 interface LessonRowProps {
@@ -39,7 +39,7 @@ export const LessonRow = memo(function LessonRow({
   const stable = useStable();
   const { formatDate, formatDuration, formatTime } = useFormatter();
   const { ride, startTimestampMs } = lesson;
-  const date = getPhoneDate(startTimestampMs);
+  const date = toLocalDate(startTimestampMs);
   const time = formatTime(startTimestampMs);
   const dateTime = `${formatDate(date, 'full')}, ${time}`;
   const names = [

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { parseRepeat } from '@/domain/lesson/lessonSchema';
 import { getOccurrenceTimestamps } from '@/domain/lesson/lessonSeries';
+import { toLocalDate } from '@/domain/time/localDate';
 import { FieldError } from '@/ui/controls/FieldError';
 import { SegmentedControl } from '@/ui/controls/SegmentedControl';
 import { useFormatter } from '@/ui/format/FormatterProvider';
@@ -13,13 +14,16 @@ import { SPACING } from '@/ui/theme/tokens';
 import { useNativeViews, useServices } from '../common/AppEnvironment';
 import { FormTextField } from '../common/FormTextField';
 import type { LessonFormControl } from './lessonFormControl';
-import { getPhoneDate } from './lessonLabels';
+import { formatRepeat } from './lessonLabels';
 
 const INTERVAL_OPTIONS = [
   { value: 0, label: 'Never' },
   { value: 1, label: 'Weekly' },
   { value: 2, label: '2 weeks' },
 ];
+
+/** On a lesson of a series, 0 leaves the series as it is. */
+const SERIES_INTERVAL_OPTIONS = [{ value: 0, label: 'Keep' }, ...INTERVAL_OPTIONS.slice(1)];
 
 const END_OPTIONS = [
   { value: 'count', label: 'After' },
@@ -52,7 +56,7 @@ function UntilDateField({ control }: RepeatFieldsProps): ReactNode {
           mode="date"
           accessibilityLabel="Repeat until"
           value={new Date(value)}
-          valueText={formatDate(getPhoneDate(value), 'full')}
+          valueText={formatDate(toLocalDate(value), 'full')}
           onChange={(date) => onChange(date.getTime())}
         />
       </View>
@@ -84,21 +88,27 @@ function RepeatSummary({ control }: RepeatFieldsProps): ReactNode {
   return (
     <Text variant="secondary" color="textSecondary">
       {formatCount(repeat.occurrenceCount, 'lesson')}, the last on{' '}
-      {formatDate(getPhoneDate(lastTimestampMs), 'full')}.
+      {formatDate(toLocalDate(lastTimestampMs), 'full')}.
     </Text>
   );
 }
 
-export function RepeatFields({ control }: RepeatFieldsProps): ReactNode {
+/** `seriesIntervalWeeks` is the stored interval of a lesson that already repeats, and otherwise `null`. */
+export function RepeatFields({
+  control,
+  seriesIntervalWeeks,
+}: RepeatFieldsProps & { seriesIntervalWeeks: number | null }): ReactNode {
   const { field: intervalField } = useController({ control, name: 'repeatIntervalWeeks' });
   const { field: endField } = useController({ control, name: 'repeatEnd' });
   return (
     <>
       <View style={styles.field}>
-        <FieldLabel text="Repeat" />
+        <FieldLabel
+          text={seriesIntervalWeeks === null ? 'Repeat' : `Repeats · ${formatRepeat(seriesIntervalWeeks)}`}
+        />
         <SegmentedControl
           label="Repeat"
-          options={INTERVAL_OPTIONS}
+          options={seriesIntervalWeeks === null ? INTERVAL_OPTIONS : SERIES_INTERVAL_OPTIONS}
           value={intervalField.value}
           onChange={intervalField.onChange}
         />

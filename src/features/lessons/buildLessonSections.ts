@@ -1,9 +1,8 @@
 import { isSameMonth, isSameYear } from 'date-fns';
 
 import type { LessonWithRide } from '@/domain/lesson/lesson';
+import { toLocalDate } from '@/domain/time/localDate';
 import type { Formatter } from '@/ui/format/createFormatter';
-
-import { getPhoneDate } from './lessonLabels';
 
 export interface LessonSection {
   key: string;
@@ -27,7 +26,7 @@ export function buildLessonSections(
       lastSection.data.push(lesson);
       continue;
     }
-    const date = getPhoneDate(startTimestampMs);
+    const date = toLocalDate(startTimestampMs);
     const monthName = formatDate(date, isSameYear(startTimestampMs, timeMs) ? 'month' : 'monthYear');
     sections.push({
       key: `${period}-${date.slice(0, 7)}`,

@@ -1,16 +1,11 @@
-import { differenceInCalendarDays, format } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns';
 
 import { getReminderTimestampMs, type Lesson } from '@/domain/lesson/lesson';
 import { MS_PER_MINUTE } from '@/domain/time/duration';
-import type { LocalDate } from '@/domain/time/localDate';
 import type { Formatter } from '@/ui/format/createFormatter';
 
 /** Below this, a lesson after midnight is counted in hours too. */
 const MAX_COUNTDOWN_HOURS = 12;
-
-export function getPhoneDate(timestampMs: number): LocalDate {
-  return format(timestampMs, 'yyyy-MM-dd');
-}
 
 /** "Next · in 8 hours", or "On now" once the lesson has started. */
 export function formatCountdown(

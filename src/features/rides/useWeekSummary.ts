@@ -1,18 +1,13 @@
-import { addWeeks, format, startOfWeek } from 'date-fns';
-
+import { getCalendarRange } from '@/domain/stats/dateRange';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 
-import { useCurrentTimeMs } from '../common/useCurrentTimeMs';
+import { useToday } from '../common/useToday';
 import { formatRideListTotals, useRideListTotals } from './rideListTotals';
 
 /** "This week: 3 rides · 2 h 33 min". `undefined` while it loads. */
 export function useWeekSummary(): string | undefined {
   const formatter = useFormatter();
-  const weekStart = startOfWeek(useCurrentTimeMs(), { weekStartsOn: formatter.locale.firstWeekday });
-  const totals = useRideListTotals({
-    startDate: format(weekStart, 'yyyy-MM-dd'),
-    endDate: format(addWeeks(weekStart, 1), 'yyyy-MM-dd'),
-  });
+  const totals = useRideListTotals(getCalendarRange('week', useToday(), formatter.locale.firstWeekday));
   if (!totals) return undefined;
   return totals.rideCount === 0
     ? 'No rides this week yet'

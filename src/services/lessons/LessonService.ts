@@ -1,4 +1,3 @@
-import type { Database } from '@/database/createDatabase';
 import {
   deleteLessons,
   selectFollowingLessons,
@@ -8,19 +7,11 @@ import {
 } from '@/database/lessonRepository';
 import { truncateWriteAheadLog } from '@/database/truncateWriteAheadLog';
 import type { Lesson, LessonWithRide, SeriesScope } from '@/domain/lesson/lesson';
-import { createLessonSchema, type LessonBooking, type LessonInput } from '@/domain/lesson/lessonSchema';
-import { applySeriesEdit, getOccurrenceTimestamps } from '@/domain/lesson/lessonSeries';
+import type { LessonInput } from '@/domain/lesson/lessonSchema';
 
 import type { ServiceContext } from '../ServiceContext';
 import type { LessonScheduler } from './LessonScheduler';
-
-async function selectLessonsInScope(
-  database: Database,
-  lesson: Lesson,
-  scope: SeriesScope,
-): Promise<Lesson[]> {
-  return scope === 'single' ? [lesson] : selectFollowingLessons(database, lesson);
-}
+import { planLessonChanges } from './planLessonChanges';
 
 export class LessonService {
   constructor(
@@ -44,14 +35,16 @@ export class LessonService {
    */
   async saveLesson(id: string, input: LessonInput, scope: SeriesScope = 'single'): Promise<number> {
     const { database, changeNotifier } = this.context;
-    const savedLessons = await database.transaction().execute(async (transaction) => {
-      const lessons = await this.planLessons(transaction, id, input, scope);
-      for (const lesson of lessons) await upsertLesson(transaction, lesson);
-      return lessons;
+    const { savedLessons, deletedIds } = await database.transaction().execute(async (transaction) => {
+      const changes = await planLessonChanges(this.context, transaction, { id, input, scope });
+      await deleteLessons(transaction, changes.deletedIds);
+      for (const lesson of changes.savedLessons) await upsertLesson(transaction, lesson);
+      return changes;
     });
     await this.requestPermissions(input);
     this.scheduler.markLessonsSaved(savedLessons.map((lesson) => lesson.id));
     changeNotifier.publishChange('lessons');
+    if (deletedIds.length > 0) await truncateWriteAheadLog(database);
     return savedLessons.length;
   }
 
@@ -60,45 +53,13 @@ export class LessonService {
     const { database, changeNotifier } = this.context;
     const lesson = await selectLesson(database, id);
     if (!lesson) return;
-    const lessons = await selectLessonsInScope(database, lesson, scope);
+    const lessons = scope === 'single' ? [lesson] : await selectFollowingLessons(database, lesson);
     await deleteLessons(
       database,
       lessons.map((deletedLesson) => deletedLesson.id),
     );
     changeNotifier.publishChange('lessons', 'rides');
     await truncateWriteAheadLog(database);
-  }
-
-  private async planLessons(
-    transaction: Database,
-    id: string,
-    input: LessonInput,
-    scope: SeriesScope,
-  ): Promise<Lesson[]> {
-    const { clock } = this.context;
-    const original = await selectLesson(transaction, id);
-    const booking = createLessonSchema({ clock, original }).parse(input);
-    if (!original?.seriesId) return this.expandBooking(id, booking);
-
-    const occurrences = await selectLessonsInScope(transaction, original, scope);
-    return occurrences.map((occurrence) => ({
-      ...occurrence,
-      ...applySeriesEdit(occurrence, original, booking.fields, clock),
-    }));
-  }
-
-  /** The first occurrence takes `id`. */
-  private expandBooking(id: string, { fields, repeat }: LessonBooking): Lesson[] {
-    if (!repeat) return [{ ...fields, id, seriesId: null, repeatIntervalWeeks: null }];
-    const { clock, idGenerator } = this.context;
-    const seriesId = idGenerator.generateId();
-    return getOccurrenceTimestamps(fields.startTimestampMs, repeat, clock).map((startTimestampMs, index) => ({
-      ...fields,
-      id: index === 0 ? id : idGenerator.generateId(),
-      startTimestampMs,
-      seriesId,
-      repeatIntervalWeeks: repeat.intervalWeeks,
-    }));
   }
 
   /** Never rejects, since the lesson is already saved. A dialog waits for the rider, so it has no timeout. */
