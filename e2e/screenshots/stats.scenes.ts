@@ -20,16 +20,19 @@ test('a year of rides', async ({ app, panel, scenes }) => {
   await scenes.captureScene('all', { includeSmall: true });
 
   await app.getByRole('radio', 'Year').click();
+  await expect(app.getByRole('heading', '2027')).toBeVisible();
   await app.getByRole('radio', 'Distance').click();
   await app.pressButton(/^May 2027:/);
   await scenes.captureScene('year-selected-bar');
 
   await app.getByRole('radio', 'Time').click();
   await app.scrollScreen(640);
+  await scenes.captureScene('bests', { includeSmall: true });
+  await app.scrollScreen(340);
   await scenes.captureScene('breakdowns', { includeSmall: true });
   await app.scrollScreen(2000);
   await app.pressButton('Previous calendar month');
-  await scenes.captureScene('calendar-and-bests', { includeSmall: true });
+  await scenes.captureScene('calendar', { includeSmall: true });
 
   await app.getByRole('radio', 'Week').click();
   await expect(async () => {

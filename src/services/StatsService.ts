@@ -14,11 +14,19 @@ import {
   buildBars,
   sumTotals,
   type DatedTotals,
+  type PersonalBest,
   type Stats,
   type StatsTotals,
 } from '@/domain/stats/stats';
 
 import type { ServiceContext } from './ServiceContext';
+
+async function loadBests(database: Database, range: DateRange): Promise<PersonalBest[]> {
+  const bests = await Promise.all(
+    BEST_MEASURES.map((measure) => selectPersonalBest(database, range, measure)),
+  );
+  return bests.filter((best) => best !== null);
+}
 
 async function loadStats(database: Database, request: PeriodRequest): Promise<Stats> {
   const rideDateBounds = await selectRideDateBounds(database);
@@ -27,9 +35,6 @@ async function loadStats(database: Database, request: PeriodRequest): Promise<St
   const isComparable =
     comparisonRange && rideDateBounds && rideDateBounds.firstDate < comparisonRange.endDate;
   const datedTotals = await selectDatedTotals(database, period, period.barUnit);
-  const bests = await Promise.all(
-    BEST_MEASURES.map((measure) => selectPersonalBest(database, period, measure)),
-  );
   return {
     period,
     rideDateBounds,
@@ -41,7 +46,8 @@ async function loadStats(database: Database, request: PeriodRequest): Promise<St
       instructor: await selectBreakdown(database, period, 'instructor'),
       discipline: await selectBreakdown(database, period, 'discipline'),
     },
-    bests: bests.filter((best) => best !== null),
+    bests: await loadBests(database, period),
+    allTimeBests: await loadBests(database, getPeriod({ ...request, kind: 'all' }, rideDateBounds)),
   };
 }
 

@@ -129,6 +129,30 @@ describe('chart', () => {
     expect(getListedRides()).toHaveLength(1);
   });
 
+  test('steps from the selected bar to the one before', async () => {
+    await openStatsWithTwoRides();
+    await pressButton('7 Jun – 13 Jun: 20 min');
+
+    await pressButton('Previous bar');
+
+    expect(screen.getByRole('button', { name: '1 Jun – 6 Jun: 10 min' })).toBeSelected();
+  });
+
+  test('uses miles and weeks from Sunday on a US phone', async () => {
+    await openStats(async (testServices) => {
+      Object.assign(testServices.localeSource.preferences, {
+        languageTag: 'en-US',
+        firstWeekday: 0,
+        distanceUnit: 'mi',
+      });
+      await insertTrot(testServices, '2027-06-06', 20);
+    });
+
+    await pressByRole('radio', 'Distance');
+
+    expect(screen.getByRole('button', { name: 'Jun 6 – Jun 12: 2.2 mi' })).toBeOnTheScreen();
+  });
+
   test('switches to distance', async () => {
     await openStatsWithTwoRides();
 
@@ -202,6 +226,14 @@ describe('calendar', () => {
     expect(getListedRides()).toHaveLength(1);
   });
 
+  test('opens the rides of the month', async () => {
+    await openStatsWithTwoRides();
+
+    await pressButton('2 days in the saddle');
+
+    expect(getListedRides()).toHaveLength(2);
+  });
+
   test('steps through the months of a year', async () => {
     await openStats((testServices) => insertTrot(testServices, '2027-05-20', 5));
     await pressByRole('radio', 'Year');
@@ -219,6 +251,17 @@ describe('bests', () => {
     await pressButton(new RegExp(`^${name}`));
 
     expect(getPathname()).toBe('/ride/long-ride');
+  });
+
+  test('offers the all-time record from any period', async () => {
+    await openStats(async (testServices) => {
+      await insertTrot(testServices, '2024-06-08', 10);
+      await insertTrot(testServices, '2027-06-08', 5);
+    });
+
+    await pressByRole('radio', 'All time');
+
+    expect(screen.getByRole('button', { name: 'Longest ride, 10 min, 8 Jun 2024' })).toBeOnTheScreen();
   });
 
   test('omits the longest canter when there was none', async () => {

@@ -55,6 +55,7 @@ export interface Stats {
   breakdowns: Record<StableItemKind, BreakdownRow[]>;
   /** Within the period. A measure that is 0 on every ride is omitted. */
   bests: PersonalBest[];
+  allTimeBests: PersonalBest[];
 }
 
 export function sumTotals(parts: readonly StatsTotals[]): StatsTotals {

@@ -2,12 +2,14 @@ import { router } from 'expo-router';
 import Route from 'lucide-react-native/icons/route';
 import Timer from 'lucide-react-native/icons/timer';
 import Wind from 'lucide-react-native/icons/wind';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getItemName } from '@/domain/stable/stable';
+import { containsDate } from '@/domain/stats/dateRange';
 import type { PersonalBest, Stats } from '@/domain/stats/stats';
 import type { LocalDate } from '@/domain/time/localDate';
+import { SegmentedControl } from '@/ui/controls/SegmentedControl';
 import type { Formatter } from '@/ui/format/createFormatter';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 import { Card } from '@/ui/layout/Card';
@@ -34,6 +36,13 @@ export function BestsCard({ stats, today }: { stats: Stats; today: LocalDate }):
   const formatter = useFormatter();
   const isLargeText = useIsLargeText();
   const { horses } = useStable();
+  const { period } = stats;
+  const [scope, setScope] = useState('period');
+  const scopeOptions = [
+    { value: 'period', label: `${containsDate(period, today) ? 'This' : 'That'} ${period.kind}` },
+    { value: 'allTime', label: 'All time' },
+  ];
+  const bests = scope === 'period' ? stats.bests : stats.allTimeBests;
 
   function renderBest(best: PersonalBest): ReactNode {
     const { title, icon } = ROW_BY_MEASURE[best.measure];
@@ -62,8 +71,16 @@ export function BestsCard({ stats, today }: { stats: Stats; today: LocalDate }):
   }
 
   return (
-    <Card title={stats.period.kind === 'all' ? 'Personal bests' : `Best of the ${stats.period.kind}`}>
-      <View style={styles.rows}>{stats.bests.map(renderBest)}</View>
+    <Card title="Personal bests">
+      {period.kind !== 'all' && (
+        <SegmentedControl
+          label="Personal bests of"
+          options={scopeOptions}
+          value={scope}
+          onChange={setScope}
+        />
+      )}
+      <View style={styles.rows}>{bests.map(renderBest)}</View>
     </Card>
   );
 }

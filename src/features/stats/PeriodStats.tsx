@@ -61,11 +61,11 @@ export function PeriodStats({ stats, today, onShowDate }: PeriodStatsProps): Rea
       </Card>
       {hasRides ? (
         <>
+          <BestsCard stats={stats} today={today} />
           <BreakdownCard kind="horse" stats={stats} measure={measure} />
           <BreakdownCard kind="discipline" stats={stats} measure={measure} />
           <BreakdownCard kind="instructor" stats={stats} measure={measure} />
           <CalendarCard key={periodKey} period={period} latestDate={latestDate} today={today} />
-          <BestsCard stats={stats} today={today} />
         </>
       ) : (
         <EmptyPeriod stats={stats} today={today} onShowDate={onShowDate} />

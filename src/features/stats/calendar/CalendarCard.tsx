@@ -11,12 +11,14 @@ import {
   type FirstWeekday,
 } from '@/domain/stats/dateRange';
 import type { LocalDate } from '@/domain/time/localDate';
+import { Button } from '@/ui/controls/Button';
 import { Banner } from '@/ui/feedback/Banner';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 import { Card } from '@/ui/layout/Card';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme/tokens';
 
+import { openRideList } from '../openRideList';
 import { RangeStepper } from '../RangeStepper';
 import { useRidingDays } from '../statsQueries';
 import { CalendarDay } from './CalendarDay';
@@ -80,16 +82,22 @@ export function CalendarCard({ period, latestDate, today }: CalendarCardProps): 
           action={{ label: 'Try again', onPress: () => refetch() }}
         />
       ) : (
-        <Text variant="secondary" color="textSecondary" align="center">
-          {ridingDays ? `${formatCount(ridingDays.length, 'day')} in the saddle` : ' '}
-        </Text>
+        // On the narrowest phones a day is less than a touch target wide, so the month opens its rides too.
+        <Button
+          variant="text"
+          label={ridingDays ? `${formatCount(ridingDays.length, 'day')} in the saddle` : 'Counting days'}
+          isDisabled={!ridingDays?.length}
+          style={styles.monthButton}
+          onPress={() => openRideList(month)}
+        />
       )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { marginHorizontal: -SPACING.sm, marginBottom: -SPACING.sm },
+  monthButton: { marginVertical: -SPACING.sm },
+  grid: { marginHorizontal: -SPACING.md, marginBottom: -SPACING.sm },
   week: { flexDirection: 'row' },
   weekdays: { paddingVertical: SPACING.xs },
   cell: { flex: 1 },

@@ -13,6 +13,7 @@ import { SPACING, TOUCH_TARGET } from '@/ui/theme/tokens';
 
 import { useServices } from '../../common/AppEnvironment';
 import { openRideList } from '../openRideList';
+import { RangeStepper } from '../RangeStepper';
 import { formatMeasure, formatRange } from '../statsLabels';
 import { BarChart, type ChartBar } from './BarChart';
 import { getBarLabels, getValueAxis } from './chartAxes';
@@ -70,6 +71,16 @@ export function PeriodChart({ stats, measure, today, onMeasureChange }: PeriodCh
         selectedIndex={selectedIndex}
         onSelect={selectBar}
       />
+      {selectedIndex !== null && selectedBar && (
+        // A bar's column can be narrower than a touch target.
+        <RangeStepper
+          title={formatRange(selectedBar, period.barUnit, today, formatter)}
+          stepName="bar"
+          hasPrevious={selectedIndex > 0}
+          hasNext={selectedIndex < bars.length - 1}
+          onStep={(direction) => selectBar(selectedIndex + direction)}
+        />
+      )}
       <View style={styles.controls}>
         {totals.distanceM > 0 ? (
           <SegmentedControl
