@@ -26,3 +26,16 @@ test('a ride from the wrist survives a restart and is saved with its heart rate'
   await expect(app.getByRole('group', /^Calories, \d+ kcal/)).toBeVisible();
   await expect(app.getByRole('img', /^Heart rate chart/)).toBeVisible();
 });
+
+test("Start on a lesson reminder on the watch fills the phone's Start screen", async ({ app, panel }) => {
+  await panel.chooseOption('Premium', 'Premium', 'Granted');
+  await app.openTab('Lessons');
+  await app.pressButton('Add lesson');
+  await app.fillField('Date', '2027-06-10');
+  await app.fillField('Time', '10:30');
+  await app.pressButton('Save');
+
+  await panel.pressButton('Watch', 'Start “Lesson at 10:30” on the watch');
+
+  await expect(app.getByText('Lesson · Today, 10:30')).toBeVisible();
+});

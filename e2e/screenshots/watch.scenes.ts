@@ -69,7 +69,7 @@ test('ride', async ({ app, panel, page, scenes }) => {
   await panel.chooseOption('Premium', 'Premium', 'Granted');
   await app.openRoute('/start');
   await panel.pressButton('Watch', 'Start ride');
-  await panel.skipMinutes(18);
+  await panel.skipMinutes(10);
   await expect(app.getByRole('group', /^Heart, /)).toBeVisible();
   await scenes.captureScene('recording', { includeSmall: true });
 
@@ -79,9 +79,9 @@ test('ride', async ({ app, panel, page, scenes }) => {
   });
 
   await panel.chooseOption('Watch', 'Link', 'Disconnected');
-  await panel.skipMinutes(4);
+  await panel.skipMinutes(2);
   await panel.chooseOption('Watch', 'Link', 'Connected');
-  await panel.skipMinutes(18);
+  await panel.skipMinutes(8);
   await panel.pressButton('Watch', 'Stop');
   await app.pressButton('Done');
   await app.getByRole('button', 'Delete ride').scrollIntoViewIfNeeded();
@@ -90,7 +90,13 @@ test('ride', async ({ app, panel, page, scenes }) => {
   await app.getByRole('slider', 'Position in the heart rate chart').click({ position: { x: 110, y: 40 } });
   await expect(app.getByText(/^\d+ bpm · /)).toBeVisible();
   await scenes.captureScene('heart-rate-cursor', { includeSmall: true });
+});
 
+test('indoor ride', async ({ app, panel, scenes }) => {
+  await panel.chooseOption('Premium', 'Premium', 'Granted');
+  await app.openTab('Settings');
+  await app.pressButton(/^Link watch/);
+  await expect(app.getByText('Your watch is linked')).toBeVisible();
   await app.openRoute('/start');
   await app.getByRole('switch', /Indoor arena/).click();
   await app.pressButton('Start');

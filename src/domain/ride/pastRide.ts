@@ -1,9 +1,8 @@
-import { DEFAULT_GAIT_THRESHOLDS } from '../gait/gait';
 import type { StableSelection } from '../stable/stable';
 import { MS_PER_MINUTE } from '../time/duration';
 import { analyzeRide } from './analyzeRide';
 import type { RideAnalysis } from './rideAnalysis';
-import { RECORDED_MAX_GAP_MS, type RideInputs } from './rideInputs';
+import { createTimeOnlyInputs, type RideInputs } from './rideInputs';
 
 /** A ride that the rider types in. */
 export interface PastRide extends StableSelection {
@@ -25,16 +24,7 @@ export function analyzePastRide({ startTimestampMs, durationMin, distanceM }: Pa
     startTimestampMs,
     endTimestampMs: startTimestampMs + Math.round(durationMin * MS_PER_MINUTE),
   };
-  const inputs: RideInputs = {
-    recordingRange: range,
-    trimRange: range,
-    points: [],
-    pauses: [],
-    buttonPresses: [],
-    relabels: [],
-    thresholds: DEFAULT_GAIT_THRESHOLDS,
-    maxGapMs: RECORDED_MAX_GAP_MS,
-  };
+  const inputs = createTimeOnlyInputs(range);
   const { segments, totals } = analyzeRide(inputs);
   const analysis: RideAnalysis = {
     points: [],

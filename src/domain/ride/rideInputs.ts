@@ -1,4 +1,4 @@
-import type { Gait, GaitThresholds } from '../gait/gait';
+import { DEFAULT_GAIT_THRESHOLDS, type Gait, type GaitThresholds } from '../gait/gait';
 import type { TimeRange } from '../time/duration';
 import type { TrackPoint } from '../track/trackPoint';
 
@@ -31,6 +31,20 @@ export interface RideInputs {
   thresholds: GaitThresholds;
   /** A longer interval between points is an `unknown` segment. */
   maxGapMs: number;
+}
+
+/** The inputs of a ride of which only the time is known. */
+export function createTimeOnlyInputs(range: TimeRange): RideInputs {
+  return {
+    recordingRange: range,
+    trimRange: range,
+    points: [],
+    pauses: [],
+    buttonPresses: [],
+    relabels: [],
+    thresholds: DEFAULT_GAIT_THRESHOLDS,
+    maxGapMs: RECORDED_MAX_GAP_MS,
+  };
 }
 
 /** Returns the parts of `range` outside `pauses`. */

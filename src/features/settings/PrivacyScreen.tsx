@@ -1,16 +1,17 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import MapIcon from 'lucide-react-native/icons/map';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 
 import { ListCard } from '@/ui/layout/Card';
 import { ListRow } from '@/ui/layout/ListRow';
+import { PageIntroduction } from '@/ui/layout/PageIntroduction';
 import { Section } from '@/ui/layout/Section';
 import { StackScreen } from '@/ui/layout/StackScreen';
 
 import { navigateBack } from '../common/navigateBack';
-import { PageIntroduction } from '../common/PageIntroduction';
 
 export function PrivacyScreen(): ReactNode {
   return (
@@ -34,6 +35,11 @@ export function PrivacyScreen(): ReactNode {
             icon={CalendarDays}
             title="Calendar events"
             subtitle="A lesson that you add to your calendar goes wherever that calendar syncs."
+          />
+          <ListRow
+            icon={HeartPulse}
+            title="Apple Watch workouts"
+            subtitle="A ride with your watch is also saved to Health, which can sync with iCloud. Deleting it here leaves it there."
           />
           <ListRow
             icon={CloudUpload}

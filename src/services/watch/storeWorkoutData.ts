@@ -4,8 +4,7 @@ import { selectLesson } from '@/database/lessonRepository';
 import { replaceRideRows } from '@/database/replaceRideRows';
 import { updateHeartRateTotals } from '@/database/rideEditRepository';
 import { insertHandledMessage, selectTargetRide, updateRideFromSummary } from '@/database/watchRepository';
-import { DEFAULT_GAIT_THRESHOLDS } from '@/domain/gait/gait';
-import { RECORDED_MAX_GAP_MS } from '@/domain/ride/rideInputs';
+import { createTimeOnlyInputs } from '@/domain/ride/rideInputs';
 import type { HeartRateSample } from '@/domain/watch/heartRate';
 import type { SummaryMessage } from '@/domain/watch/watchMessage';
 import { isWorkoutMatchingRide } from '@/domain/watch/watchRules';
@@ -37,7 +36,6 @@ async function insertTimeOnlyRide(
 ): Promise<void> {
   const { startTimestampMs, endTimestampMs, energyKcal, averageHeartRateBpm, maxHeartRateBpm } = summary;
   const lesson = summary.lessonId === undefined ? null : await selectLesson(transaction, summary.lessonId);
-  const range = { startTimestampMs, endTimestampMs };
   await insertFinishedRide(
     transaction,
     {
@@ -52,16 +50,7 @@ async function insertTimeOnlyRide(
       averageHeartRateBpm,
       maxHeartRateBpm,
     },
-    {
-      recordingRange: range,
-      trimRange: range,
-      points: [],
-      pauses: [],
-      buttonPresses: [],
-      relabels: [],
-      thresholds: DEFAULT_GAIT_THRESHOLDS,
-      maxGapMs: RECORDED_MAX_GAP_MS,
-    },
+    createTimeOnlyInputs({ startTimestampMs, endTimestampMs }),
   );
 }
 
