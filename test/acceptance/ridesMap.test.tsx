@@ -94,7 +94,9 @@ test('lets the rider pan the full-screen map', async () => {
 test('marks the position of the timeline cursor', async () => {
   await renderRideWithMap();
 
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
   await flushUpdates();
 
   const { chunks, markerCoordinate } = queryNativeMap().props;

@@ -2,10 +2,10 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { SLIDER_ACCESSIBILITY_PROPS } from '@/ui/controls/sliderAccessibility';
+
 import { useServices } from '../common/AppEnvironment';
 import type { StepDirection } from './Stepper';
-
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface DragHandleProps {
   axis: 'x' | 'y';
@@ -54,11 +54,9 @@ export function DragHandle({
   return (
     <GestureDetector gesture={drag}>
       <View
-        accessible
-        role="slider"
+        {...SLIDER_ACCESSIBILITY_PROPS}
         aria-label={label}
         aria-valuetext={valueText}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) => onStep(nativeEvent.actionName === 'increment' ? 1 : -1)}
         style={[styles.handle, style, dragStartPosition !== null && styles.pressed]}
       >

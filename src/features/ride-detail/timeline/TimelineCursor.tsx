@@ -3,6 +3,7 @@ import { View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { TimeRange } from '@/domain/time/duration';
+import { SLIDER_ACCESSIBILITY_PROPS } from '@/ui/controls/sliderAccessibility';
 import type { TimelineScale } from '@/ui/gait/timelineScale';
 import { createThemedStyles } from '@/ui/theme/createThemedStyles';
 import { RADIUS } from '@/ui/theme/tokens';
@@ -10,7 +11,6 @@ import { RADIUS } from '@/ui/theme/tokens';
 /** A drag that goes this far sideways moves the cursor. One that goes this far up or down first scrolls. */
 const DRAG_THRESHOLD = 8;
 const CURSOR_WIDTH = 4;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface TimelineCursorProps {
   label?: string;
@@ -61,11 +61,9 @@ export function TimelineCursor({
   return (
     <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
       <View
-        accessible
-        role="slider"
+        {...SLIDER_ACCESSIBILITY_PROPS}
         aria-label={label}
         aria-valuetext={valueText}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={stepCursor}
         style={styles.area}
       >
