@@ -27,3 +27,8 @@ export function roundThresholdSpeed(speedMps: number, unit: DistanceUnit): numbe
   const roundedSpeedMps = convertFromSteps(Math.round(convertToSteps(speedMps, unit)), unit);
   return Math.min(Math.max(roundedSpeedMps, minSpeedMps), maxSpeedMps);
 }
+
+/** Returns the valid speed that is `stepCount` steps in `unit` from `speedMps`. */
+export function stepThresholdSpeed(speedMps: number, stepCount: number, unit: DistanceUnit): number {
+  return roundThresholdSpeed(speedMps + convertFromSteps(stepCount, unit), unit);
+}

@@ -1,3 +1,4 @@
+import { Stack } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { areEditsEqual, getDetectedEdits } from '@/domain/editing/rideEdits';
@@ -30,6 +31,9 @@ const MODE_OPTIONS = [
   { value: 'speeds', label: 'Speeds' },
   { value: 'trim', label: 'Trim' },
 ] as const;
+
+/** The start handle is at the left edge, where a drag would begin the back swipe of iOS. */
+const SCREEN_OPTIONS = { gestureEnabled: false };
 
 interface GaitEditorProps extends EditableRide {
   initialMode: string | undefined;
@@ -91,6 +95,7 @@ export function GaitEditor({
         </>
       }
     >
+      <Stack.Screen options={SCREEN_OPTIONS} />
       <SegmentedControl label="Editing tool" options={modeOptions} value={mode} onChange={setMode} />
       {hasTrack && (
         <EditorMap

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { applyEdit, closeEditGroup, createEditHistory, undoEdit } from '@/domain/editing/editHistory';
 import { getRideEdits, type RideEdits } from '@/domain/editing/rideEdits';
@@ -8,10 +8,15 @@ import type { RideAnalysis } from '@/domain/ride/rideAnalysis';
 import type { RideInputs } from '@/domain/ride/rideInputs';
 import type { MeasuredPoint } from '@/domain/track/TrackMeasurer';
 
+import { useThrottledValue } from './useThrottledValue';
+
+/** Several times the cost of analyzing one point without JIT, which leaves most frames of a drag to its handle. */
+const THROTTLE_MS_PER_POINT = 0.02;
+
 export interface RideDraft {
   /** What the controls show, and what Save stores. */
   edits: RideEdits;
-  /** The ride with `edits`. It is deferred, so a fast drag skips the analysis of intermediate values. */
+  /** The ride with `edits`. It lags during a drag, by an interval that grows with the ride's length. */
   inputs: RideInputs;
   analysis: RideAnalysis;
   measuredPoints: readonly MeasuredPoint[];
@@ -34,8 +39,10 @@ export function useRideDraft(storedInputs: RideInputs, hasSuggestedTrim: boolean
     return applyEdit(storedHistory, { trimRange });
   });
 
-  const deferredEdits = useDeferredValue(history.edits);
-  const inputs = useMemo(() => ({ ...storedInputs, ...deferredEdits }), [storedInputs, deferredEdits]);
+  // `useDeferredValue` would not do: an analysis cannot be interrupted, and each touch event would restart it.
+  const throttleIntervalMs = history.groupKey === null ? 0 : measuredPoints.length * THROTTLE_MS_PER_POINT;
+  const analyzedEdits = useThrottledValue(history.edits, throttleIntervalMs);
+  const inputs = useMemo(() => ({ ...storedInputs, ...analyzedEdits }), [storedInputs, analyzedEdits]);
   const analysis = useMemo(() => analyzeRide(inputs, measuredPoints), [inputs, measuredPoints]);
 
   return {

@@ -13,12 +13,15 @@ import { Text } from '@/ui/Text';
 import { createThemedStyles } from '@/ui/theme/createThemedStyles';
 import { RADIUS, TOUCH_TARGET } from '@/ui/theme/tokens';
 
-import { findNearestThreshold, getBandFraction, getBandSpeedMps } from './bandScale';
+import { findNearestKnob, getBandFraction, getBandSpeedMps, getKnobCenters } from './bandScale';
 import { ThresholdBand } from './ThresholdBand';
 
 /** A drag that goes this far sideways moves a handle. One that goes this far up or down first scrolls. */
 const DRAG_ACTIVATION_DISTANCE = 6;
+const KNOB_WIDTH = TOUCH_TARGET.compact;
 const KNOB_HEIGHT = 32;
+const KNOB_GAP = 2;
+const STEM_WIDTH = 2;
 
 interface ThresholdSliderProps {
   thresholds: GaitThresholds;
@@ -33,8 +36,10 @@ export function ThresholdSlider({ thresholds, onChange }: ThresholdSliderProps):
   // `offsetFraction` is the distance from the finger to the handle, so that the handle does not jump to it.
   const [drag, setDrag] = useState<{ name: ThresholdName; offsetFraction: number } | null>(null);
 
+  const knobCenters = getKnobCenters(thresholds, width, KNOB_WIDTH + KNOB_GAP);
+
   function startDrag({ x }: { x: number }): void {
-    const name = findNearestThreshold(thresholds, x / width);
+    const name = findNearestKnob(knobCenters, x);
     setDrag({ name, offsetFraction: getBandFraction(thresholds[name]) - x / width });
   }
 
@@ -59,14 +64,19 @@ export function ThresholdSlider({ thresholds, onChange }: ThresholdSliderProps):
         {THRESHOLD_NAMES.map((name) => (
           <View
             key={name}
-            style={[
-              styles.handle,
-              { left: `${getBandFraction(thresholds[name]) * 100}%` },
-              drag?.name === name && styles.draggedHandle,
-            ]}
-          >
-            <View style={styles.stem} />
-            <View style={[styles.knob, drag?.name === name && styles.draggedKnob]}>
+            style={[styles.stem, { left: getBandFraction(thresholds[name]) * width - STEM_WIDTH / 2 }]}
+          />
+        ))}
+        {width > 0 &&
+          THRESHOLD_NAMES.map((name) => (
+            <View
+              key={name}
+              style={[
+                styles.knob,
+                { left: knobCenters[name] - KNOB_WIDTH / 2 },
+                drag?.name === name && styles.draggedKnob,
+              ]}
+            >
               <Text
                 variant="secondaryStrong"
                 color="background"
@@ -77,8 +87,7 @@ export function ThresholdSlider({ thresholds, onChange }: ThresholdSliderProps):
                 {formatNumber(convertFromMps(thresholds[name], distanceUnit), 1)}
               </Text>
             </View>
-          </View>
-        ))}
+          ))}
       </View>
     </GestureDetector>
   );
@@ -86,18 +95,17 @@ export function ThresholdSlider({ thresholds, onChange }: ThresholdSliderProps):
 
 const useStyles = createThemedStyles(({ colors }) => ({
   slider: { paddingBottom: TOUCH_TARGET.compact },
-  handle: {
+  stem: {
     position: 'absolute',
     top: 0,
-    bottom: 0,
-    width: TOUCH_TARGET.compact,
-    marginLeft: -TOUCH_TARGET.compact / 2,
-    alignItems: 'center',
+    bottom: KNOB_HEIGHT / 2,
+    width: STEM_WIDTH,
+    backgroundColor: colors.textPrimary,
   },
-  draggedHandle: { zIndex: 1 },
-  stem: { flex: 1, width: 2, backgroundColor: colors.textPrimary },
   knob: {
-    alignSelf: 'stretch',
+    position: 'absolute',
+    bottom: 0,
+    width: KNOB_WIDTH,
     height: KNOB_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
@@ -105,5 +113,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.textPrimary,
     boxShadow: `0 0 0 1px ${colors.surface}`,
   },
-  draggedKnob: { backgroundColor: colors.accent, transform: [{ scale: 1.15 }] },
+  draggedKnob: { zIndex: 1, backgroundColor: colors.accent, transform: [{ scale: 1.15 }] },
 }));

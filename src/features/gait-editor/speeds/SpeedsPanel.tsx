@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GAIT_BOUNDARIES, moveThreshold, type GaitBoundary } from '@/domain/editing/moveThreshold';
+import { roundThresholdSpeed, stepThresholdSpeed } from '@/domain/gait/thresholdRounding';
 import { areThresholdsEqual } from '@/domain/gait/thresholdRules';
-import { convertFromMps, convertToMps } from '@/domain/units/conversions';
 import { Button } from '@/ui/controls/Button';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 import { getGaitLabel } from '@/ui/gait/gaitLabels';
@@ -17,9 +17,6 @@ import { Stepper, type StepDirection } from '../Stepper';
 import type { RideDraft } from '../useRideDraft';
 import { SpeedChart } from './SpeedChart';
 
-/** A tenth of the rider's unit, km/h or mph. */
-const STEPS_PER_UNIT = 10;
-
 export function SpeedsPanel({
   draft,
   rememberSwitch,
@@ -32,15 +29,17 @@ export function SpeedsPanel({
   const { thresholds } = draft.edits;
   const { durationSecByGait } = draft.analysis.totals;
 
-  function setThreshold({ thresholdName }: GaitBoundary, speedMps: number, stepCount = 0): void {
-    const speed =
-      (Math.round(convertFromMps(speedMps, distanceUnit) * STEPS_PER_UNIT) + stepCount) / STEPS_PER_UNIT;
-    const movedThresholds = moveThreshold(thresholds, thresholdName, convertToMps(speed, distanceUnit));
+  function setThreshold({ thresholdName }: GaitBoundary, speedMps: number): void {
+    const movedThresholds = moveThreshold(
+      thresholds,
+      thresholdName,
+      roundThresholdSpeed(speedMps, distanceUnit),
+    );
     draft.changeEdits({ thresholds: movedThresholds }, thresholdName);
   }
 
   function stepThreshold(boundary: GaitBoundary, direction: StepDirection): void {
-    setThreshold(boundary, thresholds[boundary.thresholdName], direction);
+    setThreshold(boundary, stepThresholdSpeed(thresholds[boundary.thresholdName], direction, distanceUnit));
   }
 
   return (
