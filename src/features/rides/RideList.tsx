@@ -4,7 +4,6 @@ import { useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 
 import type { RideListItem } from '@/domain/ride/rideList';
-import { getLocalDate } from '@/domain/time/localDate';
 import { Banner } from '@/ui/feedback/Banner';
 import { ErrorState } from '@/ui/feedback/ErrorState';
 import { LoadingState } from '@/ui/feedback/LoadingState';
@@ -12,9 +11,9 @@ import { useFormatter } from '@/ui/format/FormatterProvider';
 import { Section } from '@/ui/layout/Section';
 import { SPACING } from '@/ui/theme/tokens';
 
-import { useServices } from '../common/AppEnvironment';
 import { RideRow } from '../common/rides/RideRow';
 import { useCurrentTimeMs } from '../common/useCurrentTimeMs';
+import { useToday } from '../common/useToday';
 import { NewestRideCard } from './NewestRideCard';
 
 interface RideListProps {
@@ -41,14 +40,13 @@ export function RideList({
   getExcerpt,
   bottomPadding,
 }: RideListProps): ReactNode {
-  const { clock } = useServices().context;
   const { formatDate, formatRelativeDate } = useFormatter();
   const nowMs = useCurrentTimeMs();
   const listRef = useRef<FlatList<RideListItem>>(null);
   useScrollToTop(listRef);
 
   const { data: rides = [], isPending, isError, isFetching, hasNextPage, fetchNextPage, refetch } = query;
-  const currentYear = getLocalDate(nowMs, clock.getUtcOffsetMin(nowMs)).slice(0, 4);
+  const currentYear = useToday().slice(0, 4);
   const firstRowIndex = isNewestFeatured ? 1 : 0;
 
   function renderRide({ item: ride, index }: ListRenderItemInfo<RideListItem>): ReactElement {

@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { RideListItem } from '@/domain/ride/rideList';
 import { Touchable } from '@/ui/controls/Touchable';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 import { GaitBar } from '@/ui/gait/GaitBar';
+import { useIsLargeText } from '@/ui/layout/useIsLargeText';
 import { RouteThumbnail } from '@/ui/route/RouteThumbnail';
 import { Text } from '@/ui/Text';
 import { createThemedStyles } from '@/ui/theme/createThemedStyles';
@@ -13,9 +14,6 @@ import { RADIUS, SPACING } from '@/ui/theme/tokens';
 
 import { useStable } from '../baseQueries';
 import { describeRide, hasKnownGait, isGpsExpected } from './rideLabels';
-
-/** From this font scale the figures go under the names, which would otherwise be cut to a few letters. */
-const STACKED_FONT_SCALE = 1.3;
 
 interface RideRowProps {
   ride: RideListItem;
@@ -29,7 +27,7 @@ export const RideRow = memo(function RideRow({ ride, dateText, excerpt }: RideRo
   const styles = useStyles();
   const stable = useStable();
   const formatter = useFormatter();
-  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const isStacked = useIsLargeText();
   const { title, disciplineName, durationText, distanceText, accessibilityLabel } = describeRide(
     ride,
     dateText,
