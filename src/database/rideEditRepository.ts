@@ -33,6 +33,10 @@ export async function updateOriginalThresholds(
     .execute();
 }
 
+export async function markTrimDismissed(database: Database, rideId: string): Promise<void> {
+  await database.updateTable('rides').set({ isTrimDismissed: 1 }).where('id', '=', rideId).execute();
+}
+
 /** Recomputes the average and maximum from the unpaused samples in the trim range. A ride without samples is unchanged. */
 export async function updateHeartRateTotals(database: Database, rideKey: number): Promise<void> {
   await sql`

@@ -35,6 +35,7 @@ export function readRide(row: RideRow): Ride {
     source: row.source,
     isIndoor: row.isIndoor === 1,
     hasTrack: row.hasTrack === 1,
+    isTrimDismissed: row.isTrimDismissed === 1,
     startTimestampMs: row.startTimestampMs,
     endTimestampMs: row.endTimestampMs ?? row.startTimestampMs,
     utcOffsetMin: row.utcOffsetMin,

@@ -74,6 +74,7 @@ export interface RidesTable extends StableSelection, GaitThresholds, GaitTotalCo
   /** A longer interval between fixes is an `unknown` segment. */
   maxGapMs: number;
   hasTrack: Generated<SqliteBoolean>;
+  isTrimDismissed: Generated<SqliteBoolean>;
   rideDurationSec: Generated<number>;
   distanceM: Generated<number>;
   transitionCount: Generated<number>;

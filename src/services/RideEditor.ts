@@ -1,6 +1,7 @@
 import type { Database } from '@/database/createDatabase';
 import { selectRideInputs, storeRideAnalysis } from '@/database/rideAnalysisRepository';
 import {
+  markTrimDismissed,
   selectOriginalThresholds,
   updateHeartRateTotals,
   updateOriginalThresholds,
@@ -46,6 +47,11 @@ export class RideEditor {
     return this.context.database
       .transaction()
       .execute((transaction) => selectEditableRide(transaction, rideId));
+  }
+
+  async dismissTrimSuggestion(rideId: string): Promise<void> {
+    await markTrimDismissed(this.context.database, rideId);
+    this.context.changeNotifier.publishChange('rides');
   }
 
   /** Stores `edits`, all that derives from them and optionally the horse's thresholds, in one transaction. */

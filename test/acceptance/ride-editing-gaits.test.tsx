@@ -36,7 +36,7 @@ async function openEditor(rideOptions = {}, modeLabel = 'Relabel') {
 async function stepHandle(name, stepCount) {
   const nativeEvent = { actionName: stepCount > 0 ? 'increment' : 'decrement' };
   for (let step = 0; step < Math.abs(stepCount); step++) {
-    fireEvent(screen.getByRole('slider', { name }), 'accessibilityAction', { nativeEvent });
+    fireEvent(screen.getByRole('adjustable', { name }), 'accessibilityAction', { nativeEvent });
   }
   await flushUpdates();
 }
@@ -270,6 +270,24 @@ describe('Trim', () => {
 
     expect((await getTotals()).rideDurationSec).toBe(603);
     expect(screen.queryByText('Forgot to stop?')).toBeNull();
+  });
+
+  test('does not repeat a dismissed suggestion on the ride', async () => {
+    await openRide({ legs: FORGOTTEN_LEGS }, '/summary');
+
+    await pressButton('Dismiss');
+    await pressButton('Close');
+
+    expect(screen.getByRole('group', { name: 'Ride time, 30 min' })).toBeOnTheScreen();
+    expect(screen.queryByText('Forgot to stop?')).toBeNull();
+  });
+
+  test('opens from Edit ride', async () => {
+    await openRide({}, '/edit');
+
+    await pressButton(/^Trim/);
+
+    expect(screen.getByRole('radio', { name: 'Trim' })).toBeChecked();
   });
 });
 

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { G, Path } from 'react-native-svg';
 
 import { insertTestRide } from '../builders/buildRide';
+import { saveTestLesson } from '../builders/saveTestLesson';
 import { createTestServices } from '../createTestServices';
 import { flushUpdates, pressButton, pressByRole, renderApp } from '../renderApp';
 import { renderRide } from '../renderRide';
@@ -190,7 +191,7 @@ describe('deleting', () => {
 describe('the timeline with a screen reader', () => {
   async function stepCursor(...actionNames) {
     for (const actionName of actionNames) {
-      fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName } });
+      fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent: { actionName } });
       await flushUpdates();
     }
   }
@@ -200,7 +201,7 @@ describe('the timeline with a screen reader', () => {
 
     await stepCursor('increment', 'increment');
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: 'Trot · 1:33 · 10.8 km/h' });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: 'Trot · 1:33 · 10.8 km/h' });
   });
 
   test('steps back to the previous segment', async () => {
@@ -208,6 +209,33 @@ describe('the timeline with a screen reader', () => {
 
     await stepCursor('increment', 'increment', 'decrement');
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: 'Walk · 0:31 · 5.4 km/h' });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: 'Walk · 0:31 · 5.4 km/h' });
+  });
+});
+
+describe('the lesson of a ride', () => {
+  async function renderLessonRide() {
+    const testServices = createTestServices();
+    const lessonId = await saveTestLesson(testServices, { id: 'lesson-1' });
+    return renderRide({ lessonId }, testServices);
+  }
+
+  test('opens from the ride', async () => {
+    const { getPathname } = await renderLessonRide();
+
+    await pressButton('Lesson, Tomorrow, 10:00 · 1 h');
+
+    expect(getPathname()).toBe('/lesson/lesson-1');
+  });
+
+  test('is no longer shown once deleted', async () => {
+    await renderLessonRide();
+    await pressButton(/^Lesson/);
+
+    await pressButton('Delete lesson');
+    await pressButton('Delete');
+
+    expect(screen.getByRole('button', { name: 'Edit gaits' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Lesson/ })).toBeNull();
   });
 });

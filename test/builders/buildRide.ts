@@ -59,6 +59,7 @@ export function buildRide(overrides: Partial<Ride> = {}): Ride {
     source: 'recorded',
     isIndoor: false,
     hasTrack: true,
+    isTrimDismissed: false,
     utcOffsetMin: LONDON_SUMMER_OFFSET_MIN,
     localDate: getLocalDate(inputs.trimRange.startTimestampMs, LONDON_SUMMER_OFFSET_MIN),
     lessonId: null,

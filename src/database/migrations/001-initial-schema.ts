@@ -92,6 +92,7 @@ CREATE TABLE rides (
   originalTrotMaxSpeedMps REAL,
   maxGapMs INTEGER NOT NULL,
   hasTrack INTEGER NOT NULL DEFAULT 0,
+  isTrimDismissed INTEGER NOT NULL DEFAULT 0,
   rideDurationSec REAL NOT NULL DEFAULT 0,
   distanceM REAL NOT NULL DEFAULT 0,
   haltDurationSec REAL NOT NULL DEFAULT 0,

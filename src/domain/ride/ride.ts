@@ -43,6 +43,8 @@ export interface Ride extends TimeRange, StableSelection, RideDiary {
   source: RideSource;
   isIndoor: boolean;
   hasTrack: boolean;
+  /** The rider declined the suggested trim, so only the editor still offers it. */
+  isTrimDismissed: boolean;
   /** Minutes east of UTC where the ride took place. */
   utcOffsetMin: number;
   localDate: LocalDate;

@@ -17,6 +17,7 @@ import { DiarySaveBanner } from './diary/DiarySaveBanner';
 import { GaitsCard } from './GaitsCard';
 import { HeartRateCard } from './heart/HeartRateCard';
 import { HighlightsCard } from './HighlightsCard';
+import { LessonCard } from './LessonCard';
 import { NotesCard } from './NotesCard';
 import { RideDetailLayout } from './RideDetailLayout';
 import { RideHeading } from './RideHeading';
@@ -56,7 +57,7 @@ function RideDetail({ ride }: { ride: Ride }): ReactNode {
     >
       <RideHeading ride={ride} />
       <DiarySaveBanner rideId={ride.id} />
-      <RideTrimSuggestion rideId={ride.id} />
+      <RideTrimSuggestion ride={ride} />
       {trackQuery.isError && (
         <Banner
           tone="error"
@@ -73,6 +74,7 @@ function RideDetail({ ride }: { ride: Ride }): ReactNode {
         />
       )}
       <NotesCard ride={ride} />
+      {ride.lessonId !== null && <LessonCard lessonId={ride.lessonId} />}
       {hasKnownGait(ride) && <HighlightsCard ride={ride} />}
       <HeartRateCard
         ride={ride}

@@ -8,9 +8,14 @@ import { formatDuration } from '@/ui/format/durations';
 interface TrimSuggestionBannerProps {
   suggestion: TrimSuggestion;
   onTrim: () => void;
+  onDismiss?: () => void;
 }
 
-export function TrimSuggestionBanner({ suggestion, onTrim }: TrimSuggestionBannerProps): ReactNode {
+export function TrimSuggestionBanner({
+  suggestion,
+  onTrim,
+  onDismiss,
+}: TrimSuggestionBannerProps): ReactNode {
   const durationText = formatDuration(suggestion.removedDurationSec);
   return (
     <Banner
@@ -22,6 +27,7 @@ export function TrimSuggestionBanner({ suggestion, onTrim }: TrimSuggestionBanne
           : 'This ride ends at the speed of a car, not a horse.'
       }
       action={{ label: `Trim the last ${durationText}`, onPress: onTrim }}
+      onDismiss={onDismiss}
     />
   );
 }

@@ -41,7 +41,7 @@ function RideSummary({ ride }: { ride: Ride }): ReactNode {
         <IconButton icon={X} label="Close" onPress={openRide} />
       </View>
       <RideCard ride={ride} lines={track?.routeLines ?? []} dateText={dateText} />
-      <RideTrimSuggestion rideId={ride.id} />
+      <RideTrimSuggestion ride={ride} />
       <DiaryFields ride={ride} />
     </Screen>
   );
