@@ -44,7 +44,11 @@ function RootStack(): ReactNode {
   const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
   return (
     <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}>
-      <Stack screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }} />
+      {/* From iOS 26, a swipe anywhere goes back by default, which would take over drags along a timeline. */}
+      <Stack
+        screenLayout={renderScreenLayout}
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+      />
     </ThemeProvider>
   );
 }
