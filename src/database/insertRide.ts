@@ -33,6 +33,7 @@ export async function insertRideRow(
       ...readThresholds(inputs.thresholds),
       state,
       isIndoor: details.isIndoor ? 1 : 0,
+      isTrimDismissed: details.isTrimDismissed ? 1 : 0,
       // A lesson that was deleted meanwhile becomes NULL instead of violating the foreign key.
       lessonId: database
         .selectFrom('lessons')
