@@ -92,6 +92,8 @@ test.each([
   ['Date', '2027-06-10', 'Choose a date and time that has passed.'],
   ['Length', '', 'Enter the minutes you rode, from 1 to 1440.'],
   ['Length', '1441', 'Enter the minutes you rode, from 1 to 1440.'],
+  ['Length', '1:30', 'Enter the minutes you rode, from 1 to 1440.'],
+  ['Length', '1,5', 'Enter whole minutes: 90 for an hour and a half.'],
   ['Distance', 'far', 'Enter a number such as 6.5, or leave it blank.'],
   ['Distance', '950', 'That’s too far for the time. Check both numbers.'],
 ])('refuses %s = "%s"', async (label, text, expectedMessage) => {

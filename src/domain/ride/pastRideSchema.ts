@@ -38,7 +38,7 @@ export function createPastRideSchema(
         1,
         MAX_DURATION_MIN,
         `Enter the minutes you rode, from 1 to ${MAX_DURATION_MIN}.`,
-      ),
+      ).refine(Number.isInteger, 'Enter whole minutes: 90 for an hour and a half.'),
       distance: z
         .string()
         .transform((text) => text.trim() || '0')
