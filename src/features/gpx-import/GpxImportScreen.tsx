@@ -7,12 +7,12 @@ import { Button } from '@/ui/controls/Button';
 import { Banner } from '@/ui/feedback/Banner';
 import { ListCard } from '@/ui/layout/Card';
 import { ListRow } from '@/ui/layout/ListRow';
-import { PageIntroduction } from '@/ui/layout/PageIntroduction';
 import { Section } from '@/ui/layout/Section';
 import { StackScreen } from '@/ui/layout/StackScreen';
 import { SPACING } from '@/ui/theme/tokens';
 
 import { navigateBack } from '../common/navigateBack';
+import { PageIntroduction } from '../common/PageIntroduction';
 import { StableItemPicker } from '../common/pickers/StableItemPicker';
 import { ImportProgressView } from './ImportProgressView';
 import { ImportReportList } from './ImportReportList';

@@ -7,6 +7,8 @@ import { useFormatter } from '@/ui/format/FormatterProvider';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme/tokens';
 
+import { PageIntroduction } from '../common/PageIntroduction';
+
 export function ImportProgressView({ progress }: { progress: ImportProgress }): ReactNode {
   const { formatNumber } = useFormatter();
   const { fileName, fileIndex, fileCount } = progress;

@@ -10,10 +10,10 @@ import { useAnnouncement } from '@/ui/feedback/useAnnouncement';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 import { ListCard } from '@/ui/layout/Card';
 import { ListRow } from '@/ui/layout/ListRow';
-import { PageIntroduction } from '@/ui/layout/PageIntroduction';
 import { Section } from '@/ui/layout/Section';
 import { SPACING } from '@/ui/theme/tokens';
 
+import { PageIntroduction } from '../common/PageIntroduction';
 import { describeReport } from './describeReport';
 import { ImportedRideRow } from './ImportedRideRow';
 

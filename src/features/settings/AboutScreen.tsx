@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 
 import { ListCard } from '@/ui/layout/Card';
 import { ListRow } from '@/ui/layout/ListRow';
-import { PageIntroduction } from '@/ui/layout/PageIntroduction';
 import { Section } from '@/ui/layout/Section';
 import { StackScreen } from '@/ui/layout/StackScreen';
 
 import { useServices } from '../common/AppEnvironment';
 import { navigateBack } from '../common/navigateBack';
+import { PageIntroduction } from '../common/PageIntroduction';
 
 export function AboutScreen(): ReactNode {
   const { appInfo } = useServices().context;

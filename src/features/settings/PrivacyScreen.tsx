@@ -7,11 +7,11 @@ import type { ReactNode } from 'react';
 
 import { ListCard } from '@/ui/layout/Card';
 import { ListRow } from '@/ui/layout/ListRow';
-import { PageIntroduction } from '@/ui/layout/PageIntroduction';
 import { Section } from '@/ui/layout/Section';
 import { StackScreen } from '@/ui/layout/StackScreen';
 
 import { navigateBack } from '../common/navigateBack';
+import { PageIntroduction } from '../common/PageIntroduction';
 
 export function PrivacyScreen(): ReactNode {
   return (

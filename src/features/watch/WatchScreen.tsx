@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/ui/controls/Button';
 import { Banner } from '@/ui/feedback/Banner';
-import { PageIntroduction } from '@/ui/layout/PageIntroduction';
 import { StackScreen } from '@/ui/layout/StackScreen';
 import { Text } from '@/ui/Text';
 
@@ -11,6 +10,7 @@ import { useServices } from '../common/AppEnvironment';
 import { navigateBack } from '../common/navigateBack';
 import { useAction } from '../common/useAction';
 import { WatchBenefits } from '../premium/WatchBenefits';
+import { PageIntroduction } from '../common/PageIntroduction';
 import { useLinkWatch } from './useLinkWatch';
 import { isLinkedStatus, useWatchStatus, WATCH_STATUS_TEXTS } from './watchStatus';
 
