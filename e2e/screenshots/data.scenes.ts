@@ -45,12 +45,17 @@ test('backup and restore', async ({ app, page, panel, scenes }) => {
   await app.pressButton('Restore');
   await expect(app.getByText('Your log is back')).toBeVisible();
   await scenes.captureScene('restored');
+});
 
-  await app.pressButton('See your rides');
-  await app.openRoute('/start');
-  await app.pressButton(/^Start/);
-  await panel.skipMinutes(5);
-  await app.openRoute('/data');
+test('during a ride', async ({ app, scenes }) => {
+  await app.pressButton('Start ride');
+  await app.pressButton(/^Start$|^Start ride$/);
+  await app.pressButton('Back, without ending the ride');
+  await app.openTab('Settings');
+  await app.getByText('No backup yet').scrollIntoViewIfNeeded();
+  await scenes.captureScene('settings-row');
+
+  await app.pressButton(/^Back up, import and export/);
   await expect(app.getByText('Finish your ride first')).toBeVisible();
   await scenes.captureScene('during-a-ride');
 });

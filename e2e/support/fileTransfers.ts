@@ -2,6 +2,9 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
+/** A backup is written to the browser's storage one page at a time, which is slow on a busy disk. */
+const DOWNLOAD_TIMEOUT_MS = 60_000;
+
 export interface TransferredFile {
   name: string;
   buffer: Buffer;
@@ -9,7 +12,10 @@ export interface TransferredFile {
 
 /** Returns the file that the preview downloads in place of opening the share sheet. */
 export async function downloadFile(page: Page, trigger: () => Promise<void>): Promise<TransferredFile> {
-  const [download] = await Promise.all([page.waitForEvent('download'), trigger()]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download', { timeout: DOWNLOAD_TIMEOUT_MS }),
+    trigger(),
+  ]);
   return { name: download.suggestedFilename(), buffer: await readFile(await download.path()) };
 }
 
