@@ -6,7 +6,7 @@ import type { LocationFix } from '../track/track';
 import type { MeasuredPoint } from '../track/TrackMeasurer';
 import { createTrackPoints } from '../track/trackPoint';
 
-/** Covers the speed baseline, the median and the debounce of gait detection. */
+/** With the gap limit, covers the speed baseline, the distance window, the median and the debounce. */
 const DETECTION_MARGIN_MS = 20_000;
 
 /** A gap's distance is shared out by time. A fix on its line keeps that share without revealing the far end. */

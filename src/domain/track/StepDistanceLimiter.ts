@@ -2,14 +2,14 @@ import { MS_PER_SECOND } from '../time/duration';
 import { getDistanceM } from './geodesy';
 import type { TimedCoordinate } from './trackPoint';
 
+/** A cropped export reproduces its distance only while this and the speed baseline fit in its margin. */
+const WINDOW_MS = 15_000;
 /** Allows for a speed that is measured slightly low. */
 const SPEED_TOLERANCE_RATIO = 1.02;
-/** The most that one step can carry over to later ones, as a surplus or a deficit. */
-const MAX_CARRY_OVER_M = 10;
 /** Position noise adds little to a longer step, and the speed at its end says little about it. */
 const MAX_LIMITED_STEP_MS = 4000;
-/** The straight line that is the lower bound starts anew after this long. */
-const ANCHOR_INTERVAL_MS = 20_000;
+/** The straight line between two noisy positions can be too long by about this much. */
+const MAX_STRAIGHT_ERROR_M = 3;
 
 interface Step {
   distanceM: number;
@@ -17,37 +17,39 @@ interface Step {
   speedMps: number | null;
 }
 
+/** The distance that the step's speed accounts for. */
+function getExpectedDistanceM({ distanceM, durationMs, speedMps }: Step): number {
+  if (speedMps === null || durationMs > MAX_LIMITED_STEP_MS) return distanceM;
+  return (speedMps * SPEED_TOLERANCE_RATIO * durationMs) / MS_PER_SECOND;
+}
+
 /**
- * Keeps position noise out of the distance of one run. A step is shortened to what the speed accounts for,
- * but never so far that the distance since the anchor point falls below the straight line from it.
+ * Keeps position noise out of the distance of one run. When the recent path is longer than both its speeds and
+ * the straight line between its ends account for, a step is shortened in that proportion.
  */
 export class StepDistanceLimiter {
-  private anchor: TimedCoordinate | null = null;
-  private distanceSinceAnchorM = 0;
-  private allowanceM = 0;
+  private readonly recentSteps: { point: TimedCoordinate; step: Step }[] = [];
 
-  /** The step to the first point of the run crosses a gap, and is returned unchanged. */
+  /** `step` leads to `point`. The first one of a run crosses a gap, and is returned unchanged. */
   limitStepDistanceM(point: TimedCoordinate, step: Step): number {
-    if (!this.anchor) {
-      this.anchor = point;
-      return step.distanceM;
-    }
+    const { recentSteps } = this;
+    recentSteps.push({ point, step });
+    while ((recentSteps[1]?.point.timestampMs ?? Infinity) <= point.timestampMs - WINDOW_MS)
+      recentSteps.shift();
 
-    let distanceM = step.distanceM;
-    if (step.speedMps !== null && step.durationMs <= MAX_LIMITED_STEP_MS) {
-      this.allowanceM += (step.speedMps * SPEED_TOLERANCE_RATIO * step.durationMs) / MS_PER_SECOND;
-      if (distanceM > this.allowanceM) {
-        const minDistanceM = getDistanceM(this.anchor, point) - this.distanceSinceAnchorM;
-        distanceM = Math.max(this.allowanceM, minDistanceM, 0);
-      }
-      this.allowanceM = Math.max(-MAX_CARRY_OVER_M, Math.min(this.allowanceM - distanceM, MAX_CARRY_OVER_M));
+    const [origin, ...windowSteps] = recentSteps;
+    let pathLengthM = 0;
+    let expectedDistanceM = 0;
+    for (const windowStep of windowSteps) {
+      pathLengthM += windowStep.step.distanceM;
+      expectedDistanceM += getExpectedDistanceM(windowStep.step);
     }
+    if (!origin || pathLengthM <= expectedDistanceM) return step.distanceM;
 
-    this.distanceSinceAnchorM += distanceM;
-    if (point.timestampMs - this.anchor.timestampMs >= ANCHOR_INTERVAL_MS) {
-      this.anchor = point;
-      this.distanceSinceAnchorM = 0;
-    }
-    return distanceM;
+    const straightDistanceM = getDistanceM(origin.point, point);
+    // A path that is no longer than the straight line shows no noise.
+    const straightErrorM = Math.min(pathLengthM - straightDistanceM, MAX_STRAIGHT_ERROR_M);
+    const maxPathLengthM = Math.max(expectedDistanceM, straightDistanceM - straightErrorM);
+    return step.distanceM * Math.min(maxPathLengthM / pathLengthM, 1);
   }
 }
