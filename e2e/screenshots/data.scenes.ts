@@ -49,7 +49,7 @@ test('backup and restore', async ({ app, page, panel, scenes }) => {
 
 test('during a ride', async ({ app, scenes }) => {
   await app.pressButton('Start ride');
-  await app.pressButton(/^Start$|^Start ride$/);
+  await app.pressButton('Start');
   await app.pressButton('Back, without ending the ride');
   await app.openTab('Settings');
   await app.getByText('No backup yet').scrollIntoViewIfNeeded();
