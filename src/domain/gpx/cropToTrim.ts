@@ -1,6 +1,7 @@
 import { measureTrack } from '../ride/analyzeRide';
 import type { RideInputs } from '../ride/rideInputs';
-import type { TimeRange } from '../time/duration';
+import { MS_PER_SECOND, type TimeRange } from '../time/duration';
+import { getDistanceM } from '../track/geodesy';
 import { findCoordinate, findPointIndex, slicePoints } from '../track/pointSearch';
 import type { LocationFix } from '../track/track';
 import type { MeasuredPoint } from '../track/TrackMeasurer';
@@ -12,8 +13,11 @@ const DETECTION_MARGIN_MS = 20_000;
 /** A gap's distance is shared out by time. A fix on its line keeps that share without revealing the far end. */
 function interpolateGapFix(points: readonly MeasuredPoint[], timestampMs: number): LocationFix[] {
   const next = points[findPointIndex(points, timestampMs)];
-  const coordinate = next?.isConnected && next.isRunStart ? findCoordinate(points, timestampMs) : null;
-  return coordinate ? [{ ...coordinate, timestampMs, accuracyM: null, speedMps: null }] : [];
+  const coordinate = findCoordinate(points, timestampMs);
+  if (!next?.isConnected || !next.isRunStart || !coordinate) return [];
+  // Without a speed that accounts for the rest of the gap, `JumpFilter` would take a first step for a jump.
+  const speedMps = (getDistanceM(coordinate, next) * MS_PER_SECOND) / (next.timestampMs - timestampMs);
+  return [{ ...coordinate, timestampMs, accuracyM: null, speedMps }];
 }
 
 function clipRanges<Range extends TimeRange>(ranges: readonly Range[], bounds: TimeRange): Range[] {

@@ -1,7 +1,7 @@
 /** XML 1.0 cannot hold these even as references: most control characters, lone surrogates, U+FFFE and U+FFFF. */
 const FORBIDDEN_CHARACTERS = /[^\t\n\r\u0020-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
 
-export function escapeXml(text: string): string {
+function escapeXml(text: string): string {
   return text
     .replace(FORBIDDEN_CHARACTERS, '')
     .replaceAll('&', '&amp;')

@@ -64,9 +64,10 @@ test.each([
     }),
   ],
   ['a stretch without GPS', buildRideInputs(GAP_FIXES)],
+  ['a trim end inside a stretch without GPS', buildRideInputs(GAP_FIXES, { trimRange: buildRange(0, 200) })],
   [
-    'a trim bound inside a stretch without GPS',
-    buildRideInputs(GAP_FIXES, { trimRange: buildRange(0, 200) }),
+    'a trim start inside a stretch without GPS',
+    buildRideInputs(GAP_FIXES, { trimRange: buildRange(400, 720) }),
   ],
   ['a ride without points', buildRideInputs([], { recordingRange: buildRange(0, 1800) })],
 ])('imports its own export of %s to the same segments and totals', (_, inputs) => {
