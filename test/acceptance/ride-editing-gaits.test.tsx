@@ -12,7 +12,7 @@ const PONY_LEGS = [
   { speedMps: 1.2, durationSec: 60 },
   { speedMps: 3.6, durationSec: 60 },
 ];
-const FORGOTTEN_LEGS = [
+const FINAL_HALT_LEGS = [
   { speedMps: 3, durationSec: 600 },
   { speedMps: 0, durationSec: 1200 },
 ];
@@ -263,7 +263,7 @@ describe('Trim', () => {
   });
 
   test('applies the suggestion from the summary', async () => {
-    const { getTotals } = await openRide({ legs: FORGOTTEN_LEGS }, '/summary');
+    const { getTotals } = await openRide({ legs: FINAL_HALT_LEGS }, '/summary');
 
     await pressButton('Trim the last 20 min');
     await pressButton('Save');
@@ -273,7 +273,7 @@ describe('Trim', () => {
   });
 
   test('does not repeat a dismissed suggestion on the ride', async () => {
-    await openRide({ legs: FORGOTTEN_LEGS }, '/summary');
+    await openRide({ legs: FINAL_HALT_LEGS }, '/summary');
 
     await pressButton('Dismiss');
     await pressButton('Close');

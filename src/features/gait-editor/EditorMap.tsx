@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { RideAnalysis } from '@/domain/ride/rideAnalysis';
@@ -42,10 +42,9 @@ export function EditorMap({
     () => [{ chunkIndex: 0, lines: buildRouteLines(analysis, paths) }],
     [analysis, paths],
   );
-  const deferredRange = useDeferredValue(highlightedRange);
   const highlightedLines = useMemo(
-    () => (deferredRange ? buildRangeLines(analysis, deferredRange) : undefined),
-    [analysis, deferredRange],
+    () => (highlightedRange ? buildRangeLines(analysis, highlightedRange) : undefined),
+    [analysis, highlightedRange],
   );
   const height = Math.min(Math.max(windowHeight - CONTROLS_HEIGHT, MIN_HEIGHT), MAX_HEIGHT);
 

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import { areEditsEqual, getDetectedEdits } from '@/domain/editing/rideEdits';
 import type { TimeRange } from '@/domain/time/duration';
+import { slicePoints } from '@/domain/track/pointSearch';
 import type { EditableRide } from '@/services/RideEditor';
 import { SegmentedControl } from '@/ui/controls/SegmentedControl';
 import { useToast } from '@/ui/feedback/Toast';
@@ -17,6 +18,7 @@ import { isGpsExpected } from '../common/rides/rideLabels';
 import { useAction } from '../common/useAction';
 import { EditorFooter } from './EditorFooter';
 import { EditorMap } from './EditorMap';
+import { getThrottleIntervalMs } from './getThrottleIntervalMs';
 import { RelabelButtons } from './relabel/RelabelButtons';
 import { RelabelPanel } from './relabel/RelabelPanel';
 import { resolveSelection } from './relabel/selection';
@@ -25,6 +27,7 @@ import { RememberSwitch } from './speeds/RememberSwitch';
 import { SpeedsPanel } from './speeds/SpeedsPanel';
 import { TrimPanel } from './trim/TrimPanel';
 import { useRideDraft, useUntrimmedAnalysis } from './useRideDraft';
+import { useThrottledValue } from './useThrottledValue';
 
 const MODE_OPTIONS = [
   { value: 'relabel', label: 'Relabel' },
@@ -60,6 +63,8 @@ export function GaitEditor({
   const [chosenRange, setChosenRange] = useState<TimeRange | null>(null);
   const [shouldRemember, setShouldRemember] = useState(false);
   const selection = resolveSelection(chosenRange, draft.analysis.segments, draft.inputs.trimRange);
+  const selectedPointCount = slicePoints(draft.measuredPoints, selection).length;
+  const highlightedSelection = useThrottledValue(selection, getThrottleIntervalMs(selectedPointCount));
   const isDirty = shouldRemember || !areEditsEqual(draft.edits, inputs);
 
   const save = useAction(async () => {
@@ -102,7 +107,9 @@ export function GaitEditor({
           analysis={untrimmedAnalysis ?? draft.analysis}
           measuredPoints={draft.measuredPoints}
           shownRange={mode === 'trim' ? inputs.recordingRange : draft.inputs.trimRange}
-          highlightedRange={{ relabel: selection, speeds: null, trim: draft.inputs.trimRange }[mode]}
+          highlightedRange={
+            { relabel: highlightedSelection, speeds: null, trim: draft.inputs.trimRange }[mode]
+          }
           action={
             hasCorrections && mode !== 'trim' ? (
               <LearnButton draft={draft} onApply={() => setMode('speeds')} />

@@ -8,10 +8,8 @@ import type { RideAnalysis } from '@/domain/ride/rideAnalysis';
 import type { RideInputs } from '@/domain/ride/rideInputs';
 import type { MeasuredPoint } from '@/domain/track/TrackMeasurer';
 
+import { getThrottleIntervalMs } from './getThrottleIntervalMs';
 import { useThrottledValue } from './useThrottledValue';
-
-/** Several times the cost of analyzing one point without JIT, which leaves most frames of a drag to its handle. */
-const THROTTLE_MS_PER_POINT = 0.02;
 
 export interface RideDraft {
   /** What the controls show, and what Save stores. */
@@ -40,7 +38,7 @@ export function useRideDraft(storedInputs: RideInputs, hasSuggestedTrim: boolean
   });
 
   // `useDeferredValue` would not do: an analysis cannot be interrupted, and each touch event would restart it.
-  const throttleIntervalMs = history.groupKey === null ? 0 : measuredPoints.length * THROTTLE_MS_PER_POINT;
+  const throttleIntervalMs = history.groupKey === null ? 0 : getThrottleIntervalMs(measuredPoints.length);
   const analyzedEdits = useThrottledValue(history.edits, throttleIntervalMs);
   const inputs = useMemo(() => ({ ...storedInputs, ...analyzedEdits }), [storedInputs, analyzedEdits]);
   const analysis = useMemo(() => analyzeRide(inputs, measuredPoints), [inputs, measuredPoints]);
