@@ -9,19 +9,24 @@ async function deleteLesson({ lessons, lessonScheduler }: TestServices, id: stri
 }
 
 /** The event is created, but the write of its id fails, as if the process had ended between the two. */
-async function saveLessonWithoutEventId(phone: TestServices) {
-  phone.sqliteDriver.shouldFail = (sql) => sql.startsWith('insert') && phone.calendar.events.length > 0;
-  const id = await saveTestLesson(phone);
-  phone.sqliteDriver.stopFailing();
+async function saveLessonWithoutEventId(testServices: TestServices) {
+  testServices.sqliteDriver.shouldFail = (sql) =>
+    sql.startsWith('insert') && testServices.calendar.events.length > 0;
+  const id = await saveTestLesson(testServices);
+  testServices.sqliteDriver.stopFailing();
   return id;
 }
 
 test('writes the event without the notes of the lesson', async () => {
-  const phone = createTestServices();
+  const testServices = createTestServices();
 
-  await saveTestLesson(phone, { id: 'first', selection: await addTestSelection(phone), notes: 'Private' });
+  await saveTestLesson(testServices, {
+    id: 'first',
+    selection: await addTestSelection(testServices),
+    notes: 'Private',
+  });
 
-  expect(phone.calendar.events).toEqual([
+  expect(testServices.calendar.events).toEqual([
     {
       id: '1',
       title: 'Jumping on Biscuit with Coach A',
@@ -34,46 +39,46 @@ test('writes the event without the notes of the lesson', async () => {
 });
 
 test('updates the same event when the lesson is edited', async () => {
-  const phone = createTestServices();
-  const id = await saveTestLesson(phone);
+  const testServices = createTestServices();
+  const id = await saveTestLesson(testServices);
 
-  await saveTestLesson(phone, { id, reminderMin: 0 });
+  await saveTestLesson(testServices, { id, reminderMin: 0 });
 
-  expect(phone.calendar.events).toMatchObject([{ id: '1', alarmMin: null }]);
+  expect(testServices.calendar.events).toMatchObject([{ id: '1', alarmMin: null }]);
 });
 
 test('removes the event when the calendar switch is turned off', async () => {
-  const phone = createTestServices();
-  const id = await saveTestLesson(phone);
+  const testServices = createTestServices();
+  const id = await saveTestLesson(testServices);
 
-  await saveTestLesson(phone, { id, isCalendarEnabled: false });
+  await saveTestLesson(testServices, { id, isCalendarEnabled: false });
 
-  expect(phone.calendar.events).toEqual([]);
+  expect(testServices.calendar.events).toEqual([]);
 });
 
 test('writes the event of a lesson that is saved in the past', async () => {
-  const phone = createTestServices();
+  const testServices = createTestServices();
 
-  await saveTestLesson(phone, { startTimestampMs: Date.parse('2027-06-01T10:00'), reminderMin: 0 });
+  await saveTestLesson(testServices, { startTimestampMs: Date.parse('2027-06-01T10:00'), reminderMin: 0 });
 
-  expect(phone.calendar.events).toHaveLength(1);
+  expect(testServices.calendar.events).toHaveLength(1);
 });
 
 test('renames the horse in upcoming events only', async () => {
-  const phone = createTestServices();
-  const selection = await addTestSelection(phone);
-  await saveTestLesson(phone, { selection, repeatIntervalWeeks: 1, repeatCountText: '2' });
-  phone.clock.advanceTimeMs(2 * MS_PER_DAY);
+  const testServices = createTestServices();
+  const selection = await addTestSelection(testServices);
+  await saveTestLesson(testServices, { selection, repeatIntervalWeeks: 1, repeatCountText: '2' });
+  testServices.clock.advanceTimeMs(2 * MS_PER_DAY);
 
-  await phone.stable.saveItem('horse', selection.horseId, {
+  await testServices.stable.saveItem('horse', selection.horseId, {
     name: 'Otto',
     breed: '',
     coatColor: '',
     notes: '',
   });
-  await phone.lessonScheduler.reconcileSchedule();
+  await testServices.lessonScheduler.reconcileSchedule();
 
-  expect(phone.calendar.events.map((event) => event.title)).toEqual([
+  expect(testServices.calendar.events.map((event) => event.title)).toEqual([
     'Jumping on Biscuit with Coach A',
     'Jumping on Otto with Coach A',
   ]);
@@ -81,108 +86,113 @@ test('renames the horse in upcoming events only', async () => {
 
 describe('an event deleted outside the app', () => {
   test('stays deleted at the next launch', async () => {
-    const phone = createTestServices();
-    await saveTestLesson(phone);
-    phone.calendar.events = [];
+    const testServices = createTestServices();
+    await saveTestLesson(testServices);
+    testServices.calendar.events = [];
 
-    await phone.lessonScheduler.reconcileSchedule();
+    await testServices.lessonScheduler.reconcileSchedule();
 
-    expect(phone.calendar.events).toEqual([]);
+    expect(testServices.calendar.events).toEqual([]);
   });
 
   test('is recreated at the next save', async () => {
-    const phone = createTestServices();
-    const id = await saveTestLesson(phone);
-    phone.calendar.events = [];
+    const testServices = createTestServices();
+    const id = await saveTestLesson(testServices);
+    testServices.calendar.events = [];
 
-    await saveTestLesson(phone, { id });
+    await saveTestLesson(testServices, { id });
 
-    expect(phone.calendar.events).toHaveLength(1);
+    expect(testServices.calendar.events).toHaveLength(1);
   });
 
   test('does not fail the deletion of its lesson', async () => {
-    const phone = createTestServices();
-    const id = await saveTestLesson(phone);
-    phone.calendar.events = [];
+    const testServices = createTestServices();
+    const id = await saveTestLesson(testServices);
+    testServices.calendar.events = [];
 
-    expect(await deleteLesson(phone, id)).toEqual({ calendar: null, reminders: null });
+    expect(await deleteLesson(testServices, id)).toEqual({ calendar: null, reminders: null });
   });
 });
 
 test('leaves an unrelated event that has the stored event id', async () => {
-  const phone = createTestServices();
-  const id = await saveTestLesson(phone);
-  Object.assign(phone.calendar.events[0]!, { title: 'Dentist', notes: '' });
+  const testServices = createTestServices();
+  const id = await saveTestLesson(testServices);
+  Object.assign(testServices.calendar.events[0]!, { title: 'Dentist', notes: '' });
 
-  await deleteLesson(phone, id);
+  await deleteLesson(testServices, id);
 
-  expect(phone.calendar.events).toMatchObject([{ title: 'Dentist' }]);
+  expect(testServices.calendar.events).toMatchObject([{ title: 'Dentist' }]);
 });
 
 describe('after a crash', () => {
   test('writes the event of a lesson that was only saved', async () => {
-    const phone = createTestServices();
-    phone.calendar.isFailing = true;
-    await saveTestLesson(phone);
-    phone.calendar.isFailing = false;
+    const testServices = createTestServices();
+    testServices.calendar.isFailing = true;
+    await saveTestLesson(testServices);
+    testServices.calendar.isFailing = false;
 
-    await createTestServices(phone.adapters).lessonScheduler.reconcileSchedule();
+    await createTestServices(testServices.adapters).lessonScheduler.reconcileSchedule();
 
-    expect(phone.calendar.events).toHaveLength(1);
+    expect(testServices.calendar.events).toHaveLength(1);
   });
 
   test('reuses an event whose id was not stored', async () => {
-    const phone = createTestServices();
-    await saveLessonWithoutEventId(phone);
+    const testServices = createTestServices();
+    await saveLessonWithoutEventId(testServices);
 
-    await createTestServices(phone.adapters).lessonScheduler.reconcileSchedule();
+    await createTestServices(testServices.adapters).lessonScheduler.reconcileSchedule();
 
-    expect(phone.calendar.events).toHaveLength(1);
+    expect(testServices.calendar.events).toHaveLength(1);
   });
 
   test('removes an event whose id was not stored', async () => {
-    const phone = createTestServices();
-    const id = await saveLessonWithoutEventId(phone);
+    const testServices = createTestServices();
+    const id = await saveLessonWithoutEventId(testServices);
 
-    await deleteLesson(createTestServices(phone.adapters), id);
+    await deleteLesson(createTestServices(testServices.adapters), id);
 
-    expect(phone.calendar.events).toEqual([]);
+    expect(testServices.calendar.events).toEqual([]);
   });
 });
 
 test('removes the event of a deleted lesson once revoked permission returns', async () => {
-  const phone = createTestServices();
-  const id = await saveTestLesson(phone);
-  phone.calendar.permission = 'denied';
-  await deleteLesson(phone, id);
-  phone.calendar.permission = 'granted';
+  const testServices = createTestServices();
+  const id = await saveTestLesson(testServices);
+  testServices.calendar.permission = 'denied';
+  await deleteLesson(testServices, id);
+  testServices.calendar.permission = 'granted';
 
-  await phone.lessonScheduler.reconcileSchedule();
+  await testServices.lessonScheduler.reconcileSchedule();
 
-  expect(phone.calendar.events).toEqual([]);
+  expect(testServices.calendar.events).toEqual([]);
 });
 
 test('removes every event when the lesson rows are deleted directly', async () => {
-  const phone = createTestServices();
-  await saveTestLesson(phone, { repeatIntervalWeeks: 1 });
-  await phone.context.database.deleteFrom('lessons').execute();
+  const testServices = createTestServices();
+  await saveTestLesson(testServices, { repeatIntervalWeeks: 1 });
+  await testServices.context.database.deleteFrom('lessons').execute();
 
-  await phone.lessonScheduler.reconcileSchedule();
+  await testServices.lessonScheduler.reconcileSchedule();
 
-  expect(phone.calendar.events).toEqual([]);
+  expect(testServices.calendar.events).toEqual([]);
 });
 
 test('reports a calendar call that never settles as a failure', async () => {
-  const phone = createTestServices();
+  const testServices = createTestServices();
   const callStarted = new Promise<void>((resolve) => {
-    phone.calendar.getWritableCalendarId = () => new Promise(() => resolve());
+    testServices.calendar.getWritableCalendarId = () => new Promise(() => resolve());
   });
-  const problemsReported = new Promise<void>((resolve) => phone.lessonScheduler.problems.subscribe(resolve));
-  await phone.lessons.saveLesson('first', buildLessonInput());
+  const problemsReported = new Promise<void>((resolve) =>
+    testServices.lessonScheduler.problems.subscribe(resolve),
+  );
+  await testServices.lessons.saveLesson('first', buildLessonInput());
   await callStarted;
 
-  phone.clock.advanceTimeMs(10_000);
+  testServices.clock.advanceTimeMs(10_000);
   await problemsReported;
 
-  expect(phone.lessonScheduler.problems.getSnapshot()).toEqual({ reminders: null, calendar: 'failed' });
+  expect(testServices.lessonScheduler.problems.getSnapshot()).toEqual({
+    reminders: null,
+    calendar: 'failed',
+  });
 });
