@@ -15,7 +15,7 @@ export function WatchBenefits(): ReactNode {
         title="Heart rate and calories"
         subtitle="Live, and charted against your gaits"
       />
-      <ListRow icon={BellRing} title="Lesson reminders" subtitle="One tap fills in horse and instructor" />
+      <ListRow icon={BellRing} title="Start from a reminder" subtitle="With your lesson’s horse filled in" />
     </ListCard>
   );
 }

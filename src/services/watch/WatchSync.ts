@@ -25,6 +25,8 @@ export class WatchSync {
   private readonly queue = new SerialQueue();
   private readonly commands: WatchCommands;
   private readonly publisher: WatchPublisher;
+  /** Queued and not yet started, so it will see every change made until now. */
+  private waitingSynchronization: Promise<void> | null = null;
   private isRecorderRestored = false;
   private lastStatusKey = getStatusKey(null);
 
@@ -64,7 +66,8 @@ export class WatchSync {
   /** Handles the inbox, then sends the watch what has changed. Never rejects. */
   synchronize(): Promise<void> {
     const { clock, logger, watchLink } = this.context;
-    return this.queue.enqueueOperation(async () => {
+    this.waitingSynchronization ??= this.queue.enqueueOperation(async () => {
+      this.waitingSynchronization = null;
       try {
         for (const entry of await applyTimeout(watchLink.readInbox(), LINK_TIMEOUT_MS, clock)) {
           await this.handleEntry(entry);
@@ -74,6 +77,7 @@ export class WatchSync {
         logger.logError('Watch synchronization failed', error);
       }
     });
+    return this.waitingSynchronization;
   }
 
   /** After a failure the entry stays in the inbox for the next attempt, unless it is malformed. */
