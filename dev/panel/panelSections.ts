@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import { AppSection } from './sections/AppSection';
 import { CalendarSection } from './sections/CalendarSection';
+import { DisplaySection } from './sections/DisplaySection';
 import { GpsSection } from './sections/GpsSection';
 import { LocationAccessSection } from './sections/LocationAccessSection';
 import { LockSection } from './sections/LockSection';
@@ -17,6 +18,7 @@ export const PANEL_SECTIONS: readonly ComponentType[] = [
   TimeSection,
   GpsSection,
   AppSection,
+  DisplaySection,
   WatchSection,
   PremiumSection,
   LockSection,

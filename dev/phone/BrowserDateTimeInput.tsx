@@ -1,9 +1,9 @@
 import { format, isValid, parse } from 'date-fns';
 import type { ChangeEvent, CSSProperties, ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { DateTimeInputProps } from '@/ports/NativeViews';
-import { FONT_FAMILY } from '@/ui/theme/typography';
+import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme/useTheme';
 
 const VALUE_PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
@@ -45,7 +45,7 @@ export function BrowserDateTimeInput({
 
   return (
     <View style={styles.target}>
-      <Text aria-hidden style={[styles.value, { backgroundColor: colors.track, color: colors.textPrimary }]}>
+      <Text aria-hidden style={[styles.value, { backgroundColor: colors.track }]}>
         {valueText}
       </Text>
       <input
@@ -65,10 +65,8 @@ export function BrowserDateTimeInput({
 const styles = StyleSheet.create({
   target: { minHeight: 44, justifyContent: 'center' },
   value: {
-    paddingVertical: 8,
+    paddingVertical: 6,
     paddingHorizontal: 12,
     borderRadius: 10,
-    fontFamily: FONT_FAMILY.regular,
-    fontSize: 16,
   },
 });

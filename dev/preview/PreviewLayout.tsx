@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, useSyncExternalStore, type ReactElement } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { App } from '@/App';
@@ -6,11 +6,13 @@ import { useTheme } from '@/ui/theme/useTheme';
 
 import { ControlPanel } from '../panel/ControlPanel';
 import { BackgroundCover } from '../phone/BackgroundCover';
+import { BrowserTextSystemProvider } from '../phone/BrowserTextSystemProvider';
 import { PanelHandle } from '../phone/PanelHandle';
 import { PhoneFrame } from '../phone/PhoneFrame';
 import { getPhoneLayout } from '../phone/phoneLayout';
 import { PREVIEW_NATIVE_VIEWS } from '../phone/previewNativeViews';
 import type { Preview } from './createPreview';
+import { subscribeToPolling } from './subscribeToPolling';
 
 /** The phone beside the control panel, or, in a narrow window, the phone alone with the panel in a sheet. */
 export function PreviewLayout({ preview }: { preview: Preview }): ReactElement {
@@ -20,11 +22,14 @@ export function PreviewLayout({ preview }: { preview: Preview }): ReactElement {
   const [isAppReady, setIsAppReady] = useState(false);
   const handleAppReady = useCallback(() => setIsAppReady(true), []);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const fontScale = useSyncExternalStore(subscribeToPolling, () => preview.display.fontScale);
 
   return (
     <View style={[styles.page, { backgroundColor: colors.track }]}>
       <PhoneFrame layout={layout} clock={preview.time.clock} isBusy={!isAppReady}>
-        <App services={preview.services} nativeViews={PREVIEW_NATIVE_VIEWS} onReady={handleAppReady} />
+        <BrowserTextSystemProvider fontScale={fontScale}>
+          <App services={preview.services} nativeViews={PREVIEW_NATIVE_VIEWS} onReady={handleAppReady} />
+        </BrowserTextSystemProvider>
         <BackgroundCover appLifecycle={preview.device.appLifecycle} />
       </PhoneFrame>
       {layout.isFramed && (

@@ -24,6 +24,7 @@ export const PREVIEW_DATABASE_FILE_NAME = 'preview.db';
 /** The app's services on a fake phone with real SQLite, and the parts that the control panel operates. */
 export interface Preview {
   device: FakeDevice;
+  display: { fontScale: number };
   gps: GpsPlayback;
   services: Services;
   storage: PreviewStorage;
@@ -33,8 +34,9 @@ export interface Preview {
 }
 
 /** Lists the state that a real phone keeps when the app restarts. */
-function persistPhoneState({ device, gps, storage, watch, weatherSource }: Preview): void {
+function persistPhoneState({ device, display, gps, storage, watch, weatherSource }: Preview): void {
   storage.persistFields('authenticator', device.authenticator, ['enrollment', 'result']);
+  storage.persistFields('display', display, ['fontScale']);
   storage.persistFields('gps', gps, ['kind', 'seed', 'signal']);
   storage.persistFields('location', device.locationSource, [
     'access',
@@ -102,6 +104,7 @@ export function createPreview(): Preview {
   });
   const preview = {
     device,
+    display: { fontScale: 1 },
     gps: new GpsPlayback(device.locationSource),
     services,
     storage,

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { type ReactElement, use } from 'react';
+import type { TextProps as NativeTextProps } from 'react-native';
 
+import { TextSystemContext } from './TextSystemContext';
 import type { ColorName } from './theme/tokens';
 import { TEXT_VARIANTS, type TextVariant } from './theme/typography';
 import { useTheme } from './theme/useTheme';
@@ -21,10 +22,11 @@ export function Text({
   style,
   ...textProps
 }: TextProps): ReactElement {
+  const { ScaledText } = use(TextSystemContext);
   const { colors } = useTheme();
   const definition = TEXT_VARIANTS[variant];
   return (
-    <NativeText
+    <ScaledText
       maxFontSizeMultiplier={definition.maxFontScale}
       style={[
         definition.style,

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SegmentedControl } from '@/ui/controls/SegmentedControl';
 import type { IconComponent } from '@/ui/icons/Icon';
 import { ListRow } from '@/ui/layout/ListRow';
+import { useFontScale } from '@/ui/layout/useFontScale';
 import { SPACING } from '@/ui/theme/tokens';
 
 /** The narrowest window, divided by the font scale, in which the title fits beside the control. */
@@ -22,7 +23,8 @@ export function UnitRow<Unit extends string>({
   title,
   ...controlProps
 }: UnitRowProps<Unit>): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isInline = width / fontScale >= MIN_INLINE_WIDTH;
   const control = (
     <SegmentedControl

@@ -1,8 +1,9 @@
-import { type ReactElement, type Ref, useState } from 'react';
-import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
+import { type ReactElement, type Ref, use, useState } from 'react';
+import { type StyleProp, type TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
 
 import { Icon, type IconComponent } from '../icons/Icon';
 import { Text } from '../Text';
+import { TextSystemContext } from '../TextSystemContext';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { FONT_FAMILY, TEXT_VARIANTS } from '../theme/typography';
@@ -41,6 +42,7 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
+  const { ScaledTextInput } = use(TextSystemContext);
   const styles = useStyles();
   const { colors, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -53,7 +55,7 @@ export function TextField({
       )}
       <View style={[styles.frame, isFocused && styles.focusedFrame, Boolean(error) && styles.invalidFrame]}>
         {icon && <Icon icon={icon} size={20} color="textSecondary" />}
-        <TextInput
+        <ScaledTextInput
           aria-label={label}
           accessibilityHint={error ?? hint ?? unit}
           placeholderTextColor={colors.textSecondary}

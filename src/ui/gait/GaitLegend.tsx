@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { GaitTotals } from '@/domain/gait/gait';
 
+import { useFontScale } from '../layout/useFontScale';
 import { Text } from '../Text';
 import { getGaitLabel, getGaitShares } from './gaitLabels';
 import { GaitSwatch } from './GaitSwatch';
@@ -17,7 +18,7 @@ interface GaitLegendProps {
 
 /** The gait split over many rides. Each row's accessibility label has the form "Walk, 26 h 10 min, 55%". */
 export function GaitLegend({ valueByGait, formatValue }: GaitLegendProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   // A few metres at a halt would read "0.0 km".
   const shares = getGaitShares(valueByGait).filter(({ value }) => formatValue(value) !== formatValue(0));
   return (

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { GaitTotals } from '@/domain/gait/gait';
 
 import { useFormatter } from '../format/FormatterProvider';
+import { useFontScale } from '../layout/useFontScale';
 import { Text } from '../Text';
 import { SPACING } from '../theme/tokens';
 import { getGaitLabel, getGaitShares } from './gaitLabels';
@@ -22,7 +23,7 @@ interface GaitRowsProps {
 /** The legend table. Each row's accessibility label has the form "Walk, 2.5 km, 26:10, 55%". */
 export function GaitRows({ durationSecByGait, distanceMByGait, isGpsExpected }: GaitRowsProps): ReactElement {
   const formatter = useFormatter();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const shares = getGaitShares(durationSecByGait);
   const hasHours = shares.some(({ value }) => value >= 3600);
   return (

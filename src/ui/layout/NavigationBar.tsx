@@ -1,12 +1,13 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Touchable } from '../controls/Touchable';
 import { Icon } from '../icons/Icon';
 import { Text } from '../Text';
 import { SPACING, TOUCH_TARGET } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
+import { useFontScale } from './useFontScale';
 
 const SIDE_MIN_WIDTH = 56;
 const MAX_FONT_SCALE = 1.4;
@@ -38,7 +39,7 @@ export function NavigationBar({
   action,
   trailing,
 }: NavigationBarProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const sideSize = { minWidth: SIDE_MIN_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) };
   return (
     <View style={styles.bar}>

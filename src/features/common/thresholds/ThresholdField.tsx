@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Gait, GaitThresholds } from '@/domain/gait/gait';
 import { getRoundedLimits } from '@/domain/gait/thresholdRounding';
@@ -13,6 +13,7 @@ import type { Formatter } from '@/ui/format/createFormatter';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 import { getGaitLabel } from '@/ui/gait/gaitLabels';
 import { GaitSwatch } from '@/ui/gait/GaitSwatch';
+import { useFontScale } from '@/ui/layout/useFontScale';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme/tokens';
 
@@ -41,7 +42,7 @@ interface ThresholdFieldProps {
  */
 export function ThresholdField({ control, name, gait }: ThresholdFieldProps): ReactNode {
   const formatter = useFormatter();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { containsDate } from '@/domain/stats/dateRange';
 import { getGaitTotals, type Stats, type StatsBar, type StatsMeasure } from '@/domain/stats/stats';
@@ -8,6 +8,7 @@ import { Button } from '@/ui/controls/Button';
 import { SegmentedControl } from '@/ui/controls/SegmentedControl';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 import { GaitLegend } from '@/ui/gait/GaitLegend';
+import { useFontScale } from '@/ui/layout/useFontScale';
 import { Text } from '@/ui/Text';
 import { SPACING, TOUCH_TARGET } from '@/ui/theme/tokens';
 
@@ -36,7 +37,7 @@ export function PeriodChart({ stats, measure, today, onMeasureChange }: PeriodCh
   const { period, bars, totals } = stats;
   const { haptics } = useServices().context;
   const formatter = useFormatter();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const selectedBar = selectedIndex === null ? undefined : bars[selectedIndex];
   const shownTotals = selectedBar ?? totals;
