@@ -1,8 +1,14 @@
+import { applyTimeout } from '@/services/applyTimeout';
+
 import { PreviewStorage } from './PreviewStorage';
 import { PreviewTime } from './PreviewTime';
 
 function launchTime() {
   return new PreviewTime(new PreviewStorage());
+}
+
+async function skipTime(time: PreviewTime, durationMs: number) {
+  await Promise.all([time.skipTime(durationMs), jest.runAllTimersAsync()]);
 }
 
 beforeEach(() => {
@@ -31,13 +37,27 @@ test('skips time in steps of at most 30 s', async () => {
   const endTimestampsMs = [];
   time.addStepListener((range) => void endTimestampsMs.push(range.endTimestampMs));
 
-  await time.skipTime(70_000);
+  await skipTime(time, 70_000);
 
   expect(endTimestampsMs).toEqual([30_000, 60_000, 70_000]);
 });
 
+test('lets a call to a fake settle before the next step expires its timeout', async () => {
+  const time = launchTime();
+  const results = [];
+  async function callFake() {
+    for (let microtaskIndex = 0; microtaskIndex < 10; microtaskIndex++) await Promise.resolve();
+    return 'settled';
+  }
+  time.addStepListener(() => void results.push(applyTimeout(callFake(), 5000, time.clock).catch(String)));
+
+  await skipTime(time, 60_000);
+
+  expect(await Promise.all(results)).toEqual(['settled', 'settled']);
+});
+
 test('continues from the skipped time after a reload', async () => {
-  await launchTime().skipTime(600_000);
+  await skipTime(launchTime(), 600_000);
   jest.setSystemTime(2000);
 
   expect(launchTime().clock.getTimeMs()).toBe(602_000);

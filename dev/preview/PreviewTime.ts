@@ -69,6 +69,8 @@ export class PreviewTime {
 
   private async advanceTime(durationMs: number): Promise<void> {
     for (let remainingMs = durationMs; remainingMs > 0; remainingMs -= MAX_STEP_MS) {
+      // A fake answers in microtasks. Each step needs its own macrotask, or it could expire the timeout around a call.
+      if (durationMs > MAX_STEP_MS) await new Promise((resolve) => setTimeout(resolve, 0));
       const startTimestampMs = this.clock.getTimeMs();
       this.clock.advanceTimeMs(Math.min(remainingMs, MAX_STEP_MS));
       // Saved before anything is recorded, so that a reload never starts earlier than a stored fix.
