@@ -14,10 +14,10 @@ const fileExchange = new ExpoFileExchange();
 
 afterEach(() => fileExchange.deleteTemporaryFiles());
 
-async function pickTestFile(text: string) {
+async function pickTestFile(content: string | Uint8Array) {
   new Directory(Paths.cache, 'DocumentPicker').create();
   const file = new File(Paths.cache, 'DocumentPicker', 'random.gpx');
-  file.write(text);
+  file.write(content);
   jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [{ name: 'Hack.gpx', uri: file.uri }] });
   const [pickedFile] = await fileExchange.pickFiles({ isMultiple: true });
   return { file, pickedFile };
@@ -33,6 +33,12 @@ test("gives the original name, and the file's own size when the provider reports
   const { pickedFile } = await pickTestFile('<gpx/>');
 
   expect(pickedFile).toMatchObject({ name: 'Hack.gpx', sizeBytes: 6 });
+});
+
+test('replaces bytes that are not UTF-8', async () => {
+  const { pickedFile } = await pickTestFile(Uint8Array.of(0x5a, 0x6f, 0xeb, 0x21));
+
+  expect(await pickedFile.readText()).toBe('Zo\uFFFD!');
 });
 
 test('reads the first bytes of a picked file', async () => {

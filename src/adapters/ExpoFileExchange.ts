@@ -60,7 +60,8 @@ function createPickedFile(asset: DocumentPickerAsset): PickedFile {
   return {
     name: asset.name,
     sizeBytes: asset.size ?? file.size,
-    readText: () => file.text(),
+    // On iOS `file.text()` rejects bytes that are not UTF-8, such as a Latin-1, FIT or zip file has.
+    readText: async () => new TextDecoder().decode(await file.bytes()),
     readFirstBytes: async (byteCount) => {
       // A handle needs a seekable file, and an Android cloud provider may offer only a pipe.
       const handle = (await getCopy()).open(FileMode.ReadOnly);

@@ -27,7 +27,7 @@ export interface ExportDatabaseFile extends DatabaseFile {
 export interface PickedFile {
   name: string;
   sizeBytes: number;
-  /** Decodes the whole file as UTF-8. The result may start with a byte-order mark. */
+  /** Decodes the whole file as UTF-8, with U+FFFD for invalid bytes. The result may start with a byte-order mark. */
   readText(): Promise<string>;
   /** Resolves to fewer than `byteCount` bytes for a shorter file. */
   readFirstBytes(byteCount: number): Promise<Uint8Array>;

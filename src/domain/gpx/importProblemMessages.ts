@@ -12,7 +12,7 @@ export const IMPORT_PROBLEM_MESSAGES: Record<ImportProblem, string> = {
   noTracks: 'The file has no recorded track in it. Export the ride itself.',
   noTimes: 'The track has no usable times, so it may be a planned route. Export the recorded ride.',
   tooFewPoints: 'The track has fewer than two GPS points.',
-  tooLarge: `The file is over the ${MAX_GPX_FILE_SIZE_MB} MB limit. Export one ride per file.`,
+  tooLarge: `The file is over the ${MAX_GPX_FILE_SIZE_MB} MB limit. Export one ride per file, or unzip the file first if it is a .zip.`,
   unreadable: 'The file couldn’t be opened. If it is in cloud storage, download it first.',
   storageFull: 'Your phone’s storage is full. Free some space, then import the file again.',
   saveFailed: 'The file’s rides couldn’t be saved. Nothing has changed. Try again.',
