@@ -40,8 +40,13 @@ export function findChildText(parent: XmlElement, localName: string): string | n
 
 function parseNodes(text: string): (XmlElement | string)[] {
   try {
-    // By default txml treats HTML's `link` and `hr` as empty, and GPX has content in both.
-    return parse(text + END_MARKER, { selfClosingTags: [], decodeEntities: text.includes('&') });
+    return parse(text + END_MARKER, {
+      // By default txml treats HTML's `link` and `hr` as empty, and GPX has content in both.
+      selfClosingTags: [],
+      // Otherwise text loses its spaces beside a comment or a CDATA section.
+      keepWhitespace: true,
+      decodeEntities: text.includes('&'),
+    });
   } catch (error) {
     // Either a mismatched end tag, or a stack overflow from deep nesting.
     throw new GpxError(getSyntaxProblem(text), { cause: error });

@@ -42,6 +42,10 @@ test('decodes the predefined entities', () => {
   expect(parseGpx(CLEAN_GPX.replace('Tom', 'Tom &amp; &lt;Jerry&gt;'))[0].name).toBe('Tom & <Jerry>');
 });
 
+test.each(['Tom <!-- c -->and Jerry', 'Tom <![CDATA[and]]> Jerry'])('keeps the spaces in %s', (name) => {
+  expect(parseGpx(CLEAN_GPX.replace('Tom', name))[0].name).toBe('Tom and Jerry');
+});
+
 test('does not expand entities that a DOCTYPE declares', () => {
   const text = CLEAN_GPX.replace('<gpx', '<!DOCTYPE gpx [<!ENTITY a "&a;&a;">]><gpx').replace('Tom', '&a;');
 
