@@ -16,13 +16,16 @@ const MAX_DUPLICATE_DISTANCE_M = 200;
 async function hasPointOnTrack(
   database: Database,
   rideKey: number,
-  { points, trimRange }: RideInputs,
+  { points }: RideInputs,
 ): Promise<boolean> {
+  // Not the middle of the ride's time, which can be after its last usable position.
+  const middlePoint = points[Math.floor(points.length / 2)];
+  if (!middlePoint) return false;
   const row = await database
     .selectFrom('trackPoints')
     .select(['timestampMs', 'latitudeE7', 'longitudeE7'])
     .where('rideKey', '=', rideKey)
-    .where('timestampMs', '>=', (trimRange.startTimestampMs + trimRange.endTimestampMs) / 2)
+    .where('timestampMs', '>=', middlePoint.timestampMs)
     .orderBy('timestampMs')
     .limit(1)
     .executeTakeFirst();

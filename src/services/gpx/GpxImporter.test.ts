@@ -68,6 +68,17 @@ describe('duplicates', () => {
     expect(getResults(report)).toEqual(['imported', 'duplicate']);
   });
 
+  test('skips the second copy of a track whose positions end before half of its time', async () => {
+    const fixes = buildThreeGaitFixes().map((fix, index) =>
+      index < 30 ? fix : { ...fix, latitude: 0, longitude: 0 },
+    );
+    const text = buildGpx(buildGpxSegment(fixes));
+
+    const report = await importFiles(createTestServices(), [text, text]);
+
+    expect(getResults(report)).toEqual(['imported', 'duplicate']);
+  });
+
   test('skips another device’s recording of a stored ride', async () => {
     const testServices = createTestServices();
     await insertTestRide(testServices);
