@@ -2,7 +2,6 @@ import { MS_PER_SECOND } from '../time/duration';
 import { getDistanceM } from './geodesy';
 import type { TimedCoordinate } from './trackPoint';
 
-/** A cropped export reproduces its distance only while this and the speed baseline fit in its margin. */
 const WINDOW_MS = 15_000;
 /** Allows for a speed that is measured slightly low. */
 const SPEED_TOLERANCE_RATIO = 1.02;
@@ -28,21 +27,22 @@ function getExpectedDistanceM({ distanceM, durationMs, speedMps }: Step): number
  * the straight line between its ends account for, a step is shortened in that proportion.
  */
 export class StepDistanceLimiter {
-  private readonly recentSteps: { point: TimedCoordinate; step: Step }[] = [];
+  private readonly recentSteps: { point: TimedCoordinate; distanceM: number; expectedDistanceM: number }[] =
+    [];
 
   /** `step` leads to `point`. The first one of a run crosses a gap, and is returned unchanged. */
   limitStepDistanceM(point: TimedCoordinate, step: Step): number {
     const { recentSteps } = this;
-    recentSteps.push({ point, step });
+    recentSteps.push({ point, distanceM: step.distanceM, expectedDistanceM: getExpectedDistanceM(step) });
     while ((recentSteps[1]?.point.timestampMs ?? Infinity) <= point.timestampMs - WINDOW_MS)
       recentSteps.shift();
 
-    const [origin, ...windowSteps] = recentSteps;
+    const origin = recentSteps[0];
     let pathLengthM = 0;
     let expectedDistanceM = 0;
-    for (const windowStep of windowSteps) {
-      pathLengthM += windowStep.step.distanceM;
-      expectedDistanceM += getExpectedDistanceM(windowStep.step);
+    for (let index = 1; index < recentSteps.length; index++) {
+      pathLengthM += recentSteps[index]?.distanceM ?? 0;
+      expectedDistanceM += recentSteps[index]?.expectedDistanceM ?? 0;
     }
     if (!origin || pathLengthM <= expectedDistanceM) return step.distanceM;
 
