@@ -1,8 +1,8 @@
 import type { GaitThresholds } from '../gait/gait';
 import { analyzeRide } from '../ride/analyzeRide';
-import type { GaitSegment, Ride } from '../ride/ride';
+import type { Ride } from '../ride/ride';
 import type { RideAnalysis } from '../ride/rideAnalysis';
-import type { GaitSpan, RideInputs } from '../ride/rideInputs';
+import type { RideInputs } from '../ride/rideInputs';
 import { MAX_NOTES_LENGTH } from '../text/optionalTextSchema';
 import { MS_PER_MINUTE } from '../time/duration';
 import { createTrackPoints } from '../track/trackPoint';
@@ -11,6 +11,7 @@ import { estimateUtcOffsetMin } from './estimateUtcOffset';
 import { findRideRanges } from './findRideRanges';
 import type { GpxTrackProblem } from './GpxError';
 import type { GpxTrack } from './parseGpx';
+import { reproduceExportedRide } from './reproduceExportedRide';
 import type { RideExtension } from './rideExtension';
 import { selectUsablePoints } from './selectUsablePoints';
 
@@ -76,29 +77,16 @@ function convertForeignTrack(track: GpxTrack, options: ConversionOptions): Impor
   };
 }
 
-function haveSameGaits(actual: readonly GaitSegment[], expected: RideExtension['segments']): boolean {
-  return (
-    actual.length === expected.length &&
-    actual.every(
-      ({ gait, endTimestampMs }, index) =>
-        gait === expected[index]?.gait && endTimestampMs === expected[index].endTimestampMs,
-    )
-  );
-}
-
 function convertOwnTrack(track: GpxTrack, extension: RideExtension): ImportedRide {
-  const { details, nextRideGoal, marginPoints, heartRateSamples, segments, ...storedInputs } = extension;
-  const inputs = { ...storedInputs, points: createTrackPoints(track.segments.flat().concat(marginPoints)) };
-  let analysis = analyzeRide(inputs);
-  // Another version of the app can detect differently. The exported gaits then apply as relabels.
-  if (!haveSameGaits(analysis.segments, segments)) {
-    inputs.relabels = segments.filter((segment): segment is GaitSpan => segment.gait !== 'unknown');
-    analysis = analyzeRide(inputs);
-  }
+  const { details, nextRideGoal, heartRateSamples, segments, topSpeedMps, ...storedInputs } = extension;
+  const inputs = {
+    ...storedInputs,
+    trimRange: storedInputs.recordingRange,
+    points: createTrackPoints(track.segments.flat()),
+  };
   return {
     details: { ...details, notes: createNotes(track.description), nextRideGoal },
-    inputs,
-    analysis,
+    ...reproduceExportedRide(inputs, { segments, topSpeedMps }),
     heartRateSamples,
   };
 }

@@ -2,11 +2,11 @@ import { z } from 'zod';
 
 import { GAITS, SEGMENT_GAITS } from '../gait/gait';
 import { gaitThresholdsSchema } from '../gait/thresholdRules';
+import { SEGMENT_ORIGINS } from '../ride/ride';
 import type { TimeRange } from '../time/duration';
 import { GpxError } from './GpxError';
 import { parseGpxTime } from './gpxTime';
 import { findChildren, findChildText, type XmlElement } from './gpxXml';
-import { readGpxPoint, type GpxPoint } from './readGpxPoint';
 
 export const RIDE_EXTENSION_NAMESPACE = 'urn:horse-riding-log:gpx';
 export const RIDE_EXTENSION_VERSION = 1;
@@ -18,7 +18,7 @@ const timeSchema = z
   .transform((text) => parseGpxTime(text.trim())?.timestampMs)
   .pipe(z.number());
 const rangeFields = { start: timeSchema, end: timeSchema };
-const countSchema = z.coerce.number().nonnegative();
+const nonNegativeSchema = z.coerce.number().nonnegative();
 
 function createRange({ start, end }: { start: number; end: number }): TimeRange {
   return { startTimestampMs: start, endTimestampMs: end };
@@ -43,16 +43,20 @@ const extensionSchema = z
       utcOffsetMin: z.coerce.number().int().min(-MAX_UTC_OFFSET_MIN).max(MAX_UTC_OFFSET_MIN),
       isIndoor: z.stringbool(),
       rating: z.coerce.number().int().min(1).max(5).optional(),
-      energyKcal: countSchema.optional(),
-      averageHeartRateBpm: countSchema.int().optional(),
-      maxHeartRateBpm: countSchema.int().optional(),
+      energyKcal: nonNegativeSchema.optional(),
+      averageHeartRateBpm: nonNegativeSchema.int().optional(),
+      maxHeartRateBpm: nonNegativeSchema.int().optional(),
     }),
-    maxGapMs: countSchema.int(),
+    maxGapMs: nonNegativeSchema.int(),
+    topSpeedMps: nonNegativeSchema,
     thresholds: z
-      .object({ haltMaxSpeedMps: countSchema, walkMaxSpeedMps: countSchema, trotMaxSpeedMps: countSchema })
+      .object({
+        haltMaxSpeedMps: nonNegativeSchema,
+        walkMaxSpeedMps: nonNegativeSchema,
+        trotMaxSpeedMps: nonNegativeSchema,
+      })
       .pipe(gaitThresholdsSchema),
     recordingRange: rangeSchema,
-    trimRange: rangeSchema,
     pauses: z.array(rangeSchema).refine(areRangesAscending),
     buttonPresses: z
       .array(
@@ -71,26 +75,32 @@ const extensionSchema = z
     segments: z
       .array(
         z
-          .object({ ...rangeFields, gait: z.enum(SEGMENT_GAITS) })
-          .transform((span) => ({ ...createRange(span), gait: span.gait })),
+          .object({
+            ...rangeFields,
+            gait: z.enum(SEGMENT_GAITS),
+            origin: z.enum(SEGMENT_ORIGINS),
+            distanceM: nonNegativeSchema,
+          })
+          .transform(({ start, end, ...fields }) => ({ ...createRange({ start, end }), ...fields })),
       )
       .refine(areRangesAscending),
     heartRateSamples: z.array(
       z
-        .object({ time: timeSchema, bpm: countSchema.int() })
+        .object({ time: timeSchema, bpm: nonNegativeSchema.int() })
         .transform(({ time, bpm }) => ({ timestampMs: time, heartRateBpm: bpm })),
     ),
   })
-  .refine(
-    ({ recordingRange, trimRange }) =>
-      recordingRange.startTimestampMs <= trimRange.startTimestampMs &&
-      trimRange.endTimestampMs <= recordingRange.endTimestampMs,
+  .refine(({ recordingRange, relabels, segments }) =>
+    [...relabels, ...segments].every(
+      ({ startTimestampMs, endTimestampMs }) =>
+        recordingRange.startTimestampMs <= startTimestampMs &&
+        endTimestampMs <= recordingRange.endTimestampMs,
+    ),
   );
 
 /** What this app's exports hold beyond standard GPX. docs/data.md describes the elements. */
 export interface RideExtension extends z.output<typeof extensionSchema> {
   nextRideGoal: string | null;
-  marginPoints: GpxPoint[];
 }
 
 function getChildAttributes(parent: XmlElement, localName: string): XmlElement['attributes'][] {
@@ -106,9 +116,9 @@ export function readRideExtension(track: XmlElement): RideExtension | null {
   const result = extensionSchema.safeParse({
     details: element.attributes,
     maxGapMs: element.attributes.maxGapMs,
+    topSpeedMps: element.attributes.topSpeedMps,
     thresholds: getChildAttributes(element, 'thresholds')[0],
     recordingRange: getChildAttributes(element, 'recording')[0],
-    trimRange: getChildAttributes(element, 'trim')[0],
     pauses: getChildAttributes(element, 'pause'),
     buttonPresses: getChildAttributes(element, 'press'),
     relabels: getChildAttributes(element, 'relabel'),
@@ -116,9 +126,5 @@ export function readRideExtension(track: XmlElement): RideExtension | null {
     heartRateSamples: getChildAttributes(element, 'heartrate'),
   });
   if (!result.success) throw new GpxError('malformed', { cause: result.error });
-  return {
-    ...result.data,
-    nextRideGoal: findChildText(element, 'goal'),
-    marginPoints: findChildren(element, 'marginpoint').map(readGpxPoint),
-  };
+  return { ...result.data, nextRideGoal: findChildText(element, 'goal') };
 }

@@ -28,7 +28,7 @@ export interface ExportedRide {
   heartRateSamples: readonly HeartRateSample[];
 }
 
-function formatPoint(tagName: string, point: TrackPoint, heartRateBpm: number | null): string {
+function formatPoint(point: TrackPoint, heartRateBpm: number | null): string {
   // `toFixed` avoids exponent notation, and the schema excludes a longitude of 180.
   const latitude = point.latitude.toFixed(COORDINATE_DIGIT_COUNT);
   const longitude = (point.longitude === 180 ? -180 : point.longitude).toFixed(COORDINATE_DIGIT_COUNT);
@@ -39,8 +39,8 @@ function formatPoint(tagName: string, point: TrackPoint, heartRateBpm: number | 
     (garminFields && `<gpxtpx:TrackPointExtension>${garminFields}</gpxtpx:TrackPointExtension>`) +
     (point.accuracyM === null ? '' : `<hrl:accuracy>${point.accuracyM}</hrl:accuracy>`);
   return (
-    `<${tagName} lat="${latitude}" lon="${longitude}"><time>${formatGpxTime(point.timestampMs)}</time>` +
-    `${extensions && `<extensions>${extensions}</extensions>`}</${tagName}>`
+    `<trkpt lat="${latitude}" lon="${longitude}"><time>${formatGpxTime(point.timestampMs)}</time>` +
+    `${extensions && `<extensions>${extensions}</extensions>`}</trkpt>`
   );
 }
 
@@ -57,7 +57,7 @@ function formatSegments(
     for (const point of segmentPoints) {
       while ((samples[nextSampleIndex]?.timestampMs ?? Infinity) <= point.timestampMs) nextSampleIndex++;
       const heartRateBpm = getFreshHeartRateBpm(samples[nextSampleIndex - 1] ?? null, point.timestampMs);
-      lines.push(formatPoint('trkpt', point, heartRateBpm));
+      lines.push(formatPoint(point, heartRateBpm));
     }
     lines.push('</trkseg>');
   }
@@ -68,19 +68,19 @@ function formatRange({ startTimestampMs, endTimestampMs }: TimeRange): string {
   return `start="${formatGpxTime(startTimestampMs)}" end="${formatGpxTime(endTimestampMs)}"`;
 }
 
-function isOutsideRange(timestampMs: number, range: TimeRange): boolean {
-  return timestampMs < range.startTimestampMs || timestampMs > range.endTimestampMs;
-}
-
-function formatRideExtension(exported: ExportedRide, croppedInputs: RideInputs): string[] {
-  const { ride, heartRateSamples } = exported;
-  const { thresholds, recordingRange, trimRange, pauses, buttonPresses, relabels, points } = croppedInputs;
+function formatRideExtension(
+  { ride, inputs, heartRateSamples }: ExportedRide,
+  croppedInputs: RideInputs,
+): string[] {
+  const { thresholds, recordingRange, pauses, buttonPresses, relabels } = croppedInputs;
+  const { segments, totals } = analyzeRide(inputs);
   const attributes = formatAttributes({
     version: RIDE_EXTENSION_VERSION,
     id: ride.id,
     utcOffsetMin: ride.utcOffsetMin,
     isIndoor: ride.isIndoor,
     maxGapMs: croppedInputs.maxGapMs,
+    topSpeedMps: totals.topSpeedMps,
     rating: ride.rating,
     energyKcal: ride.energyKcal,
     averageHeartRateBpm: ride.averageHeartRateBpm,
@@ -91,32 +91,31 @@ function formatRideExtension(exported: ExportedRide, croppedInputs: RideInputs):
     formatTextElement('hrl:goal', ride.nextRideGoal),
     `<hrl:thresholds ${formatAttributes({ ...thresholds })}/>`,
     `<hrl:recording ${formatRange(recordingRange)}/>`,
-    `<hrl:trim ${formatRange(trimRange)}/>`,
     ...pauses.map((pause) => `<hrl:pause ${formatRange(pause)}/>`),
     ...buttonPresses.map(
       ({ timestampMs, button }) => `<hrl:press time="${formatGpxTime(timestampMs)}" button="${button}"/>`,
     ),
     ...relabels.map((relabel) => `<hrl:relabel ${formatRange(relabel)} gait="${relabel.gait}"/>`),
-    ...analyzeRide(exported.inputs).segments.map(
-      (segment) => `<hrl:segment ${formatRange(segment)} gait="${segment.gait}"/>`,
+    ...segments.map(
+      ({ gait, origin, distanceM, ...range }) =>
+        `<hrl:segment ${formatRange(range)} ${formatAttributes({ gait, origin, distanceM })}/>`,
     ),
-    ...heartRateSamples
-      .filter(({ timestampMs }) => !isOutsideRange(timestampMs, trimRange))
-      .map(
-        ({ timestampMs, heartRateBpm }) =>
-          `<hrl:heartRate time="${formatGpxTime(timestampMs)}" bpm="${heartRateBpm}"/>`,
-      ),
-    ...points
-      .filter(({ timestampMs }) => isOutsideRange(timestampMs, trimRange))
-      .map((point) => formatPoint('hrl:marginPoint', point, null)),
+    ...heartRateSamples.map(
+      ({ timestampMs, heartRateBpm }) =>
+        `<hrl:heartRate time="${formatGpxTime(timestampMs)}" bpm="${heartRateBpm}"/>`,
+    ),
     '</hrl:ridingLog>',
   ];
 }
 
 /** Writes GPX 1.1 with one track, and one segment for each stretch between pauses. */
 export function writeGpx(exported: ExportedRide): string {
-  const { title, ride, heartRateSamples } = exported;
-  const croppedInputs = cropToTrim(exported.inputs);
+  const { title, ride, inputs } = exported;
+  const croppedInputs = cropToTrim(inputs);
+  const { startTimestampMs, endTimestampMs } = inputs.trimRange;
+  const heartRateSamples = exported.heartRateSamples.filter(
+    ({ timestampMs }) => timestampMs >= startTimestampMs && timestampMs <= endTimestampMs,
+  );
   const lines = [
     '<?xml version="1.0" encoding="UTF-8"?>',
     `<gpx ${formatAttributes(ROOT_ATTRIBUTES)}>`,
@@ -126,7 +125,7 @@ export function writeGpx(exported: ExportedRide): string {
     formatTextElement('desc', ride.notes),
     '<type>horseback_riding</type>',
     '<extensions>',
-    ...formatRideExtension(exported, croppedInputs),
+    ...formatRideExtension({ ...exported, heartRateSamples }, croppedInputs),
     '</extensions>',
     ...formatSegments(croppedInputs, heartRateSamples),
     '</trk>',

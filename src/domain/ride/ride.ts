@@ -9,7 +9,8 @@ export type RideState = 'recording' | 'paused' | 'finished';
 export type RideSource = 'recorded' | 'manual' | 'imported';
 
 /** `manual` comes from a gait button, `edited` from a relabelled range. */
-export type SegmentOrigin = 'detected' | 'manual' | 'edited';
+export const SEGMENT_ORIGINS = ['detected', 'manual', 'edited'] as const;
+export type SegmentOrigin = (typeof SEGMENT_ORIGINS)[number];
 
 export interface GaitSegment extends TimeRange {
   gait: SegmentGait;
