@@ -51,26 +51,9 @@ export async function compactDatabase(database: Database): Promise<void> {
 }
 
 export async function isDeletionPending(database: Database): Promise<boolean> {
-  return (await countRows(database, 'pendingDeletion')) > 0;
+  return (await database.selectFrom('pendingDeletion').selectAll().executeTakeFirst()) !== undefined;
 }
 
 export async function clearPendingDeletion(database: Database): Promise<void> {
   await database.deleteFrom('pendingDeletion').execute();
-}
-
-export interface RecordCounts {
-  rideCount: number;
-  lessonCount: number;
-}
-
-export async function selectRecordCounts(database: Database): Promise<RecordCounts> {
-  return { rideCount: await countRows(database, 'rides'), lessonCount: await countRows(database, 'lessons') };
-}
-
-async function countRows(database: Database, tableName: keyof Schema): Promise<number> {
-  const { rowCount } = await database
-    .selectFrom(tableName)
-    .select(({ fn }) => fn.countAll<number>().as('rowCount'))
-    .executeTakeFirstOrThrow();
-  return rowCount;
 }

@@ -1,16 +1,10 @@
 import { analyzePastRide, type PastRide } from '@/domain/ride/pastRide';
-import type { StableSelection } from '@/domain/stable/stable';
 
 import type { Database } from './createDatabase';
 import { insertFinishedRide } from './insertRide';
 import { storeRideAnalysis } from './rideAnalysisRepository';
 import { updateRideDetails } from './rideRepository';
 import { runInTransaction } from './runInTransaction';
-
-export interface PastRideDefaults extends StableSelection {
-  startTimestampMs: number;
-  durationMin: number;
-}
 
 /** Inserts the ride, or updates the manual ride with `rideId`. An update keeps the ride's lesson. */
 export function upsertPastRide(database: Database, rideId: string, pastRide: PastRide): Promise<void> {
@@ -33,16 +27,4 @@ export function upsertPastRide(database: Database, rideId: string, pastRide: Pas
       await insertFinishedRide(transaction, { ...identity, ...details }, inputs, analysis);
     }
   });
-}
-
-export async function selectLessonDefaults(
-  database: Database,
-  lessonId: string,
-): Promise<PastRideDefaults | null> {
-  const row = await database
-    .selectFrom('lessons')
-    .select(['startTimestampMs', 'durationMin', 'horseId', 'instructorId', 'disciplineId'])
-    .where('id', '=', lessonId)
-    .executeTakeFirst();
-  return row ?? null;
 }

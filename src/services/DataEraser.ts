@@ -4,8 +4,6 @@ import {
   compactDatabase,
   deleteAllRows,
   isDeletionPending,
-  selectRecordCounts,
-  type RecordCounts,
 } from '@/database/eraseDatabase';
 
 import { DATA_TOPICS } from './ChangeNotifier';
@@ -23,10 +21,6 @@ export class DataEraser {
     private readonly context: ServiceContext,
     private readonly lessonScheduler: LessonScheduler,
   ) {}
-
-  countRecords(): Promise<RecordCounts> {
-    return selectRecordCounts(this.context.database);
-  }
 
   /** Keeps premium and the lock. Rejects with `OpenRideError` during a ride. Safe to repeat after a rejection. */
   async deleteAllData(): Promise<DeletionResult> {

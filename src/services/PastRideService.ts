@@ -1,6 +1,7 @@
-import { selectLessonDefaults, upsertPastRide, type PastRideDefaults } from '@/database/pastRideRepository';
+import { selectLesson } from '@/database/lessonRepository';
+import { upsertPastRide } from '@/database/pastRideRepository';
 import { selectLastRideChoices } from '@/database/rideRepository';
-import type { PastRide } from '@/domain/ride/pastRide';
+import type { PastRide, PastRideDefaults } from '@/domain/ride/pastRide';
 import { EMPTY_STABLE_SELECTION } from '@/domain/stable/stable';
 import { MS_PER_MINUTE } from '@/domain/time/duration';
 
@@ -16,8 +17,8 @@ export class PastRideService {
   /** The lesson's values. Without a lesson, an hour that has just ended, on the horse of the last ride. */
   async getDefaults(lessonId: string | null): Promise<PastRideDefaults> {
     const { clock, database } = this.context;
-    const lessonDefaults = lessonId === null ? null : await selectLessonDefaults(database, lessonId);
-    if (lessonDefaults) return lessonDefaults;
+    const lesson = lessonId === null ? null : await selectLesson(database, lessonId);
+    if (lesson) return lesson;
 
     const latestStartMs = clock.getTimeMs() - DEFAULT_DURATION_MIN * MS_PER_MINUTE;
     return {

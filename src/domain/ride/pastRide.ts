@@ -15,6 +15,12 @@ export interface PastRide extends StableSelection {
   lessonId: string | null;
 }
 
+/** The values with which the form for a new past ride opens. */
+export interface PastRideDefaults extends StableSelection {
+  startTimestampMs: number;
+  durationMin: number;
+}
+
 /** A past ride is one `unknown` segment, which carries the typed distance. */
 export function analyzePastRide({ startTimestampMs, durationMin, distanceM }: PastRide): {
   inputs: RideInputs;

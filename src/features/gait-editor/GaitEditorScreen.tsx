@@ -1,28 +1,20 @@
-import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { ErrorState } from '@/ui/feedback/ErrorState';
-import { LoadingState } from '@/ui/feedback/LoadingState';
 import { StackScreen } from '@/ui/layout/StackScreen';
 
-import { useServices } from '../common/AppEnvironment';
 import { navigateBack } from '../common/navigateBack';
 import { NotFoundScreen } from '../common/NotFoundScreen';
+import { QueryFallback } from '../common/QueryFallback';
 import { GaitEditor } from './GaitEditor';
+import { useEditableRide } from './useEditableRide';
 
 /** `mode` is `relabel`, `speeds` or `trim`. `trim=suggested` starts with the suggested trim as an unsaved edit. */
 export function GaitEditorScreen(): ReactNode {
   const { id, mode, trim } = useLocalSearchParams<{ id: string; mode?: string; trim?: string }>();
-  const { rideEditor } = useServices();
-  // A draft starts from what is stored now, and is not reloaded under the rider.
-  const { data, isError, refetch } = useQuery({
-    queryKey: ['editableRide', id],
-    queryFn: () => rideEditor.getEditableRide(id),
-    gcTime: 0,
-  });
+  const query = useEditableRide(id);
 
-  if (data === null) {
+  if (query.data === null) {
     return (
       <NotFoundScreen
         title="No gaits to edit"
@@ -30,10 +22,12 @@ export function GaitEditorScreen(): ReactNode {
       />
     );
   }
-  if (data) return <GaitEditor {...data} initialMode={mode} hasSuggestedTrim={trim === 'suggested'} />;
+  if (query.data) {
+    return <GaitEditor {...query.data} initialMode={mode} hasSuggestedTrim={trim === 'suggested'} />;
+  }
   return (
     <StackScreen title="Edit gaits" onCancel={navigateBack}>
-      {isError ? <ErrorState onRetry={() => void refetch()} /> : <LoadingState label="Loading your ride" />}
+      <QueryFallback query={query} loadingLabel="Loading your ride" />
     </StackScreen>
   );
 }

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { Horse } from '@/domain/stable/stable';
-import { Banner } from '@/ui/feedback/Banner';
 import { LoadingState } from '@/ui/feedback/LoadingState';
 import { Card } from '@/ui/layout/Card';
 import { Section } from '@/ui/layout/Section';
@@ -11,6 +10,7 @@ import { Text } from '@/ui/Text';
 
 import { useSettings } from '../common/baseQueries';
 import { navigateBack } from '../common/navigateBack';
+import { RetryBanner } from '../common/RetryBanner';
 import { ThresholdsCard } from '../common/thresholds/ThresholdsCard';
 import { ArchiveSwitch } from './ArchiveSwitch';
 import { HorseHeading } from './HorseHeading';
@@ -37,11 +37,7 @@ function HorsePage({ horse }: { horse: Horse }): ReactNode {
       ) : (
         <>
           {isError && (
-            <Banner
-              tone="error"
-              message="This horse’s rides didn’t load. They are still saved."
-              action={{ label: 'Try again', onPress: () => refetch() }}
-            />
+            <RetryBanner message="This horse’s rides didn’t load. They are still saved." onRetry={refetch} />
           )}
           {horseRides && <HorseTotalsCard {...horseRides} />}
           {horse.notes !== null && (

@@ -3,8 +3,6 @@ import { useState, type ReactNode } from 'react';
 
 import type { Lesson } from '@/domain/lesson/lesson';
 import { createNewLessonInput, toLessonInput } from '@/domain/lesson/lessonInput';
-import { ErrorState } from '@/ui/feedback/ErrorState';
-import { LoadingState } from '@/ui/feedback/LoadingState';
 import { StackScreen } from '@/ui/layout/StackScreen';
 
 import { useServices } from '../common/AppEnvironment';
@@ -12,16 +10,17 @@ import { useStable } from '../common/baseQueries';
 import { useLessons } from '../common/lessons/useLessons';
 import { navigateBack } from '../common/navigateBack';
 import { NotFoundScreen } from '../common/NotFoundScreen';
+import { QueryFallback } from '../common/QueryFallback';
 import { LessonForm } from './LessonForm';
 
 /** Edits the lesson with the route's `id`, or creates one when the route has none. */
 export function LessonFormScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id?: string }>();
-  const { data: lessons, isError, refetch } = useLessons();
-  if (lessons) return <LoadedLessonForm key={id} lessonId={id} lessons={lessons} />;
+  const query = useLessons();
+  if (query.data) return <LoadedLessonForm key={id} lessonId={id} lessons={query.data} />;
   return (
     <StackScreen onCancel={navigateBack}>
-      {isError ? <ErrorState onRetry={() => void refetch()} /> : <LoadingState />}
+      <QueryFallback query={query} />
     </StackScreen>
   );
 }

@@ -3,22 +3,22 @@ import type { ReactNode } from 'react';
 
 import { IconButton } from '@/ui/controls/IconButton';
 import { EmptyState } from '@/ui/feedback/EmptyState';
-import { ErrorState } from '@/ui/feedback/ErrorState';
-import { LoadingState } from '@/ui/feedback/LoadingState';
 import { TabScreen } from '@/ui/layout/TabScreen';
 
 import { ScheduleProblemBanners } from '../common/lessons/ScheduleProblemBanners';
 import { useLessons } from '../common/lessons/useLessons';
+import { QueryFallback } from '../common/QueryFallback';
 import { LessonList } from './LessonList';
 import { openNewLesson } from './lessonNavigation';
 
 export function LessonsScreen(): ReactNode {
-  const { data: lessons, isError, refetch } = useLessons();
+  const query = useLessons();
+  const lessons = query.data;
 
   if (!lessons) {
     return (
       <TabScreen title="Lessons">
-        {isError ? <ErrorState onRetry={() => void refetch()} /> : <LoadingState />}
+        <QueryFallback query={query} />
       </TabScreen>
     );
   }

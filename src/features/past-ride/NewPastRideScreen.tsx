@@ -1,17 +1,16 @@
-import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import type { PastRideValues } from '@/domain/ride/pastRideSchema';
 import { clearUnavailableItems } from '@/domain/stable/stable';
-import { ErrorState } from '@/ui/feedback/ErrorState';
-import { LoadingState } from '@/ui/feedback/LoadingState';
 import { StackScreen } from '@/ui/layout/StackScreen';
 
 import { useServices } from '../common/AppEnvironment';
 import { useStable } from '../common/baseQueries';
 import { navigateBack } from '../common/navigateBack';
+import { QueryFallback } from '../common/QueryFallback';
 import { PastRideForm } from './PastRideForm';
+import { usePastRideDefaults } from './usePastRideDefaults';
 
 const TITLE = 'Add a past ride';
 
@@ -22,14 +21,8 @@ export function NewPastRideScreen(): ReactNode {
   const lessonId = useLocalSearchParams<{ lessonId?: string }>().lessonId ?? null;
   // One id for the life of the form, so that a repeated save cannot add a second ride.
   const [rideId] = useState(() => context.idGenerator.generateId());
-  const {
-    data: defaults,
-    isError,
-    refetch,
-  } = useQuery({
-    queryKey: ['pastRideDefaults', rideId, lessonId],
-    queryFn: () => pastRides.getDefaults(lessonId),
-  });
+  const query = usePastRideDefaults(rideId, lessonId);
+  const defaults = query.data;
 
   function saveRide({ selection, ...values }: PastRideValues): Promise<void> {
     const utcOffsetMin = context.clock.getUtcOffsetMin(values.startTimestampMs);
@@ -39,7 +32,7 @@ export function NewPastRideScreen(): ReactNode {
   if (!defaults) {
     return (
       <StackScreen title={TITLE} onCancel={navigateBack}>
-        {isError ? <ErrorState onRetry={() => refetch()} /> : <LoadingState />}
+        <QueryFallback query={query} />
       </StackScreen>
     );
   }

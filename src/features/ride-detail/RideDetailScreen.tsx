@@ -5,9 +5,9 @@ import { useState, type ReactNode } from 'react';
 
 import type { Ride } from '@/domain/ride/ride';
 import { IconButton } from '@/ui/controls/IconButton';
-import { Banner } from '@/ui/feedback/Banner';
 
 import { useStable } from '../common/baseQueries';
+import { RetryBanner } from '../common/RetryBanner';
 import { getRideTitle, hasKnownGait } from '../common/rides/rideLabels';
 import { RideLoader } from '../common/rides/RideLoader';
 import { useRideTrack } from '../common/rides/rideQueries';
@@ -59,10 +59,9 @@ function RideDetail({ ride }: { ride: Ride }): ReactNode {
       <DiarySaveBanner rideId={ride.id} />
       <RideTrimSuggestion ride={ride} />
       {trackQuery.isError && (
-        <Banner
-          tone="error"
+        <RetryBanner
           message="The route and timeline didn’t load. They are still saved."
-          action={{ label: 'Try again', onPress: () => trackQuery.refetch() }}
+          onRetry={trackQuery.refetch}
         />
       )}
       {!isManual && (

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
@@ -11,19 +10,14 @@ import { ListRow } from '@/ui/layout/ListRow';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme/tokens';
 
-import { useServices } from '../common/AppEnvironment';
+import { useBackupStatus } from '../common/backup/useBackup';
 import { useStable } from '../common/baseQueries';
 
 /** Says what "Delete all data" removes and what it keeps. */
 export function DeletionSummary({ backupOffer }: { backupOffer: ReactNode }): ReactNode {
-  const { dataEraser } = useServices();
   const { formatCount } = useFormatter();
   const { horses, instructors, disciplines } = useStable();
-  const { data: counts } = useQuery({
-    queryKey: ['recordCounts'],
-    queryFn: () => dataEraser.countRecords(),
-    meta: { dataTopics: ['rides', 'lessons'] },
-  });
+  const counts = useBackupStatus().data?.counts;
 
   return (
     <>

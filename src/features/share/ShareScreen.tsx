@@ -11,8 +11,6 @@ import type { RideTrack } from '@/services/RideService';
 import { Button } from '@/ui/controls/Button';
 import { SwitchRow } from '@/ui/controls/SwitchRow';
 import { Banner } from '@/ui/feedback/Banner';
-import { ErrorState } from '@/ui/feedback/ErrorState';
-import { LoadingState } from '@/ui/feedback/LoadingState';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 import { ListCard } from '@/ui/layout/Card';
 import { ListRow } from '@/ui/layout/ListRow';
@@ -23,6 +21,7 @@ import { useTheme } from '@/ui/theme/useTheme';
 import { useNativeViews, useServices } from '../common/AppEnvironment';
 import { useStable } from '../common/baseQueries';
 import { navigateBack } from '../common/navigateBack';
+import { QueryFallback } from '../common/QueryFallback';
 import { RideLoader } from '../common/rides/RideLoader';
 import { useRideTrack } from '../common/rides/rideQueries';
 import { useAction } from '../common/useAction';
@@ -39,16 +38,16 @@ export function ShareScreen(): ReactNode {
 }
 
 function TrackLoader({ ride }: { ride: Ride }): ReactNode {
-  const { data: track, isError, refetch } = useRideTrack(ride.id);
-  if (track) return <ShareOptions ride={ride} track={track} />;
+  const query = useRideTrack(ride.id);
+  if (query.data) return <ShareOptions ride={ride} track={query.data} />;
   return (
     <StackScreen title={SCREEN_TITLE} onBack={navigateBack}>
-      {isError ? <ErrorState title="This ride didn’t load" onRetry={() => refetch()} /> : <LoadingState />}
+      <QueryFallback query={query} errorTitle="This ride didn’t load" />
     </StackScreen>
   );
 }
 
-function getFailureMessage(error: Error): string {
+function describeShareFailure(error: Error): string {
   return isStorageFullError(error)
     ? 'Your phone’s storage is full, so nothing was shared. Free some space, then try again.'
     : 'That couldn’t be shared. Your ride is safe. Try again.';
@@ -81,7 +80,7 @@ function ShareOptions({ ride, track }: { ride: Ride; track: RideTrack }): ReactN
       onBack={navigateBack}
       footer={
         <>
-          {share.error && <Banner tone="error" message={getFailureMessage(share.error)} />}
+          {share.error && <Banner tone="error" message={describeShareFailure(share.error)} />}
           <Button
             label="Share picture"
             icon={Share}

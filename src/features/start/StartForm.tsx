@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactNode } from 'react';
 
@@ -15,7 +14,6 @@ import { StackScreen } from '@/ui/layout/StackScreen';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme/tokens';
 
-import { useServices } from '../common/AppEnvironment';
 import { useStable } from '../common/baseQueries';
 import { LocationProblemBanner } from '../common/LocationProblemBanner';
 import { navigateBack } from '../common/navigateBack';
@@ -23,18 +21,14 @@ import { StablePickers } from '../common/pickers/StablePickers';
 import { GpsReadiness } from './GpsReadiness';
 import { LessonCaption } from './LessonCaption';
 import { useLocationAccess } from './useLocationAccess';
+import { useNextRideGoal } from './useNextRideGoal';
 import { useStartRide } from './useStartRide';
 
 const START_FAILURE_MESSAGE =
   'The ride couldn’t start. Check that your phone has free space, then try again.';
 
 function RideGoal({ horseId }: { horseId: string | null }): ReactNode {
-  const { rides } = useServices();
-  const { data: goal } = useQuery({
-    queryKey: ['nextRideGoal', horseId],
-    queryFn: () => rides.getNextRideGoal(horseId),
-    meta: { dataTopics: ['rides'] },
-  });
+  const { data: goal } = useNextRideGoal(horseId);
   return goal ? <Callout label="Work on today" text={goal} /> : null;
 }
 

@@ -3,11 +3,10 @@ import { useState, type ReactNode } from 'react';
 import type { PeriodKind } from '@/domain/stats/period';
 import type { LocalDate } from '@/domain/time/localDate';
 import { SegmentedControl } from '@/ui/controls/SegmentedControl';
-import { ErrorState } from '@/ui/feedback/ErrorState';
-import { LoadingState } from '@/ui/feedback/LoadingState';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 import { TabScreen } from '@/ui/layout/TabScreen';
 
+import { QueryFallback } from '../common/QueryFallback';
 import { useToday } from '../common/useToday';
 import { PeriodStats } from './PeriodStats';
 import { useStats } from './statsQueries';
@@ -25,27 +24,25 @@ export function StatsScreen(): ReactNode {
   const [kind, setKind] = useState<PeriodKind>('month');
   // `null` follows today, also past midnight.
   const [chosenDate, setChosenDate] = useState<LocalDate | null>(null);
-  const {
-    data: stats,
-    isError,
-    refetch,
-  } = useStats({ kind, date: chosenDate ?? today, today, firstWeekday });
+  const query = useStats({ kind, date: chosenDate ?? today, today, firstWeekday });
 
   function showCurrentPeriod(nextKind: PeriodKind): void {
     setKind(nextKind);
     setChosenDate(null);
   }
 
-  function renderContent(): ReactNode {
-    if (isError) return <ErrorState title="Your stats didn’t load" onRetry={() => refetch()} />;
-    if (!stats) return <LoadingState label="Adding up your rides" />;
-    return <PeriodStats stats={stats} today={today} onShowDate={setChosenDate} />;
-  }
-
   return (
     <TabScreen title="Stats">
       <SegmentedControl label="Period" options={PERIOD_OPTIONS} value={kind} onChange={showCurrentPeriod} />
-      {renderContent()}
+      {query.isSuccess ? (
+        <PeriodStats stats={query.data} today={today} onShowDate={setChosenDate} />
+      ) : (
+        <QueryFallback
+          query={query}
+          errorTitle="Your stats didn’t load"
+          loadingLabel="Adding up your rides"
+        />
+      )}
     </TabScreen>
   );
 }

@@ -2,18 +2,18 @@ import { useLocalSearchParams } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
 
 import type { Ride } from '@/domain/ride/ride';
-import { ErrorState } from '@/ui/feedback/ErrorState';
-import { LoadingState } from '@/ui/feedback/LoadingState';
 import { StackScreen } from '@/ui/layout/StackScreen';
 
 import { navigateBack } from '../navigateBack';
 import { NotFoundScreen } from '../NotFoundScreen';
+import { QueryFallback } from '../QueryFallback';
 import { useRide } from './rideQueries';
 
 /** Renders a screen for the ride with the route's `id`, or its loading, error or not-found state. */
 export function RideLoader({ children }: { children: (ride: Ride) => ReactNode }): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { data: ride, isError, refetch } = useRide(id);
+  const query = useRide(id);
+  const ride = query.data;
   if (ride) return <Fragment key={ride.id}>{children(ride)}</Fragment>;
   if (ride === null) {
     return (
@@ -22,7 +22,7 @@ export function RideLoader({ children }: { children: (ride: Ride) => ReactNode }
   }
   return (
     <StackScreen onBack={navigateBack}>
-      {isError ? <ErrorState title="This ride didn’t load" onRetry={() => refetch()} /> : <LoadingState />}
+      <QueryFallback query={query} errorTitle="This ride didn’t load" />
     </StackScreen>
   );
 }

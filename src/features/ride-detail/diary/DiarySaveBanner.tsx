@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Banner } from '@/ui/feedback/Banner';
-
 import { useServices } from '../../common/AppEnvironment';
+import { RetryBanner } from '../../common/RetryBanner';
 import { useDiaryDraft } from './useDiaryDraft';
 
 /** Renders only after a failed save of the ride's diary. */
@@ -10,10 +9,9 @@ export function DiarySaveBanner({ rideId }: { rideId: string }): ReactNode {
   const { diary } = useServices();
   if (!useDiaryDraft(rideId)?.hasSaveFailed) return null;
   return (
-    <Banner
-      tone="error"
+    <RetryBanner
       message="Your notes aren’t saved yet. They stay here while the app is open. Check that your phone has free space."
-      action={{ label: 'Try again', onPress: () => diary.saveDrafts() }}
+      onRetry={() => diary.saveDrafts()}
     />
   );
 }

@@ -1,17 +1,16 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { getRideMoment } from '@/domain/ride/rideMoment';
 import { findHeartRateBpm } from '@/domain/watch/heartRate';
-import { Banner } from '@/ui/feedback/Banner';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 import { Card } from '@/ui/layout/Card';
 import { Metric, MetricRow } from '@/ui/metric/Metric';
 import { Text } from '@/ui/Text';
 
-import { useServices } from '../../common/AppEnvironment';
+import { RetryBanner } from '../../common/RetryBanner';
 import type { RideTimelineProps } from '../timeline/RideTimeline';
 import { HeartRateChart } from './HeartRateChart';
+import { useHeartRateSamples } from './useHeartRateSamples';
 
 /** Renders nothing for a ride without the watch's figures. It needs no premium, since the data is the rider's. */
 export function HeartRateCard({
@@ -20,16 +19,8 @@ export function HeartRateCard({
   cursorTimestampMs,
   onCursorChange,
 }: RideTimelineProps): ReactNode {
-  const { watch } = useServices();
   const { formatNumber, formatStopwatch } = useFormatter();
-  const samplesQuery = useQuery({
-    queryKey: ['heartRateSamples', ride.id],
-    queryFn: () => watch.getHeartRateSamples(ride.id),
-    enabled: ride.averageHeartRateBpm !== null,
-    structuralSharing: false,
-    gcTime: 0,
-    meta: { dataTopics: ['tracks'] },
-  });
+  const samplesQuery = useHeartRateSamples(ride);
   if (ride.averageHeartRateBpm === null && ride.maxHeartRateBpm === null && ride.energyKcal === null)
     return null;
   const samples = samplesQuery.data ?? [];
@@ -69,10 +60,9 @@ export function HeartRateCard({
         />
       )}
       {samplesQuery.isError && (
-        <Banner
-          tone="error"
+        <RetryBanner
           message="The chart didn’t load. Your heart rate is still saved."
-          action={{ label: 'Try again', onPress: () => samplesQuery.refetch() }}
+          onRetry={samplesQuery.refetch}
         />
       )}
     </Card>

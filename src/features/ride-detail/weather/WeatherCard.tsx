@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Ride } from '@/domain/ride/ride';
 import type { Weather } from '@/domain/weather/weather';
-import { Banner } from '@/ui/feedback/Banner';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 import { Icon } from '@/ui/icons/Icon';
 import { Card } from '@/ui/layout/Card';
@@ -13,6 +12,7 @@ import { Metric, MetricRow } from '@/ui/metric/Metric';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme/tokens';
 
+import { RetryBanner } from '../../common/RetryBanner';
 import { useRideWeather } from './useRideWeather';
 import { WEATHER_ICONS } from './weatherIcons';
 
@@ -29,13 +29,7 @@ export function WeatherCard({ ride }: { ride: Ride }): ReactNode {
         onPress: () => router.navigate(`/ride/${ride.id}/weather`),
       }}
     >
-      {isError && (
-        <Banner
-          tone="error"
-          message="The weather didn’t load."
-          action={{ label: 'Try again', onPress: () => refetch() }}
-        />
-      )}
+      {isError && <RetryBanner message="The weather didn’t load." onRetry={refetch} />}
       {weather && <WeatherMetrics weather={weather} />}
       {weather?.origin === 'typical' && (
         <Text variant="secondary" color="textSecondary">

@@ -12,8 +12,6 @@ import {
   type WeatherCorrectionInput,
 } from '@/domain/weather/weatherCorrectionSchema';
 import { Chip, ChipGroup } from '@/ui/controls/Chip';
-import { ErrorState } from '@/ui/feedback/ErrorState';
-import { LoadingState } from '@/ui/feedback/LoadingState';
 import type { Formatter } from '@/ui/format/createFormatter';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 import { Card } from '@/ui/layout/Card';
@@ -26,6 +24,7 @@ import { SAVE_FAILURE_MESSAGE } from '../../common/failureMessages';
 import { FormScreen } from '../../common/FormScreen';
 import { FormTextField } from '../../common/FormTextField';
 import { navigateBack } from '../../common/navigateBack';
+import { QueryFallback } from '../../common/QueryFallback';
 import { RideLoader } from '../../common/rides/RideLoader';
 import { useAction } from '../../common/useAction';
 import { useRideWeather } from './useRideWeather';
@@ -40,11 +39,11 @@ export function WeatherEditScreen(): ReactNode {
 }
 
 function WeatherLoader({ ride }: { ride: Ride }): ReactNode {
-  const { data: weather, isError, refetch } = useRideWeather(ride.id);
-  if (weather !== undefined) return <WeatherForm ride={ride} weather={weather} />;
+  const query = useRideWeather(ride.id);
+  if (query.data !== undefined) return <WeatherForm ride={ride} weather={query.data} />;
   return (
     <StackScreen title={TITLE} onCancel={navigateBack}>
-      {isError ? <ErrorState onRetry={() => refetch()} /> : <LoadingState />}
+      <QueryFallback query={query} />
     </StackScreen>
   );
 }

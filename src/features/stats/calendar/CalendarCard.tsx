@@ -12,12 +12,12 @@ import {
 } from '@/domain/stats/dateRange';
 import type { LocalDate } from '@/domain/time/localDate';
 import { Button } from '@/ui/controls/Button';
-import { Banner } from '@/ui/feedback/Banner';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 import { Card } from '@/ui/layout/Card';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme/tokens';
 
+import { RetryBanner } from '../../common/RetryBanner';
 import { openRideList } from '../openRideList';
 import { RangeStepper } from '../RangeStepper';
 import { useRidingDays } from '../statsQueries';
@@ -76,11 +76,7 @@ export function CalendarCard({ period, latestDate, today }: CalendarCardProps): 
         ))}
       </View>
       {isError ? (
-        <Banner
-          tone="error"
-          message="The riding days didn’t load."
-          action={{ label: 'Try again', onPress: () => refetch() }}
-        />
+        <RetryBanner message="The riding days didn’t load." onRetry={refetch} />
       ) : (
         // On the narrowest phones a day is less than a touch target wide, so the month opens its rides too.
         <Button
