@@ -9,6 +9,7 @@ import { LockSection } from './sections/LockSection';
 import { NotificationsSection } from './sections/NotificationsSection';
 import { PremiumSection } from './sections/PremiumSection';
 import { SampleDataSection } from './sections/SampleDataSection';
+import { StorageSection } from './sections/StorageSection';
 import { TimeSection } from './sections/TimeSection';
 import { WatchSection } from './sections/WatchSection';
 import { WeatherSection } from './sections/WeatherSection';
@@ -26,4 +27,5 @@ export const PANEL_SECTIONS: readonly ComponentType[] = [
   NotificationsSection,
   CalendarSection,
   WeatherSection,
+  StorageSection,
 ];

@@ -13,6 +13,7 @@ import { createServices, type Services } from '@/services/createServices';
 import { createFakeDevice, type FakeDevice } from '../fakes/createFakeDevice';
 import { BrowserFileExchange } from './BrowserFileExchange';
 import { FakeWatch } from '../watch/FakeWatch';
+import { FaultySqliteDriver } from './FaultySqliteDriver';
 import { FaultyWeatherSource } from './FaultyWeatherSource';
 import { GpsPlayback } from './GpsPlayback';
 import { PreviewStorage } from './PreviewStorage';
@@ -27,6 +28,7 @@ export interface Preview {
   display: { fontScale: number };
   gps: GpsPlayback;
   services: Services;
+  sqliteDriver: FaultySqliteDriver;
   storage: PreviewStorage;
   time: PreviewTime;
   watch: FakeWatch;
@@ -91,6 +93,9 @@ export function createPreview(): Preview {
   const time = new PreviewTime(storage);
   const device = createFakeDevice();
   const weatherSource = new FaultyWeatherSource(new ClimateWeatherSource(time.clock));
+  const sqliteDriver = new FaultySqliteDriver(new ExpoSqliteDriver(PREVIEW_DATABASE_FILE_NAME));
+  // Before any service can open the database.
+  storage.persistFields('sqlite', sqliteDriver, ['openBehavior']);
   const services = createServices({
     ...device,
     clock: time.clock,
@@ -99,7 +104,7 @@ export function createPreview(): Preview {
     localeSource: new ExpoLocaleSource(),
     logger: new ConsoleLogger(),
     photoPicker: new ExpoPhotoPicker(),
-    sqliteDriver: new ExpoSqliteDriver(PREVIEW_DATABASE_FILE_NAME),
+    sqliteDriver,
     weatherSource,
   });
   const preview = {
@@ -107,6 +112,7 @@ export function createPreview(): Preview {
     display: { fontScale: 1 },
     gps: new GpsPlayback(device.locationSource),
     services,
+    sqliteDriver,
     storage,
     time,
     watch: new FakeWatch(device.watchLink, time.clock, services.context.idGenerator),
