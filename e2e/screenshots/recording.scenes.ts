@@ -22,7 +22,7 @@ test('outdoor ride', async ({ app, panel, scenes }) => {
 
   await app.getByRole('radio', 'Canter').click();
   await scenes.captureScene('manual');
-  await app.pressButton('Auto, off');
+  await app.pressButton('Back to Auto');
 
   await app.pressButton('Lock the screen');
   await scenes.captureScene('locked');

@@ -63,7 +63,7 @@ describe('gaits', () => {
     await pressByRole('radio', 'Canter');
     await playLeg({ speedMps: 1, durationSec: 3 });
     await advanceSeconds(0.5);
-    await pressButton('Auto, off');
+    await pressButton('Back to Auto');
     await playLeg({ speedMps: 1, durationSec: 2 });
 
     const rows = await context.database
@@ -87,7 +87,7 @@ describe('gaits', () => {
 
     await pressByRole('radio', 'Trot');
 
-    expect(screen.getByLabelText('Current gait, Trot, Manual')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Current gait, Trot, Set by you')).toBeOnTheScreen();
   });
 });
 

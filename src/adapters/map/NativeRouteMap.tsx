@@ -4,7 +4,7 @@ import MapView, { PROVIDER_DEFAULT, PROVIDER_GOOGLE } from 'react-native-maps';
 
 import type { RouteLine } from '@/domain/track/track';
 import type { NativeMapProps } from '@/ports/NativeViews';
-import { isArenaSized } from '@/ui/route/routeGeometry';
+import { areEndpointsOverlapping, fitBounds, isArenaSized } from '@/ui/route/routeGeometry';
 import { useTheme } from '@/ui/theme/useTheme';
 
 import { getRouteBounds } from './routeBounds';
@@ -12,6 +12,9 @@ import { isRelabelled, sortLinesBySpeed } from './routeLines';
 import { RouteMarker } from './RouteMarker';
 import { RouteStroke } from './RouteStroke';
 import { useRouteCamera, type MapStatus } from './useRouteCamera';
+
+/** The area that a fitted route covers on a typical phone, in points. The map reports its own scale only later. */
+const TYPICAL_VIEWPORT = { left: 0, top: 0, right: 320, bottom: 200 };
 
 /**
  * On Android, react-native-maps leaves stale lines when a child is inserted before another one. The markers
@@ -35,6 +38,9 @@ function MapInstance({
   const isLoaded = status === 'loaded';
   const isArena = bounds !== null && isArenaSized(bounds);
   const drawnLines = isArena ? sortLinesBySpeed(lines) : lines;
+  const end = lines.at(-1)?.coordinates.at(-1);
+  const isClosedLoop =
+    bounds && end && areEndpointsOverlapping(bounds.origin, end, fitBounds(bounds, TYPICAL_VIEWPORT).scale);
 
   function handleLoaded(): void {
     // Google Maps on iOS repeats the event after each camera move.
@@ -67,8 +73,8 @@ function MapInstance({
       onMapReady={handleReady}
       onMapLoaded={handleLoaded}
     >
-      <RouteMarker kind="start" coordinate={lines[0]?.coordinates[0]} isMapLoaded={isLoaded} />
-      <RouteMarker kind="end" coordinate={lines.at(-1)?.coordinates.at(-1)} isMapLoaded={isLoaded} />
+      <RouteMarker kind="start" coordinate={isClosedLoop ? null : bounds?.origin} isMapLoaded={isLoaded} />
+      <RouteMarker kind="end" coordinate={end} isMapLoaded={isLoaded} />
       <RouteMarker kind="selection" coordinate={markerCoordinate} isMapLoaded={isLoaded} />
       {drawnLines.map((line, index) => (
         <RouteStroke

@@ -15,7 +15,7 @@ import {
   useShareBackup,
 } from '../common/backup/useBackup';
 import { useHasOpenRide } from '../common/useHasOpenRide';
-import { IntroductionCard } from './IntroductionCard';
+import { IntroductionCard } from '../common/IntroductionCard';
 
 export function BackupCard({ status: { laterRideCount } }: { status: BackupStatus }): ReactNode {
   const { formatCount } = useFormatter();

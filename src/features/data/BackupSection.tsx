@@ -7,8 +7,8 @@ import { ListCard } from '@/ui/layout/Card';
 import { ListRow } from '@/ui/layout/ListRow';
 
 import { useHasOpenRide } from '../common/useHasOpenRide';
+import { IntroductionCard } from '../common/IntroductionCard';
 import { BackupCard } from './BackupCard';
-import { IntroductionCard } from './IntroductionCard';
 import { RestoreSheet } from './RestoreSheet';
 import { useRestore } from './useRestore';
 

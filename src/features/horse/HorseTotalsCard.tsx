@@ -6,8 +6,8 @@ import { useFormatter } from '@/ui/format/FormatterProvider';
 import { GaitBar } from '@/ui/gait/GaitBar';
 import { GaitLegend } from '@/ui/gait/GaitLegend';
 import { Card } from '@/ui/layout/Card';
-import { Text } from '@/ui/Text';
 
+import { IntroductionCard } from '../common/IntroductionCard';
 import { RideSumMetrics } from '../common/RideSumMetrics';
 import type { HorseRides } from './useHorseRides';
 
@@ -16,11 +16,11 @@ export function HorseTotalsCard({ totals, recentRides }: HorseRides): ReactNode 
   const [latestRide] = recentRides;
   if (!latestRide) {
     return (
-      <Card title="No rides yet">
-        <Text color="textSecondary">
-          Pick this horse when you start a ride. Your time, distance and gaits together will add up here.
-        </Text>
-      </Card>
+      <IntroductionCard
+        illustration="newHorse"
+        title="No rides yet"
+        message="Choose this horse when you start a ride, and your time together will add up here."
+      />
     );
   }
   const { durationSecByGait } = totals;

@@ -1,10 +1,11 @@
 import { useScrollToTop } from 'expo-router';
-import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useContext, useMemo, useRef, useState, type ReactNode } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import { findNextLesson, isLessonUpcoming, type LessonWithRide } from '@/domain/lesson/lesson';
 import { Button } from '@/ui/controls/Button';
 import { useFormatter } from '@/ui/format/FormatterProvider';
+import { ScreenScrollContext } from '@/ui/layout/ScreenScrollContext';
 import { Section } from '@/ui/layout/Section';
 import { SPACING } from '@/ui/theme/tokens';
 
@@ -25,6 +26,7 @@ export function LessonList({ lessons }: { lessons: readonly LessonWithRide[] }):
   const timeMs = useCurrentTimeMs();
   const listRef = useRef<SectionList<LessonWithRide, LessonSection>>(null);
   useScrollToTop(listRef);
+  const handleScroll = useContext(ScreenScrollContext);
   const [isExpanded, setIsExpanded] = useState(false);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedLesson = lessons.find((lesson) => lesson.id === selectedId);
@@ -65,6 +67,7 @@ export function LessonList({ lessons }: { lessons: readonly LessonWithRide[] }):
         ref={listRef}
         aria-label="Lesson list"
         windowSize={7}
+        onScroll={handleScroll}
         sections={[...upcomingSections, ...pastSections]}
         keyExtractor={(lesson) => lesson.id}
         initialNumToRender={INITIAL_CELL_COUNT}

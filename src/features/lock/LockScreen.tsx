@@ -34,7 +34,7 @@ export function LockScreen({ state }: { state: LockState }): ReactNode {
     return (
       <Screen footer={<Button label="Continue" onPress={() => appLock.acknowledgeTurnedOff()} />}>
         <EmptyState
-          illustration="lock"
+          illustration="unlocked"
           title="The lock is now off"
           message="Face or fingerprint recognition is no longer set up for this app. Set it up in your phone’s settings, then turn the lock on again."
         />

@@ -41,8 +41,8 @@ export const GaitControls = memo(function GaitControls({
         />
       ) : (
         <Button
-          label="Auto"
-          accessibilityLabel={isAuto ? 'Auto, on' : 'Auto, off'}
+          label={isAuto ? 'Auto' : 'Back to Auto'}
+          accessibilityLabel={isAuto ? 'Auto, on' : undefined}
           variant={isAuto ? 'tint' : 'outline'}
           icon={isAuto ? Check : undefined}
           isDisabled={isDisabled}

@@ -18,5 +18,5 @@ export function getGaitPanelContent({
   if (phase === 'paused') return { title: 'Paused', caption: '', gait: null };
   if (gait === 'unknown')
     return { title: isIndoor ? 'Indoor' : getGaitLabel(gait), caption: 'Tap a gait', gait: null };
-  return { title: getGaitLabel(gait), caption: manualGait ? 'Manual' : 'Auto', gait };
+  return { title: getGaitLabel(gait), caption: manualGait ? 'Set by you' : 'Auto', gait };
 }

@@ -41,11 +41,17 @@ export function RideDetailLayout({ title, actions, map, children }: RideDetailLa
   const barBottom = insets.top + BAR_HEIGHT;
   const contentTop = map ? insets.top + Math.round(windowHeight * MAP_WINDOW_FRACTION) : barBottom;
   const collapseOffset = contentTop - barBottom;
+  const backdropOffset = Math.max(0, collapseOffset - FADE_DISTANCE);
 
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
   const backdropStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(scrollOffset.get() - collapseOffset, [-FADE_DISTANCE, 0], [0, 1], 'clamp'),
+    opacity: interpolate(
+      scrollOffset.get(),
+      [backdropOffset, backdropOffset + FADE_DISTANCE],
+      [0, 1],
+      'clamp',
+    ),
   }));
   const titleStyle = useAnimatedStyle(() => ({
     opacity: interpolate(
@@ -92,7 +98,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
   },
-  backdrop: { backgroundColor: colors.background },
+  backdrop: { borderBottomWidth: 1, borderColor: colors.border, backgroundColor: colors.background },
   side: { flexGrow: 1, flexDirection: 'row', gap: SPACING.sm },
   endSide: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },

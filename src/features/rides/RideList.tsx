@@ -1,6 +1,6 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useScrollToTop } from 'expo-router';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useContext, useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 
 import type { RideListItem } from '@/domain/ride/rideList';
@@ -8,6 +8,7 @@ import { Banner } from '@/ui/feedback/Banner';
 import { ErrorState } from '@/ui/feedback/ErrorState';
 import { LoadingState } from '@/ui/feedback/LoadingState';
 import { useFormatter } from '@/ui/format/FormatterProvider';
+import { ScreenScrollContext } from '@/ui/layout/ScreenScrollContext';
 import { Section } from '@/ui/layout/Section';
 import { SPACING } from '@/ui/theme/tokens';
 
@@ -44,6 +45,7 @@ export function RideList({
   const nowMs = useCurrentTimeMs();
   const listRef = useRef<FlatList<RideListItem>>(null);
   useScrollToTop(listRef);
+  const handleScroll = useContext(ScreenScrollContext);
 
   const { data: rides = [], isPending, isError, isFetching, hasNextPage, fetchNextPage, refetch } = query;
   const currentYear = useToday().slice(0, 4);
@@ -94,6 +96,7 @@ export function RideList({
           <Banner tone="error" message="Some rides didn’t load. They are still saved." action={retryAction} />
         ) : null
       }
+      onScroll={handleScroll}
       onEndReached={loadNextPage}
       onEndReachedThreshold={2}
       windowSize={7}

@@ -18,6 +18,7 @@ import { RideList } from './RideList';
 import { useWeekSummary } from './useWeekSummary';
 
 const START_ACTION = { label: 'Start ride', icon: Play, onPress: () => router.navigate('/start') };
+const OPEN_RIDE_ACTION = { label: 'Go to your ride', onPress: () => router.navigate('/recording') };
 const PAST_RIDE_ACTION = { label: 'Add a past ride', onPress: () => router.navigate('/ride/new') };
 const RESTORE_ACTION = { label: 'Restore or import rides', onPress: () => router.navigate('/data') };
 
@@ -49,13 +50,22 @@ export function RidesScreen(): ReactNode {
         isNewestFeatured
         bottomPadding={hasFloatingStart ? FLOATING_ACTION_CLEARANCE : 0}
         emptyState={
-          <EmptyState
-            illustration="rides"
-            title="No rides yet"
-            message="Press Start, pocket your phone, and see every walk, trot and canter afterwards."
-            action={START_ACTION}
-            secondaryActions={[PAST_RIDE_ACTION, RESTORE_ACTION]}
-          />
+          hasOpenRide ? (
+            <EmptyState
+              illustration="openRide"
+              title="Your first ride is under way"
+              message="It will appear here, with its route and gaits, when you finish."
+              action={OPEN_RIDE_ACTION}
+            />
+          ) : (
+            <EmptyState
+              illustration="rides"
+              title="No rides yet"
+              message="Press Start, pocket your phone, and see every walk, trot and canter afterwards."
+              action={START_ACTION}
+              secondaryActions={[PAST_RIDE_ACTION, RESTORE_ACTION]}
+            />
+          )
         }
       />
     </TabScreen>

@@ -44,10 +44,10 @@ export function DeleteAllScreen(): ReactNode {
     return (
       <StackScreen title={TITLE} onBack={navigateBack}>
         <EmptyState
-          illustration="rides"
+          illustration="openRide"
           title="Finish your ride first"
           message="Nothing can be deleted while a ride is in progress."
-          action={{ label: 'Go to the ride', onPress: () => router.replace('/recording') }}
+          action={{ label: 'Go to your ride', onPress: () => router.replace('/recording') }}
         />
       </StackScreen>
     );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { NewerSchemaError } from '@/domain/errors';
+import { EmptyState } from '@/ui/feedback/EmptyState';
 import { ErrorState } from '@/ui/feedback/ErrorState';
 import { Screen } from '@/ui/layout/Screen';
 
@@ -14,14 +15,15 @@ export function DatabaseErrorScreen({
   return (
     <Screen>
       {error instanceof NewerSchemaError ? (
-        <ErrorState
+        <EmptyState
+          illustration="update"
           title="Update the app"
           message="Your log was saved by a newer version of Horse Riding Log. It is untouched, and will open once you update."
         />
       ) : (
         <ErrorState
           title="Your log couldn’t be opened"
-          message="Nothing has been changed or erased. Free some space or restart your phone, then try again. Don’t uninstall the app, as that would erase your rides."
+          message="Nothing has been changed or erased. Free up some space or restart your phone, then try again. Don’t uninstall the app, as that would erase your rides."
           onRetry={onRetry}
         />
       )}

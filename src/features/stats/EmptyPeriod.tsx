@@ -42,7 +42,7 @@ export function EmptyPeriod({
   );
   return (
     <EmptyState
-      illustration="stats"
+      illustration="emptyPeriod"
       title={`No rides ${containsDate(period, today) ? 'this' : 'that'} ${period.kind}`}
       message={`Your latest ride was on ${formatter.formatDate(latestDate, 'dayMonthYear')}.`}
       action={{

@@ -11,6 +11,7 @@ import {
   RidesScene,
   StatsScene,
 } from './ridingScenes';
+import { EmptyPeriodScene, NewHorseScene, OpenRideScene, UnlockedScene, UpdateScene } from './statusScenes';
 import {
   BackupScene,
   ErrorScene,
@@ -43,6 +44,11 @@ const SCENES = {
   watch: WatchScene,
   backup: BackupScene,
   import: ImportScene,
+  openRide: OpenRideScene,
+  emptyPeriod: EmptyPeriodScene,
+  newHorse: NewHorseScene,
+  unlocked: UnlockedScene,
+  update: UpdateScene,
 };
 
 export type IllustrationName = keyof typeof SCENES;

@@ -6,6 +6,7 @@ import type { Coordinate, RouteLine } from '@/domain/track/track';
 import { useTheme } from '../theme/useTheme';
 import { EndDot, StartRing } from './RouteEndpoints';
 import {
+  areEndpointsOverlapping,
   type Edges,
   fitBounds,
   getRouteGeometry,
@@ -72,7 +73,7 @@ export function RouteDrawing({
           />
         )}
       </G>
-      {hasEndpoints && <StartRing {...getViewPoint(start)} />}
+      {hasEndpoints && !areEndpointsOverlapping(start, end, scale) && <StartRing {...getViewPoint(start)} />}
       {hasEndpoints && <EndDot {...getViewPoint(end)} />}
       {marker && (
         <>

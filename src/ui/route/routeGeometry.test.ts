@@ -1,4 +1,4 @@
-import { fitBounds, getRouteGeometry, projectCoordinate } from './routeGeometry';
+import { areEndpointsOverlapping, fitBounds, getRouteGeometry, projectCoordinate } from './routeGeometry';
 
 const ORIGIN = { latitude: 60, longitude: 10 };
 const VIEWPORT = { left: 0, top: 0, right: 200, bottom: 100 };
@@ -32,4 +32,11 @@ test('reuses the geometry of unchanged lines', () => {
   const lines = [{ gait: 'walk', coordinates: [ORIGIN, { latitude: 60.001, longitude: 10 }] }];
 
   expect(getRouteGeometry(lines, { ...ORIGIN })).toBe(getRouteGeometry(lines, { ...ORIGIN }));
+});
+
+test.each([
+  [0.1, true],
+  [0.2, false],
+])('endpoints 111 m apart at %s points per meter overlap: %s', (scale, expected) => {
+  expect(areEndpointsOverlapping(ORIGIN, { latitude: 60.001, longitude: 10 }, scale)).toBe(expected);
 });

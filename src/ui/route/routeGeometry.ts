@@ -8,6 +8,9 @@ const MIN_FITTED_EXTENT_M = 40;
 
 const MAX_ARENA_EXTENT_M = 110;
 
+/** The diameter of the start ring and of the end dot, in points. */
+const ENDPOINT_DIAMETER = 16;
+
 export interface Point {
   x: number;
   y: number;
@@ -104,4 +107,10 @@ export function fitBounds(bounds: Edges, viewport: Edges): ViewTransform {
 /** An arena is drawn thinner, so that its laps stay apart. The edges are in meters. */
 export function isArenaSized({ top, right, bottom, left }: Edges): boolean {
   return Math.max(right - left, bottom - top) <= MAX_ARENA_EXTENT_M;
+}
+
+/** True when the end dot would touch the start ring, which is then left out. `scale` is in points per meter. */
+export function areEndpointsOverlapping(start: Coordinate, end: Coordinate, scale: number): boolean {
+  const { x, y } = projectCoordinate(end, start);
+  return Math.hypot(x, y) * scale < ENDPOINT_DIAMETER;
 }

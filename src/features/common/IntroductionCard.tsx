@@ -12,7 +12,7 @@ interface IntroductionCardProps {
   illustration: IllustrationName;
   title: string;
   message: string;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function IntroductionCard({
