@@ -20,6 +20,14 @@ export class AppDriver {
     await this.waitUntilReady();
   }
 
+  /** Follows a link to `route` in the running app, which keeps the query cache and the panel's settings. */
+  async navigateToRoute(route: string): Promise<void> {
+    await this.page.evaluate((url) => {
+      history.pushState(null, '', url);
+      dispatchEvent(new PopStateEvent('popstate'));
+    }, route);
+  }
+
   async reloadPage(): Promise<void> {
     await this.page.reload();
     await this.waitUntilReady();

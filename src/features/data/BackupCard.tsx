@@ -25,7 +25,7 @@ export function BackupCard({ status: { laterRideCount } }: { status: BackupStatu
 
   return (
     <IntroductionCard
-      illustration={lastBackupText ? 'backup' : 'rides'}
+      illustration={lastBackupText ? 'backup' : 'noBackup'}
       title={lastBackupText ? 'Last backup' : 'No backup yet'}
       message={
         lastBackupText ?? 'Your log is only on this phone. One file keeps every ride, lesson and horse safe.'

@@ -24,7 +24,7 @@ export function BackupSection({ status }: { status: BackupStatus }): ReactNode {
     <>
       {isLogEmpty && !hasOpenRide ? (
         <IntroductionCard
-          illustration="backup"
+          illustration="restore"
           title="Bring your log back"
           message="Choose a backup from your old phone to get back every ride, lesson and horse."
         >

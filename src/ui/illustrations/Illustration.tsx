@@ -17,8 +17,10 @@ import {
   ErrorScene,
   ImportScene,
   LockScene,
+  NoBackupScene,
   NotFoundScene,
   NothingFoundScene,
+  RestoreScene,
   WatchScene,
 } from './utilityScenes';
 
@@ -43,6 +45,8 @@ const SCENES = {
   lock: LockScene,
   watch: WatchScene,
   backup: BackupScene,
+  noBackup: NoBackupScene,
+  restore: RestoreScene,
   import: ImportScene,
   openRide: OpenRideScene,
   emptyPeriod: EmptyPeriodScene,

@@ -119,8 +119,8 @@ export function WatchScene(): ReactElement {
   );
 }
 
-/** A file that holds a route. */
-export function BackupScene(): ReactElement {
+/** A file that holds a route, with the SVG path `badgePath` on its badge. */
+function BackupFile({ badgePath }: { badgePath: string }): ReactElement {
   const { colors } = useTheme();
   return (
     <>
@@ -146,9 +146,21 @@ export function BackupScene(): ReactElement {
       <StartRing x={85} y={134} />
       <EndDot x={126} y={88} />
       <Circle cx={156} cy={136} r={24} fill={colors.accent} stroke={colors.surface} strokeWidth={4} />
-      <Path d="M146 137l7 7l13-15" stroke={colors.onAccent} strokeWidth={5} />
+      <Path d={badgePath} stroke={colors.onAccent} strokeWidth={5} />
     </>
   );
+}
+
+export function BackupScene(): ReactElement {
+  return <BackupFile badgePath="M146 137l7 7l13-15" />;
+}
+
+export function NoBackupScene(): ReactElement {
+  return <BackupFile badgePath="M156 146v-19M147 135l9-9l9 9" />;
+}
+
+export function RestoreScene(): ReactElement {
+  return <BackupFile badgePath="M156 126v19M147 137l9 9l9-9" />;
 }
 
 /** A route without gaits goes into an open diary, and comes out with them. */

@@ -1,11 +1,13 @@
-import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
-import { type NativeScrollEvent, type NativeSyntheticEvent, View } from 'react-native';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { SPACING } from '../theme/tokens';
+import { EdgeDivider } from './EdgeDivider';
 import { ScreenScrollContext } from './ScreenScrollContext';
+import { useScrollEdges } from './useScrollEdges';
 
 /** The bottom padding that lets the end of a list scroll clear of `floatingAction`. */
 export const FLOATING_ACTION_CLEARANCE = 88;
@@ -36,11 +38,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  const [isScrolled, setIsScrolled] = useState(false);
-  const handleScroll = useCallback(
-    (event: NativeSyntheticEvent<NativeScrollEvent>) => setIsScrolled(event.nativeEvent.contentOffset.y > 0),
-    [],
-  );
+  const { isScrolled, isOverflowing, scrollViewProps } = useScrollEdges(SPACING.lg);
   const topInset = safeEdges.includes('top') ? insets.top : 0;
   const bottomInset = safeEdges.includes('bottom') ? insets.bottom : 0;
   const contentInset = footer ? 0 : bottomInset;
@@ -54,16 +52,16 @@ export function Screen({
         {isScrollable ? (
           <KeyboardAwareScrollView
             bottomOffset={(footer ? footerHeight : 0) + SPACING.xxl}
-            onScroll={handleScroll}
+            {...scrollViewProps}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: contentInset + contentEndPadding }]}
           >
             {children}
           </KeyboardAwareScrollView>
         ) : (
-          <ScreenScrollContext value={handleScroll}>{children}</ScreenScrollContext>
+          <ScreenScrollContext value={scrollViewProps.onScroll}>{children}</ScreenScrollContext>
         )}
-        {header && isScrolled ? <View style={styles.headerDivider} /> : null}
+        {header && isScrolled ? <EdgeDivider /> : null}
         {floatingAction ? (
           <View style={[styles.floatingAction, { bottom: contentInset + SPACING.lg }]}>{floatingAction}</View>
         ) : null}
@@ -74,6 +72,7 @@ export function Screen({
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             style={[styles.footer, { paddingBottom: bottomInset + SPACING.md }]}
           >
+            {isOverflowing && <EdgeDivider />}
             {footer}
           </View>
         </KeyboardStickyView>
@@ -85,14 +84,6 @@ export function Screen({
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
-  headerDivider: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    height: 1,
-    backgroundColor: colors.border,
-  },
   content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
   floatingAction: { position: 'absolute', right: SPACING.lg },
   footer: {

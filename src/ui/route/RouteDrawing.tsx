@@ -17,7 +17,6 @@ import {
 } from './routeGeometry';
 import { RouteStrokes } from './RouteStrokes';
 
-const ARENA_STROKE_FACTOR = 0.45;
 const HIGHLIGHT_STROKE_FACTOR = 1.3;
 const DIMMED_OPACITY = 0.3;
 
@@ -27,6 +26,8 @@ interface RouteDrawingProps {
   /** The rectangle of the enclosing SVG that the route is fitted into. */
   viewport: Edges;
   strokeWidth: number;
+  /** Replaces `strokeWidth` for an arena-sized route. */
+  arenaStrokeWidth: number;
   hasEndpoints: boolean;
   highlightedLines?: readonly RouteLine[];
   markerCoordinate?: Coordinate | null;
@@ -37,6 +38,7 @@ export function RouteDrawing({
   lineGroups,
   viewport,
   strokeWidth,
+  arenaStrokeWidth,
   hasEndpoints,
   highlightedLines,
   markerCoordinate,
@@ -51,7 +53,7 @@ export function RouteDrawing({
   const bounds = mergeBounds(geometries);
   const { scale, offset } = fitBounds(bounds, viewport);
   const isArena = isArenaSized(bounds);
-  const strokeWidthM = (strokeWidth * (isArena ? ARENA_STROKE_FACTOR : 1)) / scale;
+  const strokeWidthM = (isArena ? arenaStrokeWidth : strokeWidth) / scale;
   const hasHighlight = highlightedLines !== undefined && highlightedLines.length > 0;
 
   const getViewPoint = (coordinate: Coordinate): Point => {

@@ -11,6 +11,7 @@ import { RouteDrawing } from './RouteDrawing';
 import type { Edges } from './routeGeometry';
 
 const ROUTE_STROKE_WIDTH = 5;
+const ARENA_STROKE_WIDTH = 2;
 const ROUTE_MARGIN = 18;
 const NO_PADDING: Edges = { top: 0, right: 0, bottom: 0, left: 0 };
 
@@ -65,6 +66,7 @@ export function RouteSketch({
               lineGroups={lines ? [lines] : chunks.map((chunk) => chunk.lines)}
               viewport={viewport}
               strokeWidth={ROUTE_STROKE_WIDTH}
+              arenaStrokeWidth={ARENA_STROKE_WIDTH}
               hasEndpoints
               highlightedLines={highlightedLines}
               markerCoordinate={markerCoordinate}

@@ -12,7 +12,7 @@ import { useTheme } from '../theme/useTheme';
 import { RouteDrawing } from './RouteDrawing';
 
 const CANVAS_SIZE = 64;
-const VIEWPORT = { left: 9, top: 9, right: 55, bottom: 55 };
+const VIEWPORT = { left: 7, top: 7, right: 57, bottom: 57 };
 
 interface RouteThumbnailProps {
   /** Empty for a ride without a track. */
@@ -34,7 +34,13 @@ export function RouteThumbnail({
     <View aria-hidden style={[styles.tile, { width: size, height: size }]}>
       <Svg width={size} height={size} viewBox={`0 0 ${CANVAS_SIZE} ${CANVAS_SIZE}`}>
         {hasRoute && (
-          <RouteDrawing lineGroups={[lines]} viewport={VIEWPORT} strokeWidth={2.5} hasEndpoints={false} />
+          <RouteDrawing
+            lineGroups={[lines]}
+            viewport={VIEWPORT}
+            strokeWidth={2.5}
+            arenaStrokeWidth={0.35}
+            hasEndpoints={false}
+          />
         )}
         {!hasRoute && isIndoor && (
           <G fill="none" stroke={colors.textSecondary} strokeWidth={1.4}>

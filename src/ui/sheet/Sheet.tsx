@@ -7,6 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../controls/IconButton';
 import { useAnnouncement } from '../feedback/useAnnouncement';
+import { EdgeDivider } from '../layout/EdgeDivider';
+import { useScrollEdges } from '../layout/useScrollEdges';
 import { Text } from '../Text';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { MOTION_DURATION_MS, RADIUS, SPACING } from '../theme/tokens';
@@ -50,6 +52,7 @@ function SheetPanel({
 }: Omit<SheetProps, 'isOpen'>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { isScrolled, isOverflowing, scrollViewProps } = useScrollEdges(SPACING.md);
   useAnnouncement(title);
 
   useBackButton(() => onClose?.());
@@ -86,14 +89,21 @@ function SheetPanel({
               </View>
             )}
           </View>
+          <View style={styles.dividerAnchor}>{isScrolled && <EdgeDivider />}</View>
           <ScrollView
+            {...scrollViewProps}
             keyboardShouldPersistTaps="handled"
             style={styles.scroller}
             contentContainerStyle={styles.content}
           >
             {children}
           </ScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? (
+            <View style={styles.footer}>
+              {isOverflowing && <EdgeDivider />}
+              {footer}
+            </View>
+          ) : null}
         </Animated.View>
       </KeyboardAvoidingView>
     </>
@@ -111,6 +121,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     boxShadow: `0 -1px 0 ${colors.border}`,
     overflow: 'hidden',
   },
+  dividerAnchor: { zIndex: 1 },
   scroller: { flexGrow: 0 },
   content: {
     gap: SPACING.md,

@@ -53,7 +53,8 @@ export function HorseOption({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  option: { width: 72, alignItems: 'center', gap: SPACING.xs },
+  // Four fit in a row of the narrowest phone.
+  option: { width: 72, marginHorizontal: -3, alignItems: 'center', gap: SPACING.xs },
   ring: { padding: 3, borderWidth: 2, borderRadius: RADIUS.pill, borderColor: 'transparent' },
   selectedRing: { borderColor: colors.accent },
   disc: {
