@@ -1,10 +1,10 @@
 import type { Gait } from '../gait/gait';
 import { GaitDetector } from '../gait/GaitDetector';
-import { LiveRoute } from '../track/LiveRoute';
 import type { RouteChunk } from '../track/track';
 import { TrackMeasurer, type MeasuredPoint } from '../track/TrackMeasurer';
 import type { TrackPoint } from '../track/trackPoint';
 import { HaltTimer, type Halt } from './HaltTimer';
+import { LiveRoute } from './LiveRoute';
 import { findManualGait, type RideInputs } from './rideInputs';
 
 type LiveInputs = Pick<RideInputs, 'pauses' | 'buttonPresses' | 'thresholds' | 'maxGapMs'>;

@@ -3,14 +3,13 @@ import type { TimeRange } from '../time/duration';
 import { findCoordinate, findPointIndex } from '../track/pointSearch';
 import { simplifyRoute, type RoutePath, type RoutePoint } from '../track/simplifyRoute';
 import type { Coordinate, RouteLine } from '../track/track';
-import type { GaitSegment } from './ride';
-import type { AnalyzedPoint, RideAnalysis } from './rideAnalysis';
+import type { RideAnalysis } from './rideAnalysis';
 
 /** Each colored span adds up to two points to `maxPointCount`. */
 const MAP_LIMITS = { maxPointCount: 5000, maxSpanCount: 600 };
 const THUMBNAIL_LIMITS = { maxPointCount: 200, maxSpanCount: 100 };
 
-interface ColoredSpan extends TimeRange {
+export interface ColoredSpan extends TimeRange {
   gait: SegmentGait;
 }
 
@@ -19,7 +18,7 @@ function getDurationMs(range: TimeRange): number {
 }
 
 /** Beyond `maxSpanCount`, the shortest segments take the color of the one before. The spans have no holes. */
-function buildColoredSpans(segments: readonly GaitSegment[], maxSpanCount: number): ColoredSpan[] {
+function buildColoredSpans(segments: readonly ColoredSpan[], maxSpanCount: number): ColoredSpan[] {
   const longestSegments = new Set(
     [...segments]
       .sort((first, second) => getDurationMs(second) - getDurationMs(first))
@@ -37,7 +36,7 @@ function buildColoredSpans(segments: readonly GaitSegment[], maxSpanCount: numbe
 }
 
 /** The ends lie on the unsimplified track, so that a color changes exactly where the gait did. */
-function cutPath(path: RoutePath, points: readonly AnalyzedPoint[], range: TimeRange): Coordinate[] {
+function cutPath(path: RoutePath, points: readonly RoutePoint[], range: TimeRange): Coordinate[] {
   const innerPoints = path.slice(
     findPointIndex(path, range.startTimestampMs + 1),
     findPointIndex(path, range.endTimestampMs),
@@ -51,7 +50,7 @@ function cutPath(path: RoutePath, points: readonly AnalyzedPoint[], range: TimeR
 
 function colorPaths(
   paths: readonly RoutePath[],
-  points: readonly AnalyzedPoint[],
+  points: readonly RoutePoint[],
   spans: readonly ColoredSpan[],
 ): RouteLine[] {
   const lines: RouteLine[] = [];
@@ -85,7 +84,7 @@ export function buildRoutePaths(points: readonly RoutePoint[]): RoutePath[] {
 
 /** An editor passes the `paths` of an earlier `buildRoutePaths` call, to redo only the coloring. */
 export function buildRouteLines(
-  { points, segments }: RideAnalysis,
+  { points, segments }: { points: readonly RoutePoint[]; segments: readonly ColoredSpan[] },
   paths: readonly RoutePath[] = buildRoutePaths(points),
 ): RouteLine[] {
   return colorPaths(paths, points, buildColoredSpans(segments, MAP_LIMITS.maxSpanCount));
