@@ -8,6 +8,20 @@ export function selectCalendarEventLinks(database: Database): Promise<CalendarEv
   return database.selectFrom('calendarEvents').selectAll().execute();
 }
 
+/** The links of `lessonIds`, and those whose lesson has been deleted. */
+export function selectLinksToReconcile(
+  database: Database,
+  lessonIds: readonly string[],
+): Promise<CalendarEventLink[]> {
+  return database
+    .selectFrom('calendarEvents')
+    .selectAll()
+    .where(({ eb, selectFrom }) =>
+      eb('lessonId', 'in', lessonIds).or('lessonId', 'not in', selectFrom('lessons').select('id')),
+    )
+    .execute();
+}
+
 export async function upsertCalendarEventLink(database: Database, link: CalendarEventLink): Promise<void> {
   await database
     .insertInto('calendarEvents')

@@ -1,4 +1,7 @@
-import type { Lesson, LessonRide, LessonWithRide } from '@/domain/lesson/lesson';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+
+import type { Lesson, LessonWithRide } from '@/domain/lesson/lesson';
+import { MS_PER_MINUTE } from '@/domain/time/duration';
 
 import type { Database } from './createDatabase';
 import type { LessonsTable } from './schema';
@@ -12,31 +15,60 @@ export async function selectLesson(database: Database, id: string): Promise<Less
   return row ? toLesson(row) : null;
 }
 
-/** Earliest first. */
-export async function selectLessons(database: Database): Promise<Lesson[]> {
+/** `isLessonUpcoming` in SQL. */
+function buildUpcomingCondition(timeMs: number): RawBuilder<SqlBool> {
+  return sql`lessons.startTimestampMs + durationMin * ${MS_PER_MINUTE} > ${timeMs}`;
+}
+
+/**
+ * The lessons whose reminder or calendar event can need a change, earliest first: those upcoming at `timeMs`,
+ * those in `savedIds`, and past ones whose event is disabled or at another time.
+ */
+export async function selectLessonsToReconcile(
+  database: Database,
+  timeMs: number,
+  savedIds: readonly string[],
+): Promise<Lesson[]> {
   const rows = await database
     .selectFrom('lessons')
-    .selectAll()
-    .orderBy('startTimestampMs')
+    .leftJoin('calendarEvents', 'calendarEvents.lessonId', 'lessons.id')
+    .selectAll('lessons')
+    .where(({ eb, ref }) =>
+      eb.or([
+        buildUpcomingCondition(timeMs),
+        eb('id', 'in', savedIds),
+        eb('calendarEvents.startTimestampMs', '!=', ref('lessons.startTimestampMs')),
+        eb('isCalendarEnabled', '=', 0).and('calendarEvents.lessonId', 'is not', null),
+      ]),
+    )
+    .orderBy('lessons.startTimestampMs')
     .orderBy('id')
     .execute();
   return rows.map(toLesson);
 }
 
-/** Earliest first. */
-export async function selectLessonsWithRides(database: Database): Promise<LessonWithRide[]> {
-  const rideRows = await database
-    .selectFrom('rides')
-    .select(['id', 'lessonId', 'rideDurationSec'])
-    .where('lessonId', 'is not', null)
-    .where('state', '=', 'finished')
-    .orderBy('startTimestampMs')
-    .execute();
-  const ridesByLessonId = new Map<string | null, LessonRide>(
-    rideRows.map(({ lessonId, ...ride }) => [lessonId, ride]),
-  );
-  const lessons = await selectLessons(database);
-  return lessons.map((lesson) => ({ ...lesson, ride: ridesByLessonId.get(lesson.id) ?? null }));
+/** Earliest first, each with its latest finished ride. `upcomingAtMs` omits the lessons that have ended by then. */
+export async function selectLessonsWithRides(
+  database: Database,
+  upcomingAtMs?: number,
+): Promise<LessonWithRide[]> {
+  let query = database
+    .selectFrom('lessons')
+    .leftJoin('rides', (join) => join.onRef('lessonId', '=', 'lessons.id').on('state', '=', 'finished'))
+    .selectAll('lessons')
+    .select(['rides.id as rideId', 'rideDurationSec'])
+    .orderBy('lessons.startTimestampMs')
+    .orderBy('lessons.id')
+    .orderBy('rides.startTimestampMs');
+  if (upcomingAtMs !== undefined) query = query.where(buildUpcomingCondition(upcomingAtMs));
+
+  // A lesson has a row for each of its rides, and the last one replaces the others.
+  const lessonsById = new Map<string, LessonWithRide>();
+  for (const { rideId, rideDurationSec, ...row } of await query.execute()) {
+    const ride = rideId === null || rideDurationSec === null ? null : { id: rideId, rideDurationSec };
+    lessonsById.set(row.id, { ...toLesson(row), ride });
+  }
+  return [...lessonsById.values()];
 }
 
 /** `lesson` and the later occurrences of its series, earliest first. */

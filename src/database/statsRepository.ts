@@ -111,13 +111,17 @@ export function selectBreakdown(
     .execute();
 }
 
-/** Of equal rides, the earliest holds the record. `null` when `measure` is 0 on every ride. */
+/**
+ * Of equal rides, the earliest holds the record. `null` when `measure` is 0 on every ride.
+ * A `range` of `null` means all time, which is one lookup in the index of `measure`.
+ */
 export async function selectPersonalBest(
   database: Database,
-  range: DateRange,
+  range: DateRange | null,
   measure: BestMeasure,
 ): Promise<PersonalBest | null> {
-  const row = await queryRidesInRange(database, range)
+  const rides = range ? queryRidesInRange(database, range) : queryFinishedRides(database);
+  const row = await rides
     .select(['id as rideId', 'horseId', 'localDate', sql.ref<number>(measure).as('value')])
     .where(measure, '>', 0)
     .orderBy(measure, 'desc')

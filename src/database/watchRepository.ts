@@ -76,12 +76,17 @@ export async function updateRideFromSummary(
     .execute();
 }
 
-export function selectHeartRateSamples(database: Database, rideId: string): Promise<HeartRateSample[]> {
-  return database
+/** The samples cross the native boundary as one JSON text, like track points. */
+export async function selectHeartRateSamples(database: Database, rideId: string): Promise<HeartRateSample[]> {
+  const { samplesJson } = await database
     .selectFrom('heartRateSamples')
     .innerJoin('rides', 'rides.rideKey', 'heartRateSamples.rideKey')
-    .select(['timestampMs', 'heartRateBpm'])
+    .select(
+      sql<string>`json_group_array(
+        json_object('timestampMs', timestampMs, 'heartRateBpm', heartRateBpm) order by timestampMs
+      )`.as('samplesJson'),
+    )
     .where('rides.id', '=', rideId)
-    .orderBy('timestampMs')
-    .execute();
+    .executeTakeFirstOrThrow();
+  return JSON.parse(samplesJson);
 }

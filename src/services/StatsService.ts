@@ -21,7 +21,7 @@ import {
 
 import type { ServiceContext } from './ServiceContext';
 
-async function loadBests(database: Database, range: DateRange): Promise<PersonalBest[]> {
+async function loadBests(database: Database, range: DateRange | null): Promise<PersonalBest[]> {
   const bests = await Promise.all(
     BEST_MEASURES.map((measure) => selectPersonalBest(database, range, measure)),
   );
@@ -35,6 +35,7 @@ async function loadStats(database: Database, request: PeriodRequest): Promise<St
   const isComparable =
     comparisonRange && rideDateBounds && rideDateBounds.firstDate < comparisonRange.endDate;
   const datedTotals = await selectDatedTotals(database, period, period.barUnit);
+  const allTimeBests = await loadBests(database, null);
   return {
     period,
     rideDateBounds,
@@ -46,8 +47,8 @@ async function loadStats(database: Database, request: PeriodRequest): Promise<St
       instructor: await selectBreakdown(database, period, 'instructor'),
       discipline: await selectBreakdown(database, period, 'discipline'),
     },
-    bests: await loadBests(database, period),
-    allTimeBests: await loadBests(database, getPeriod({ ...request, kind: 'all' }, rideDateBounds)),
+    bests: period.kind === 'all' ? allTimeBests : await loadBests(database, period),
+    allTimeBests,
   };
 }
 

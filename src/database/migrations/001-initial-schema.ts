@@ -121,6 +121,9 @@ CREATE INDEX ridesByStart ON rides (startTimestampMs);
 CREATE INDEX ridesByLocalDate ON rides (localDate);
 CREATE INDEX ridesByHorse ON rides (horseId, startTimestampMs);
 CREATE INDEX ridesByLesson ON rides (lessonId) WHERE lessonId IS NOT NULL;
+CREATE INDEX ridesByDuration ON rides (rideDurationSec DESC, startTimestampMs);
+CREATE INDEX ridesByDistance ON rides (distanceM DESC, startTimestampMs);
+CREATE INDEX ridesByLongestCanter ON rides (longestCanterSec DESC, startTimestampMs);
 
 CREATE TABLE openRide (
   singletonKey INTEGER PRIMARY KEY DEFAULT 1 CHECK (singletonKey = 1),

@@ -6,14 +6,14 @@ import { useFormatter } from '@/ui/format/FormatterProvider';
 import { ListCard } from '@/ui/layout/Card';
 import { ListRow } from '@/ui/layout/ListRow';
 
-import { useLessons } from '../common/lessons/useLessons';
+import { useLesson } from '../common/lessons/useLessons';
 import { useCurrentTimeMs } from '../common/useCurrentTimeMs';
 
 /** Opens the lesson that a ride was recorded or added for. */
 export function LessonCard({ lessonId }: { lessonId: string }): ReactNode {
   const { formatDateTime, formatDuration } = useFormatter();
   const nowMs = useCurrentTimeMs();
-  const lesson = useLessons().data?.find(({ id }) => id === lessonId);
+  const lesson = useLesson(lessonId).data;
   if (!lesson) return null;
   return (
     <ListCard>

@@ -1,6 +1,6 @@
 import {
   deleteCalendarEventLink,
-  selectCalendarEventLinks,
+  selectLinksToReconcile,
   upsertCalendarEventLink,
   type CalendarEventLink,
 } from '@/database/calendarEventRepository';
@@ -30,7 +30,10 @@ export class CalendarReconciler {
     savedLessonIds: ReadonlySet<string>,
   ): Promise<CalendarProblem | null> {
     const { calendar, database } = this.context;
-    const links = await selectCalendarEventLinks(database);
+    const links = await selectLinksToReconcile(
+      database,
+      lessons.map((lesson) => lesson.id),
+    );
     const linksByLessonId = new Map(links.map((link) => [link.lessonId, link]));
     const enabledLessons = lessons.filter((lesson) => lesson.isCalendarEnabled);
     const enabledIds = new Set(enabledLessons.map((lesson) => lesson.id));

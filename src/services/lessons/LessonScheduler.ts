@@ -1,4 +1,4 @@
-import { selectLessons } from '@/database/lessonRepository';
+import { selectLessonsToReconcile } from '@/database/lessonRepository';
 import { selectStable } from '@/database/stableRepository';
 
 import { SerialQueue } from '../SerialQueue';
@@ -45,14 +45,14 @@ export class LessonScheduler {
   }
 
   private async runReconciliation(savedLessonIds: ReadonlySet<string>): Promise<ScheduleProblems> {
-    const { database, logger } = this.context;
+    const { clock, database, logger } = this.context;
     function reportFailure(error: unknown): 'failed' {
       logger.logError('Reconciling lessons failed', error);
       return 'failed';
     }
 
     try {
-      const lessons = await selectLessons(database);
+      const lessons = await selectLessonsToReconcile(database, clock.getTimeMs(), [...savedLessonIds]);
       const stable = await selectStable(database);
       return {
         reminders: await reconcileReminders(this.context, lessons, stable).catch(reportFailure),

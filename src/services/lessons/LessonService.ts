@@ -29,6 +29,11 @@ export class LessonService {
     return selectLessonsWithRides(this.context.database);
   }
 
+  /** The lessons that have not ended, earliest first. */
+  getUpcomingLessons(): Promise<LessonWithRide[]> {
+    return selectLessonsWithRides(this.context.database, this.context.clock.getTimeMs());
+  }
+
   /**
    * Creates or updates the lesson with `id`, asks for the permissions that it needs, and resolves to the
    * number of lessons saved. Reminders and events follow in the background: see `LessonScheduler.problems`.

@@ -14,7 +14,7 @@ import { RADIUS, SPACING } from '@/ui/theme/tokens';
 import { useStable } from '../baseQueries';
 import { useCurrentTimeMs } from '../useCurrentTimeMs';
 import { useHasOpenRide } from '../useHasOpenRide';
-import { useLessons } from './useLessons';
+import { useUpcomingLessons } from './useLessons';
 
 /** Renders nothing unless a lesson is still to be ridden today and no ride is open. */
 export function TodayLessonCard({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
@@ -23,7 +23,7 @@ export function TodayLessonCard({ style }: { style?: StyleProp<ViewStyle> }): Re
   const { formatTime } = useFormatter();
   const timeMs = useCurrentTimeMs();
   const hasOpenRide = useHasOpenRide();
-  const lesson = findNextLesson(useLessons().data ?? [], timeMs);
+  const lesson = findNextLesson(useUpcomingLessons().data ?? [], timeMs);
   if (!lesson || hasOpenRide || lesson.startTimestampMs > endOfDay(timeMs).getTime()) return null;
 
   return (

@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import type { LessonWithRide } from '@/domain/lesson/lesson';
+import type { Lesson, LessonWithRide } from '@/domain/lesson/lesson';
 
 import { useServices } from '../AppEnvironment';
 
@@ -11,5 +11,24 @@ export function useLessons(): UseQueryResult<LessonWithRide[]> {
     queryKey: ['lessons'],
     queryFn: () => lessons.getLessons(),
     meta: { dataTopics: ['lessons', 'rides'] },
+  });
+}
+
+/** The lessons that had not ended at the last fetch, earliest first. */
+export function useUpcomingLessons(): UseQueryResult<LessonWithRide[]> {
+  const { lessons } = useServices();
+  return useQuery({
+    queryKey: ['upcomingLessons'],
+    queryFn: () => lessons.getUpcomingLessons(),
+    meta: { dataTopics: ['lessons', 'rides'] },
+  });
+}
+
+export function useLesson(lessonId: string): UseQueryResult<Lesson | null> {
+  const { lessons } = useServices();
+  return useQuery({
+    queryKey: ['lesson', lessonId],
+    queryFn: () => lessons.getLesson(lessonId),
+    meta: { dataTopics: ['lessons'] },
   });
 }
