@@ -1,4 +1,7 @@
-import { addDays, addHours, addWeeks, startOfHour } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
+import { addWeeks } from 'date-fns/addWeeks';
+import { startOfHour } from 'date-fns/startOfHour';
 
 import { clearUnavailableItems, EMPTY_STABLE_SELECTION, type Stable } from '../stable/stable';
 import type { LessonFields } from './lesson';

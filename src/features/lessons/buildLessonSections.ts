@@ -1,4 +1,5 @@
-import { isSameMonth, isSameYear } from 'date-fns';
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { isSameYear } from 'date-fns/isSameYear';
 
 import type { LessonWithRide } from '@/domain/lesson/lesson';
 import { toLocalDate } from '@/domain/time/localDate';

@@ -1,4 +1,4 @@
-import { differenceInCalendarDays } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import { getReminderTimestampMs, type Lesson } from '@/domain/lesson/lesson';
 import { MS_PER_MINUTE } from '@/domain/time/duration';
