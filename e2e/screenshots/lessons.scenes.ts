@@ -34,7 +34,7 @@ test('first lesson', async ({ app, panel, scenes }) => {
 
   await panel.restartApp(26 * 60);
   await app.openTab('Lessons');
-  await expect(app.getByText('Book your next lesson')).toBeVisible();
+  await expect(app.getByText('Add your next lesson')).toBeVisible();
   await scenes.captureScene('nothing-upcoming');
 });
 

@@ -92,7 +92,7 @@ describe('choices', () => {
 describe('GPS readiness', () => {
   test.each([
     [5, 'GPS ready'],
-    [40, 'Weak GPS · no need to wait'],
+    [40, 'GPS weak · no need to wait'],
   ])('reports accuracyM=%d as "%s"', async (accuracyM, expectedLabel) => {
     const { locationSource } = await renderStartWithAccess();
 
@@ -163,7 +163,7 @@ describe('location access', () => {
   ])('leads from the banner for %j to the phone’s settings', async (access, expectedTitle, expectedPage) => {
     const { systemSettings } = await renderStartWithAccess(access);
 
-    await pressButton('Open Settings');
+    await pressButton('Open phone settings');
 
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
     expect(systemSettings.openedPages).toEqual([expectedPage]);

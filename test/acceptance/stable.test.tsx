@@ -77,7 +77,7 @@ describe('editor', () => {
   test.each([
     ['blank', '   ', 'Enter a name.'],
     ['too long', 'a'.repeat(41), 'A name can be up to 40 characters long.'],
-    ['already used', ' BISCUIT ', 'That name is already in your horses.'],
+    ['already used', ' BISCUIT ', 'Another horse already has that name.'],
   ])('explains a name that is %s', async (_, name, message) => {
     await openNewHorseForm((await createServicesWithRiddenHorse(0)).testServices);
     await typeText('Name', name);

@@ -245,7 +245,7 @@ describe('calendar', () => {
 });
 
 describe('bests', () => {
-  test.each(['Longest ride, 20 min', 'Farthest, 3.6 km'])('opens the ride of "%s"', async (name) => {
+  test.each(['Longest ride, 20 min', 'Furthest, 3.6 km'])('opens the ride of "%s"', async (name) => {
     const { getPathname } = await openStatsWithTwoRides();
 
     await pressButton(new RegExp(`^${name}`));

@@ -14,6 +14,6 @@ export const IMPORT_PROBLEM_MESSAGES: Record<ImportProblem, string> = {
   tooFewPoints: 'The track has fewer than two GPS points.',
   tooLarge: `The file is over the ${MAX_GPX_FILE_SIZE_MB} MB limit. Export one ride per file, or unzip the file first if it is a .zip.`,
   unreadable: 'The file couldn’t be opened. If it is in cloud storage, download it first.',
-  storageFull: 'Your phone’s storage is full. Free some space, then import the file again.',
+  storageFull: 'Your phone’s storage is full. Free up some space, then import the file again.',
   saveFailed: 'The file’s rides couldn’t be saved. Nothing has changed. Try again.',
 };

@@ -38,8 +38,8 @@ export function LocationProblemBanner({ problem }: { problem: LocationProblem })
       tone="warning"
       icon={MapPinOff}
       title={title}
-      message={openSettings.error ? `${message} Please open your phone’s Settings yourself.` : message}
-      action={{ label: 'Open Settings', onPress: () => openSettings.runAction() }}
+      message={openSettings.error ? `${message} Open your phone’s settings yourself.` : message}
+      action={{ label: 'Open phone settings', onPress: () => openSettings.runAction() }}
     />
   );
 }

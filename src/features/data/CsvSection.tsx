@@ -15,8 +15,8 @@ import { useAction } from '../common/useAction';
 
 function describeExportFailure(error: Error): string {
   return isStorageFullError(error)
-    ? 'Your phone’s storage is full, so nothing was exported. Free some space, then try again.'
-    : 'The spreadsheet couldn’t be exported. Please try again.';
+    ? 'Your phone’s storage is full, so nothing was exported. Free up some space, then try again.'
+    : 'The spreadsheet couldn’t be exported. Try again.';
 }
 
 export function CsvSection({ rideCount }: { rideCount: number }): ReactNode {

@@ -41,7 +41,7 @@ function getFailureText(error: Error): FailureText {
   if (isStorageFullError(error)) {
     return {
       title: 'Your phone’s storage is full',
-      message: 'Restoring needs free space of three times the backup’s size. Free some, then try again.',
+      message: 'Restoring needs free space of three times the backup’s size. Free some up, then try again.',
     };
   }
   return {

@@ -9,6 +9,7 @@ import { SegmentedControl } from '@/ui/controls/SegmentedControl';
 import { useToast } from '@/ui/feedback/Toast';
 import { GaitRows } from '@/ui/gait/GaitRows';
 import { Card } from '@/ui/layout/Card';
+import { useIsCompactWindow } from '@/ui/layout/useIsCompactWindow';
 
 import { useServices } from '../common/AppEnvironment';
 import { useStable } from '../common/baseQueries';
@@ -52,6 +53,7 @@ export function GaitEditor({
 }: GaitEditorProps): ReactNode {
   const { rideEditor } = useServices();
   const showToast = useToast();
+  const isCompact = useIsCompactWindow();
   const horse = useStable().horses.find(({ id }) => id === ride.horseId);
   const draft = useRideDraft(inputs, hasSuggestedTrim);
   const hasTrack = draft.measuredPoints.some((point) => point.isConnected);
@@ -79,6 +81,21 @@ export function GaitEditor({
     <RememberSwitch horseName={horse.name} value={shouldRemember} onChange={setShouldRemember} />
   );
   const hasCorrections = draft.edits.relabels.length > 0 || inputs.buttonPresses.length > 0;
+  const map = hasTrack && (
+    <EditorMap
+      analysis={untrimmedAnalysis ?? draft.analysis}
+      measuredPoints={draft.measuredPoints}
+      shownRange={mode === 'trim' ? inputs.recordingRange : draft.inputs.trimRange}
+      highlightedRange={{ relabel: highlightedSelection, speeds: null, trim: draft.inputs.trimRange }[mode]}
+      action={
+        hasCorrections && mode !== 'trim' ? (
+          <LearnButton draft={draft} onApply={() => setMode('speeds')} />
+        ) : null
+      }
+    />
+  );
+  // A compact window has room above its footer for the Relabel controls alone.
+  const isMapBelowControls = isCompact && mode === 'relabel';
 
   return (
     <FormScreen
@@ -102,21 +119,7 @@ export function GaitEditor({
     >
       <Stack.Screen options={SCREEN_OPTIONS} />
       <SegmentedControl label="Editing tool" options={modeOptions} value={mode} onChange={setMode} />
-      {hasTrack && (
-        <EditorMap
-          analysis={untrimmedAnalysis ?? draft.analysis}
-          measuredPoints={draft.measuredPoints}
-          shownRange={mode === 'trim' ? inputs.recordingRange : draft.inputs.trimRange}
-          highlightedRange={
-            { relabel: highlightedSelection, speeds: null, trim: draft.inputs.trimRange }[mode]
-          }
-          action={
-            hasCorrections && mode !== 'trim' ? (
-              <LearnButton draft={draft} onApply={() => setMode('speeds')} />
-            ) : null
-          }
-        />
-      )}
+      {!isMapBelowControls && map}
       {mode === 'relabel' && (
         <RelabelPanel
           draft={draft}
@@ -125,6 +128,7 @@ export function GaitEditor({
           isGpsExpected={isGpsExpected(ride)}
         />
       )}
+      {isMapBelowControls && map}
       {mode === 'speeds' && <SpeedsPanel draft={draft} rememberSwitch={rememberSwitch} />}
       {untrimmedAnalysis && (
         <TrimPanel draft={draft} untrimmedAnalysis={untrimmedAnalysis} isGpsExpected={isGpsExpected(ride)} />

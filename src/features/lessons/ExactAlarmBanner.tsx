@@ -20,7 +20,7 @@ export function ExactAlarmBanner(): ReactNode {
   return (
     <Banner
       icon={AlarmClock}
-      message={openSettings.error ? `${MESSAGE} Please open your phone’s Settings yourself.` : MESSAGE}
+      message={openSettings.error ? `${MESSAGE} Open your phone’s settings yourself.` : MESSAGE}
       action={{ label: 'Check the setting', onPress: () => openSettings.runAction() }}
       onDismiss={() => dismissHint.runAction()}
     />

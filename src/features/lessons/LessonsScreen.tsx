@@ -29,7 +29,7 @@ export function LessonsScreen(): ReactNode {
         <EmptyState
           illustration="lessons"
           title="No lessons yet"
-          message="Book a lesson once, and be reminded when it is time to tack up."
+          message="Add a lesson once, and be reminded when it’s time to tack up."
           action={{ label: 'Add lesson', icon: Plus, onPress: openNewLesson }}
         />
       </TabScreen>

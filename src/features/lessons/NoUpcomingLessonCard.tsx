@@ -11,7 +11,7 @@ export function NoUpcomingLessonCard(): ReactNode {
     <ListCard>
       <ListRow
         icon={CalendarPlus}
-        title="Book your next lesson"
+        title="Add your next lesson"
         subtitle="Nothing is coming up"
         onPress={openNewLesson}
       />

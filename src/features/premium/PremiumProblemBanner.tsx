@@ -8,17 +8,17 @@ const BANNERS_BY_PROBLEM: Record<PremiumProblem, ComponentProps<typeof Banner>> 
   purchaseFailed: {
     tone: 'error',
     title: 'Premium wasn’t unlocked',
-    message: 'Nothing has changed. Please try again.',
+    message: 'Nothing has changed. Try again.',
   },
   restoreFailed: {
     tone: 'error',
     title: 'Premium couldn’t be checked',
-    message: 'Nothing has changed. Please try again.',
+    message: 'Nothing has changed. Try again.',
   },
   nothingToRestore: {
     tone: 'warning',
     title: 'Nothing to restore',
-    message: 'We found no Premium on this phone. Unlock it to use your watch.',
+    message: 'Premium hasn’t been unlocked on this phone. Unlock it to use your watch.',
   },
 };
 

@@ -7,6 +7,7 @@ import { useFormatter } from '@/ui/format/FormatterProvider';
 import { Card, ListCard } from '@/ui/layout/Card';
 import { Section } from '@/ui/layout/Section';
 import { StackScreen } from '@/ui/layout/StackScreen';
+import { useIsCompactWindow } from '@/ui/layout/useIsCompactWindow';
 import { Text } from '@/ui/Text';
 
 import { navigateBack } from '../common/navigateBack';
@@ -15,7 +16,6 @@ import { FinishSheet } from './FinishSheet';
 import { LiveMap } from './LiveMap';
 import { RideButtons } from './RideButtons';
 import { RideSummary } from './RideSummary';
-import { useIsCompactWindow } from './useIsCompactWindow';
 
 /** Offers Resume or Finish for a ride whose process died. */
 export function InterruptedRide({ status }: { status: RecordingStatus }): ReactNode {

@@ -1,13 +1,13 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsCompactWindow } from '@/ui/layout/useIsCompactWindow';
 import { Text } from '@/ui/Text';
 import { createThemedStyles } from '@/ui/theme/createThemedStyles';
 import { RADIUS, SPACING } from '@/ui/theme/tokens';
 
 import { useServices } from '../common/AppEnvironment';
 import { RouteMap } from '../common/RouteMap';
-import { useIsCompactWindow } from './useIsCompactWindow';
 import { useVisibleSnapshot } from './useVisibleSnapshot';
 
 /** The route of the open ride. It takes the height that the screen has left. */

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { RecordingStatus } from '@/domain/ride/recordingStatus';
 import { Banner } from '@/ui/feedback/Banner';
 import { Screen } from '@/ui/layout/Screen';
+import { useIsCompactWindow } from '@/ui/layout/useIsCompactWindow';
 import { SPACING } from '@/ui/theme/tokens';
 
 import { LocationProblemBanner } from '../common/LocationProblemBanner';
@@ -16,7 +17,6 @@ import { LiveMap } from './LiveMap';
 import { RecordingHeader } from './RecordingHeader';
 import { RideButtons } from './RideButtons';
 import { UnlockButton } from './UnlockButton';
-import { useIsCompactWindow } from './useIsCompactWindow';
 import { useTouchLock } from './useTouchLock';
 
 /** A ride that is recording or paused. Its memoized children take primitives, so a fix renders only what changed. */

@@ -10,6 +10,6 @@ export function useWeekSummary(): string | undefined {
   const totals = useRideListTotals(getCalendarRange('week', useToday(), formatter.locale.firstWeekday));
   if (!totals) return undefined;
   return totals.rideCount === 0
-    ? 'No rides this week yet'
+    ? 'No rides yet this week'
     : `This week: ${formatRideListTotals(totals, formatter)}`;
 }

@@ -25,7 +25,7 @@ export function DeletionSummary({ backupOffer }: { backupOffer: ReactNode }): Re
         <Text role="heading" variant="heading">
           This can’t be undone
         </Text>
-        <Text color="textSecondary">Your whole log will be erased from this phone.</Text>
+        <Text color="textSecondary">Your whole log will be deleted from this phone.</Text>
       </View>
       {backupOffer}
       <ListCard>

@@ -49,7 +49,7 @@ function TrackLoader({ ride }: { ride: Ride }): ReactNode {
 
 function describeShareFailure(error: Error): string {
   return isStorageFullError(error)
-    ? 'Your phone’s storage is full, so nothing was shared. Free some space, then try again.'
+    ? 'Your phone’s storage is full, so nothing was shared. Free up some space, then try again.'
     : 'That couldn’t be shared. Your ride is safe. Try again.';
 }
 

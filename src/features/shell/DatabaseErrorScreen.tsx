@@ -23,7 +23,7 @@ export function DatabaseErrorScreen({
       ) : (
         <ErrorState
           title="Your log couldn’t be opened"
-          message="Nothing has been changed or erased. Free up some space or restart your phone, then try again. Don’t uninstall the app, as that would erase your rides."
+          message="Nothing has been changed or deleted. Free up some space or restart your phone, then try again. Don’t uninstall the app, as that would delete your rides."
           onRetry={onRetry}
         />
       )}

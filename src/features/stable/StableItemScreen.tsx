@@ -52,7 +52,7 @@ function StableItemForm({ kind, id }: { kind: StableItemKind; id: string }): Rea
   const save = useAction(() => services.stable.saveItem(kind, id, getValues()), {
     onError: (error) => {
       if (error instanceof DuplicateNameError) {
-        setError('name', { message: `That name is already in your ${kind}s.` }, { shouldFocus: true });
+        setError('name', { message: `Another ${kind} already has that name.` }, { shouldFocus: true });
       }
     },
   });

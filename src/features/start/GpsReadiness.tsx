@@ -13,7 +13,7 @@ import { isLocationPermitted } from './useLocationAccess';
 const PILL_BY_QUALITY: Record<StartGpsQuality, { label: string; tone: Tone }> = {
   searching: { label: 'Finding GPS · no need to wait', tone: 'neutral' },
   good: { label: 'GPS ready', tone: 'info' },
-  weak: { label: 'Weak GPS · no need to wait', tone: 'warning' },
+  weak: { label: 'GPS weak · no need to wait', tone: 'warning' },
 };
 
 interface GpsReadinessProps {

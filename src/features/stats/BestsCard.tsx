@@ -23,7 +23,7 @@ import { formatMeasure } from './statsLabels';
 
 const ROW_BY_MEASURE = {
   rideDurationSec: { title: 'Longest ride', icon: Timer },
-  distanceM: { title: 'Farthest', icon: Route },
+  distanceM: { title: 'Furthest', icon: Route },
   longestCanterSec: { title: 'Longest canter', icon: Wind },
 };
 

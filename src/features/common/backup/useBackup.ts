@@ -36,6 +36,6 @@ export function useShareBackup(): Action<void> {
 
 export function describeBackupFailure(error: Error): string {
   return isStorageFullError(error)
-    ? 'Your phone’s storage is full, so no backup was made. Your log is safe. Free some space, then try again.'
-    : 'The backup couldn’t be made. Your log is safe. Please try again.';
+    ? 'Your phone’s storage is full, so no backup was made. Your log is safe. Free up some space, then try again.'
+    : 'The backup couldn’t be made. Your log is safe. Try again.';
 }

@@ -27,7 +27,7 @@ const TEXTS_BY_REMINDER_PROBLEM: Record<ReminderProblem, ProblemTexts> = {
   },
   failed: {
     title: 'Reminders couldn’t be set',
-    message: 'Your lessons are saved. We’ll try again each time you open the app.',
+    message: 'Your lessons are saved. The app tries again each time you open it.',
     actionLabel: 'Try again',
   },
 };
@@ -45,7 +45,7 @@ const TEXTS_BY_CALENDAR_PROBLEM: Record<CalendarProblem, ProblemTexts> = {
   },
   failed: {
     title: 'Your calendar couldn’t be updated',
-    message: 'Your lessons are saved here. We’ll try again each time you open the app.',
+    message: 'Your lessons are saved here. The app tries again each time you open it.',
     actionLabel: 'Try again',
   },
 };
@@ -79,7 +79,7 @@ function ProblemBanner({
       tone="warning"
       icon={icon}
       title={title}
-      message={resolveProblem.error ? `${message} Please open your phone’s Settings yourself.` : message}
+      message={resolveProblem.error ? `${message} Open your phone’s settings yourself.` : message}
       action={{ label: actionLabel, onPress: () => resolveProblem.runAction() }}
       onDismiss={() => setDismissedLessons(lessons)}
     />

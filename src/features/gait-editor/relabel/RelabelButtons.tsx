@@ -5,6 +5,7 @@ import { addRelabel } from '@/domain/editing/rideEdits';
 import type { Gait } from '@/domain/gait/gait';
 import type { TimeRange } from '@/domain/time/duration';
 import { GaitButtons } from '@/ui/gait/GaitButtons';
+import { useIsCompactWindow } from '@/ui/layout/useIsCompactWindow';
 import { Text } from '@/ui/Text';
 
 import { useServices } from '../../common/AppEnvironment';
@@ -19,6 +20,7 @@ interface RelabelButtonsProps {
 /** Shows the gait of `selection`, and changes it. Choosing the same gait confirms it, as a label to learn from. */
 export function RelabelButtons({ draft, selection, onSelect }: RelabelButtonsProps): ReactNode {
   const { haptics } = useServices().context;
+  const isCompact = useIsCompactWindow();
   const { gait: currentGait } = summarizeRange(draft.analysis, selection);
 
   function relabelSelection(gait: Gait): void {
@@ -30,9 +32,11 @@ export function RelabelButtons({ draft, selection, onSelect }: RelabelButtonsPro
 
   return (
     <>
-      <Text variant="label" color="textSecondary">
-        This part was
-      </Text>
+      {!isCompact && (
+        <Text variant="label" color="textSecondary">
+          This part was
+        </Text>
+      )}
       <GaitButtons
         selectedGait={currentGait === 'unknown' ? null : currentGait}
         onSelect={relabelSelection}

@@ -84,7 +84,7 @@ export function SpeedsPanel({
       {!areThresholdsEqual(thresholds, defaultThresholds) && (
         <Button
           variant="text"
-          label="Use the default speeds"
+          label="Use the speeds from Settings"
           onPress={() => draft.changeEdits({ thresholds: defaultThresholds })}
         />
       )}
