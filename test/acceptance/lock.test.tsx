@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler } from 'react-native';
 
 import { playSteadyTrack, startTestRide } from '../builders/startTestRide';
 import { createTestServices, type TestServices } from '../createTestServices';
+import { installBackButton } from '../installBackButton';
 import { pressButton, pressByRole, renderApp, runOutsideUi, typeText } from '../renderApp';
 
 const HORSES_URL = '/stable/horse';
@@ -183,17 +184,6 @@ describe('with a sheet open', () => {
     await pressButton('Cancel');
     await backgroundApp(app, 120);
     return app;
-  }
-
-  /** Returns a function that presses Android's back button, which goes to the newest listener first. */
-  function installBackButton() {
-    const listeners: (() => boolean | null | undefined)[] = [];
-    jest.replaceProperty(Platform, 'OS', 'android');
-    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, listener) => {
-      listeners.unshift(listener);
-      return { remove: () => listeners.splice(listeners.indexOf(listener), 1) };
-    });
-    return () => runOutsideUi(() => listeners.some((listener) => listener()));
   }
 
   test('the lock hides the sheet', async () => {
