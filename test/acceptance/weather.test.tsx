@@ -85,4 +85,15 @@ describe('a correction', () => {
 
     expect(screen.getByLabelText('Clear, 21 °C')).toBeOnTheScreen();
   });
+
+  test('needs no wind and no humidity', async () => {
+    await renderRide();
+
+    await pressButton('Add weather');
+    await typeText('Temperature', '21');
+    await pressButton('Save');
+
+    expect(screen.getByLabelText('Clear, 21 °C')).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/^(Wind|Humidity),/)).toBeNull();
+  });
 });

@@ -194,8 +194,8 @@ CREATE TABLE weatherSnapshots (
   rideKey INTEGER PRIMARY KEY REFERENCES rides (rideKey) ON DELETE CASCADE,
   timestampMs INTEGER NOT NULL,
   temperatureC REAL NOT NULL,
-  humidityPercent REAL NOT NULL,
-  windSpeedMps REAL NOT NULL,
+  humidityPercent REAL,
+  windSpeedMps REAL,
   condition TEXT NOT NULL,
   description TEXT NOT NULL,
   origin TEXT NOT NULL CHECK (origin IN ('typical', 'measured', 'rider'))

@@ -15,3 +15,15 @@ export function createDecimalTextSchema(
     return z.NEVER;
   });
 }
+
+/** Like `createDecimalTextSchema`, but blank text gives `null`. */
+export function createOptionalDecimalTextSchema(
+  min: number,
+  max: number,
+  message: string,
+): z.ZodType<number | null, string> {
+  return z
+    .string()
+    .transform((text) => text.trim() || null)
+    .pipe(createDecimalTextSchema(min, max, message).nullable());
+}

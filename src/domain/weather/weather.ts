@@ -7,8 +7,9 @@ export type WeatherOrigin = 'typical' | 'measured' | 'rider';
 export interface Weather {
   timestampMs: number;
   temperatureC: number;
-  humidityPercent: number;
-  windSpeedMps: number;
+  /** `null` when the rider left it blank, as is `windSpeedMps`. */
+  humidityPercent: number | null;
+  windSpeedMps: number | null;
   condition: WeatherCondition;
   description: string;
   origin: WeatherOrigin;

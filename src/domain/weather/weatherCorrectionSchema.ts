@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { Settings } from '../settings/settings';
 import { convertFromCelsius, convertFromMps, convertToCelsius, convertToMps } from '../units/conversions';
-import { createDecimalTextSchema } from '../units/decimalTextSchema';
+import { createDecimalTextSchema, createOptionalDecimalTextSchema } from '../units/decimalTextSchema';
 import { WEATHER_CONDITIONS, type Weather, type WeatherCondition } from './weather';
 
 const MAX_ABSOLUTE_TEMPERATURE_C = 60;
@@ -36,13 +36,17 @@ export function createWeatherCorrectionSchema({
         maxTemperature,
         `Enter a temperature from ${minTemperature} to ${maxTemperature}.`,
       ),
-      windSpeed: createDecimalTextSchema(0, maxWindSpeed, `Enter a wind speed from 0 to ${maxWindSpeed}.`),
-      humidity: createDecimalTextSchema(0, 100, 'Enter a humidity from 0 to 100.'),
+      windSpeed: createOptionalDecimalTextSchema(
+        0,
+        maxWindSpeed,
+        `Enter a wind speed from 0 to ${maxWindSpeed}, or leave it blank.`,
+      ),
+      humidity: createOptionalDecimalTextSchema(0, 100, 'Enter a humidity from 0 to 100, or leave it blank.'),
     })
     .transform(({ condition, temperature, windSpeed, humidity }) => ({
       condition,
       temperatureC: convertToCelsius(temperature, temperatureUnit),
-      windSpeedMps: convertToMps(windSpeed, distanceUnit),
-      humidityPercent: Math.round(humidity),
+      windSpeedMps: windSpeed === null ? null : convertToMps(windSpeed, distanceUnit),
+      humidityPercent: humidity === null ? null : Math.round(humidity),
     }));
 }

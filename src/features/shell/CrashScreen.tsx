@@ -1,5 +1,6 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { ErrorState } from '@/ui/feedback/ErrorState';
 import { Screen } from '@/ui/layout/Screen';
@@ -17,13 +18,15 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
 
   return (
     <nativeViews.SafeAreaProvider>
-      <Screen>
-        <ErrorState
-          title="Something went wrong"
-          message="This screen couldn’t be shown. Your rides are safe, and a ride in progress is still recording."
-          onRetry={retry}
-        />
-      </Screen>
+      <KeyboardProvider>
+        <Screen>
+          <ErrorState
+            title="Something went wrong"
+            message="This screen couldn’t be shown. Your rides are safe, and a ride in progress is still recording."
+            onRetry={retry}
+          />
+        </Screen>
+      </KeyboardProvider>
     </nativeViews.SafeAreaProvider>
   );
 }

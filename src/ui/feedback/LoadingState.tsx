@@ -9,7 +9,13 @@ import { useTheme } from '../theme/useTheme';
 /** Most queries finish within this delay, so the spinner does not flash. */
 const APPEARANCE_DELAY_MS = 200;
 
-export function LoadingState({ label = 'Loading' }: { label?: string }): ReactElement {
+interface LoadingStateProps {
+  label?: string;
+  /** One line, for the body of a card. */
+  isInline?: boolean;
+}
+
+export function LoadingState({ label = 'Loading', isInline = false }: LoadingStateProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Animated.View
@@ -17,9 +23,9 @@ export function LoadingState({ label = 'Loading' }: { label?: string }): ReactEl
       role="progressbar"
       aria-label={label}
       entering={FadeIn.delay(APPEARANCE_DELAY_MS).duration(MOTION_DURATION_MS)}
-      style={styles.container}
+      style={isInline ? styles.inline : styles.container}
     >
-      <ActivityIndicator aria-hidden size="large" color={colors.accent} />
+      <ActivityIndicator aria-hidden size={isInline ? 'small' : 'large'} color={colors.accent} />
       <Text variant="secondary" color="textSecondary" align="center">
         {label}
       </Text>
@@ -28,6 +34,7 @@ export function LoadingState({ label = 'Loading' }: { label?: string }): ReactEl
 }
 
 const styles = StyleSheet.create({
+  inline: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: 48 },
   container: {
     flexGrow: 1,
     alignItems: 'center',

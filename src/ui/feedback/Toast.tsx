@@ -1,6 +1,6 @@
 import { createContext, type ReactElement, type ReactNode, useContext, useEffect, useState } from 'react';
 import { View } from 'react-native';
-import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
+import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '../Text';
@@ -11,6 +11,9 @@ import { useAnnouncement } from './useAnnouncement';
 const TOAST_DURATION_MS = 4000;
 
 type ShowToast = (message: string) => void;
+
+/** Clears the tab bar with a floating button above it, and a screen's footer. */
+const BOTTOM_OFFSET = 144;
 
 const ToastContext = createContext<ShowToast | null>(null);
 
@@ -40,10 +43,10 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
     <ToastContext value={showToast}>
       <View style={styles.host}>
         {children}
-        <View style={[styles.layer, { top: insets.top + SPACING.sm }]}>
+        <View style={[styles.layer, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
           {toast && (
             <Animated.View
-              entering={FadeInUp.duration(MOTION_DURATION_MS)}
+              entering={FadeInDown.duration(MOTION_DURATION_MS)}
               exiting={FadeOut.duration(MOTION_DURATION_MS)}
               style={styles.toast}
             >

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Ride } from '@/domain/ride/ride';
 import type { Weather } from '@/domain/weather/weather';
+import { LoadingState } from '@/ui/feedback/LoadingState';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 import { Icon } from '@/ui/icons/Icon';
 import { Card } from '@/ui/layout/Card';
@@ -18,7 +19,7 @@ import { WEATHER_ICONS } from './weatherIcons';
 
 export function WeatherCard({ ride }: { ride: Ride }): ReactNode {
   const { formatDate } = useFormatter();
-  const { data: weather, isError, refetch } = useRideWeather(ride.id);
+  const { data: weather, isPending, isError, refetch } = useRideWeather(ride.id);
   const label = weather === null ? 'Add' : 'Edit';
   return (
     <Card
@@ -29,6 +30,7 @@ export function WeatherCard({ ride }: { ride: Ride }): ReactNode {
         onPress: () => router.navigate(`/ride/${ride.id}/weather`),
       }}
     >
+      {isPending && <LoadingState label="Loading the weather" isInline />}
       {isError && <RetryBanner message="The weather didn’t load." onRetry={refetch} />}
       {weather && <WeatherMetrics weather={weather} />}
       {weather?.origin === 'typical' && (
@@ -54,8 +56,10 @@ function WeatherMetrics({ weather }: { weather: Weather }): ReactNode {
         <Icon icon={WEATHER_ICONS[weather.condition]} size={36} />
         <Metric label={weather.condition} value={getTemperatureParts(weather.temperatureC)} />
       </View>
-      <Metric label="Wind" value={getWindParts(weather.windSpeedMps)} />
-      <Metric label="Humidity" value={[{ value: formatNumber(weather.humidityPercent), unit: '%' }]} />
+      {weather.windSpeedMps !== null && <Metric label="Wind" value={getWindParts(weather.windSpeedMps)} />}
+      {weather.humidityPercent !== null && (
+        <Metric label="Humidity" value={[{ value: formatNumber(weather.humidityPercent), unit: '%' }]} />
+      )}
     </MetricRow>
   );
 }

@@ -51,11 +51,12 @@ function WeatherLoader({ ride }: { ride: Ride }): ReactNode {
 function createFormInput(weather: Weather | null, formatter: Formatter): WeatherCorrectionInput {
   if (!weather) return { condition: 'Clear', temperature: '', windSpeed: '', humidity: '' };
   const { formatInputNumber, temperatureUnit, distanceUnit } = formatter;
+  const { windSpeedMps, humidityPercent } = weather;
   return {
     condition: weather.condition,
     temperature: formatInputNumber(convertFromCelsius(weather.temperatureC, temperatureUnit), 0),
-    windSpeed: formatInputNumber(convertFromMps(weather.windSpeedMps, distanceUnit), 0),
-    humidity: formatInputNumber(weather.humidityPercent, 0),
+    windSpeed: windSpeedMps === null ? '' : formatInputNumber(convertFromMps(windSpeedMps, distanceUnit), 0),
+    humidity: humidityPercent === null ? '' : formatInputNumber(humidityPercent, 0),
   };
 }
 
@@ -109,6 +110,7 @@ function WeatherForm({ ride, weather }: { ride: Ride; weather: Weather | null })
           control={control}
           name="windSpeed"
           label="Wind"
+          placeholder="Optional"
           unit={formatter.speedUnitLabel}
           inputMode="decimal"
           selectTextOnFocus
@@ -117,6 +119,7 @@ function WeatherForm({ ride, weather }: { ride: Ride; weather: Weather | null })
           control={control}
           name="humidity"
           label="Humidity"
+          placeholder="Optional"
           unit="%"
           inputMode="numeric"
           selectTextOnFocus
