@@ -31,5 +31,11 @@ export default defineConfig({
       testMatch: '*.scenes.ts',
       use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
     },
+    {
+      name: 'readme',
+      testDir: 'e2e/screenshots',
+      testMatch: 'readmePicture.ts',
+      use: { contextOptions: { reducedMotion: 'reduce' } },
+    },
   ],
 });

@@ -11,7 +11,7 @@ import type { ServiceContext } from '@/services/ServiceContext';
 import { insertSampleRide } from './insertSampleRide';
 import { planSampleRides } from './planSampleRides';
 import { insertSampleLessons } from './sampleLessons';
-import { SAMPLE_STABLE_ITEMS } from './sampleStable';
+import { SAMPLE_STABLE_ITEMS, SCHOOL_STABLE_ITEMS, type SampleStableItem } from './sampleStable';
 
 /** The start of the UUID of every sample row, which tells it from what the rider entered. */
 const SAMPLE_ID_PREFIX = '00000000-0000-4000-8000-';
@@ -24,9 +24,10 @@ function createSampleId(index: number): string {
 async function insertSampleStable(
   database: Database,
   createdAtMs: number,
+  items: readonly SampleStableItem[] = SAMPLE_STABLE_ITEMS,
 ): Promise<Map<string | null, string>> {
   const idsByName = new Map<string | null, string>();
-  for (const [index, { kind, ...fields }] of SAMPLE_STABLE_ITEMS.entries()) {
+  for (const [index, { kind, ...fields }] of items.entries()) {
     const existingId = await selectItemIdByName(database, kind, fields.name);
     const id = existingId ?? createSampleId(index);
     if (existingId === null) {
@@ -82,12 +83,19 @@ export async function loadSampleLessons({ database, clock, changeNotifier }: Ser
   changeNotifier.publishChange('stable', 'lessons');
 }
 
+export async function loadSampleHorses({ database, clock, changeNotifier }: ServiceContext): Promise<void> {
+  await database
+    .transaction()
+    .execute((transaction) => insertSampleStable(transaction, clock.getTimeMs(), SCHOOL_STABLE_ITEMS));
+  changeNotifier.publishChange('stable');
+}
+
 /** Keeps the rider's own rides and lessons, and the sample items that they use. */
 export async function clearSampleData({ database, changeNotifier }: ServiceContext): Promise<void> {
   await database.transaction().execute(async (transaction) => {
     await deleteSampleRides(transaction);
     await transaction.deleteFrom('lessons').where('id', 'like', `${SAMPLE_ID_PREFIX}%`).execute();
-    for (const [index, { kind }] of SAMPLE_STABLE_ITEMS.entries()) {
+    for (const [index, { kind }] of SCHOOL_STABLE_ITEMS.entries()) {
       const { rideCount, lessonCount } = await selectItemUsage(transaction, kind, createSampleId(index));
       if (rideCount + lessonCount === 0) await deleteStableItem(transaction, kind, createSampleId(index));
     }

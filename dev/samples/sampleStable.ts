@@ -1,6 +1,6 @@
 import type { StableItemKind } from '@/domain/stable/stable';
 
-interface SampleStableItem {
+export interface SampleStableItem {
   kind: StableItemKind;
   name: string;
   breed?: string;
@@ -24,4 +24,18 @@ export const SAMPLE_STABLE_ITEMS: readonly SampleStableItem[] = [
   { kind: 'discipline', name: 'Dressage' },
   { kind: 'discipline', name: 'Jumping' },
   { kind: 'discipline', name: 'Schooling' },
+];
+
+const SCHOOL_HORSE_NAMES =
+  'Apollo Bramble Clover Dusty Ember Fern Gatsby Harley Indigo Jasper Kestrel Lady Merlin Nutmeg Oakley Pepper Quince Rolo Saffron Teddy Umber Violet Willow Xanthe Yarrow Zephyr Marmalade';
+const SCHOOL_COAT_COLORS = ['Bay', 'Grey', 'Chestnut', 'Black', 'Dun', 'Palomino'];
+
+/** `SAMPLE_STABLE_ITEMS`, then the horses that bring their number to 30. */
+export const SCHOOL_STABLE_ITEMS: readonly SampleStableItem[] = [
+  ...SAMPLE_STABLE_ITEMS,
+  ...SCHOOL_HORSE_NAMES.split(' ').map((name, index) => ({
+    kind: 'horse' as const,
+    name,
+    coatColor: SCHOOL_COAT_COLORS[index % SCHOOL_COAT_COLORS.length] ?? 'Bay',
+  })),
 ];

@@ -12,6 +12,8 @@ test('a ridden horse', async ({ app, page, panel, scenes }) => {
   const fileChooser = page.waitForEvent('filechooser');
   await app.pressButton('Add photo');
   await (await fileChooser).setFiles('assets/icon.png');
+  await expect(app.getByRole('button', 'Change photo')).toBeVisible();
+  await scenes.captureScene('photo');
   await app.pressButton('Change photo');
   await scenes.captureScene('photo-sheet');
   await app.pressButton('Remove photo');

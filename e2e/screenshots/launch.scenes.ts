@@ -2,7 +2,19 @@ import { expect } from '@playwright/test';
 
 import { test } from '../support/fixtures';
 
-test('fresh install', async ({ app, scenes }) => {
-  await expect(app.getByRole('tab', 'Rides')).toBeVisible();
-  await scenes.captureScene('fresh-install', { includeSmall: true });
+test.use({ expectedErrorPattern: /Simulated/ });
+
+test('an error during rendering', async ({ app, page, scenes }) => {
+  await expect(app.getByText('No rides yet')).toBeVisible();
+  // Every screen with a figure formats it while it renders.
+  await page.evaluate(() =>
+    Object.defineProperty(Intl.NumberFormat.prototype, 'format', {
+      get: () => {
+        throw new Error('Simulated rendering error');
+      },
+    }),
+  );
+  await app.openTab('Settings');
+  await expect(app.getByText('Something went wrong')).toBeVisible();
+  await scenes.captureScene('crash');
 });

@@ -32,3 +32,17 @@ test('lock', async ({ app, panel, scenes }) => {
   await expect(app.getByText('The lock is now off')).toBeVisible();
   await scenes.captureScene('turned-off', { includeSmall: true });
 });
+
+test('during a ride', async ({ app, panel, scenes }) => {
+  await app.openTab('Settings');
+  await app.getByRole('switch', /App lock/).click();
+  await expect(app.getByRole('switch', /App lock/)).toBeChecked();
+  await app.openTab('Rides');
+  await app.pressButton('Start ride');
+  await app.pressButton('Start');
+  await expect(app.getByRole('button', 'Pause')).toBeVisible();
+  await panel.chooseOption('Lock', 'Scan', 'Cancelled');
+  await panel.backgroundApp(2);
+  await expect(app.getByText('Your log is locked')).toBeVisible();
+  await scenes.captureScene('during-a-ride');
+});

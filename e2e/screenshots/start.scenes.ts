@@ -32,3 +32,15 @@ test('with last choices', async ({ app, panel, scenes }) => {
   await app.getByRole('switch', /Indoor arena/).click();
   await scenes.captureScene('indoor');
 });
+
+test('thirty horses', async ({ app, panel, scenes }) => {
+  await panel.pressButton('Sample data', 'Load 30 horses');
+  await app.pressButton('Start ride');
+  await expect(app.getByRole('button', 'All 30 horses')).toBeVisible();
+  await scenes.captureScene('many-horses', { includeSmall: true });
+
+  await app.pressButton('All 30 horses');
+  await scenes.captureScene('all-horses', { includeSmall: true });
+  await app.fillField('Search by name', 'zz');
+  await scenes.captureScene('no-matching-horse');
+});

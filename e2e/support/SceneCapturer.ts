@@ -5,7 +5,7 @@ import type { Page } from '@playwright/test';
 import { PHONE_SIZES } from './phoneSizes';
 
 const SCREENSHOTS_DIRECTORY = path.resolve(__dirname, '../../screenshots');
-const HIDDEN_HANDLE_STYLE = '[data-testid="panel-handle"] { visibility: hidden; }';
+export const HIDDEN_HANDLE_STYLE = '[data-testid="panel-handle"] { visibility: hidden; }';
 /** Lets a sheet, a scroll or a layout change finish. Their animations are not CSS, so Playwright cannot end them. */
 const ANIMATION_DELAY_MS = 350;
 const REPAINT_DELAY_MS = 100;

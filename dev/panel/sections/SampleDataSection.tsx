@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { clearSampleData, loadSampleData, loadSampleLessons } from '../../samples/sampleData';
+import {
+  clearSampleData,
+  loadSampleData,
+  loadSampleHorses,
+  loadSampleLessons,
+} from '../../samples/sampleData';
 import { PanelButton } from '../PanelButton';
 import { usePanel } from '../PanelContext';
 import { PanelSection } from '../PanelSection';
@@ -11,6 +16,7 @@ export function SampleDataSection(): ReactElement {
     <PanelSection title="Sample data">
       <PanelButton label="Load a year of rides" onPress={() => loadSampleData(context)} />
       <PanelButton label="Load ten years of lessons" onPress={() => loadSampleLessons(context)} />
+      <PanelButton label="Load 30 horses" onPress={() => loadSampleHorses(context)} />
       <PanelButton label="Clear samples" onPress={() => clearSampleData(context)} />
     </PanelSection>
   );
