@@ -104,7 +104,7 @@ export function RepeatFields({
     <>
       <View style={styles.field}>
         <FieldLabel
-          text={seriesIntervalWeeks === null ? 'Repeat' : `Repeats · ${formatRepeat(seriesIntervalWeeks)}`}
+          text={seriesIntervalWeeks === null ? 'Repeat' : `Repeat · now ${formatRepeat(seriesIntervalWeeks)}`}
         />
         <SegmentedControl
           label="Repeat"

@@ -53,7 +53,7 @@ export function RidesScreen(): ReactNode {
           hasOpenRide ? (
             <EmptyState
               illustration="openRide"
-              title="Your first ride is under way"
+              title="Enjoy your first ride"
               message="It will appear here, with its route and gaits, when you finish."
               action={OPEN_RIDE_ACTION}
             />
@@ -61,7 +61,7 @@ export function RidesScreen(): ReactNode {
             <EmptyState
               illustration="rides"
               title="No rides yet"
-              message="Press Start, pocket your phone, and see every walk, trot and canter afterwards."
+              message="Press Start and pocket your phone. See every gait afterwards."
               action={START_ACTION}
               secondaryActions={[PAST_RIDE_ACTION, RESTORE_ACTION]}
             />

@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.lg,
-    paddingVertical: SPACING.lg,
+    paddingVertical: SPACING.sm,
   },
   texts: { maxWidth: 300, gap: SPACING.sm },
   actions: { minWidth: 240, maxWidth: '100%' },
