@@ -16,6 +16,13 @@ interface Step {
   speedMps: number | null;
 }
 
+/** A point with the sums of all steps up to it, so that a window's sums are two subtractions. */
+interface SummedPoint {
+  point: TimedCoordinate;
+  totalPathLengthM: number;
+  totalExpectedDistanceM: number;
+}
+
 /** The distance that the step's speed accounts for. */
 function getExpectedDistanceM({ distanceM, durationMs, speedMps }: Step): number {
   if (speedMps === null || durationMs > MAX_LIMITED_STEP_MS) return distanceM;
@@ -27,24 +34,23 @@ function getExpectedDistanceM({ distanceM, durationMs, speedMps }: Step): number
  * the straight line between its ends account for, a step is shortened in that proportion.
  */
 export class StepDistanceLimiter {
-  private readonly recentSteps: { point: TimedCoordinate; distanceM: number; expectedDistanceM: number }[] =
-    [];
+  private readonly recentPoints: SummedPoint[] = [];
 
   /** `step` leads to `point`. The first one of a run crosses a gap, and is returned unchanged. */
   limitStepDistanceM(point: TimedCoordinate, step: Step): number {
-    const { recentSteps } = this;
-    recentSteps.push({ point, distanceM: step.distanceM, expectedDistanceM: getExpectedDistanceM(step) });
-    while ((recentSteps[1]?.point.timestampMs ?? Infinity) <= point.timestampMs - WINDOW_MS)
-      recentSteps.shift();
+    const { recentPoints } = this;
+    const previous = recentPoints[recentPoints.length - 1];
+    const totalPathLengthM = (previous?.totalPathLengthM ?? 0) + step.distanceM;
+    const totalExpectedDistanceM = (previous?.totalExpectedDistanceM ?? 0) + getExpectedDistanceM(step);
+    recentPoints.push({ point, totalPathLengthM, totalExpectedDistanceM });
+    while ((recentPoints[1]?.point.timestampMs ?? Infinity) <= point.timestampMs - WINDOW_MS)
+      recentPoints.shift();
 
-    const origin = recentSteps[0];
-    let pathLengthM = 0;
-    let expectedDistanceM = 0;
-    for (let index = 1; index < recentSteps.length; index++) {
-      pathLengthM += recentSteps[index]?.distanceM ?? 0;
-      expectedDistanceM += recentSteps[index]?.expectedDistanceM ?? 0;
-    }
-    if (!origin || pathLengthM <= expectedDistanceM) return step.distanceM;
+    const origin = recentPoints[0];
+    if (!origin) return step.distanceM;
+    const pathLengthM = totalPathLengthM - origin.totalPathLengthM;
+    const expectedDistanceM = totalExpectedDistanceM - origin.totalExpectedDistanceM;
+    if (pathLengthM <= expectedDistanceM) return step.distanceM;
 
     const straightDistanceM = getDistanceM(origin.point, point);
     // A path that is no longer than the straight line shows no noise.
