@@ -1,4 +1,4 @@
-import { type ReactElement, useId } from 'react';
+import { memo, type ReactElement, useId } from 'react';
 import { Circle, Defs, Path, Pattern } from 'react-native-svg';
 
 import { useTheme } from '../theme/useTheme';
@@ -6,7 +6,7 @@ import { useTheme } from '../theme/useTheme';
 const DOT_SPACING = 16;
 
 /** Fills the SVG path `outline` with the dotted map background. */
-export function DottedGround({ outline }: { outline: string }): ReactElement {
+export const DottedGround = memo(function DottedGround({ outline }: { outline: string }): ReactElement {
   const { colors } = useTheme();
   const patternId = useId();
   return (
@@ -20,4 +20,4 @@ export function DottedGround({ outline }: { outline: string }): ReactElement {
       <Path d={outline} fill={`url(#${patternId})`} />
     </>
   );
-}
+});
