@@ -25,6 +25,11 @@ const DEVICE_PACKAGES = {
   regex: '^(expo-(?!router|font|status-bar)|react-native-(maps|view-shot)|@react-native-community/)',
   message: 'Only src/adapters imports device libraries. Use a port.',
 };
+const PACKAGE_ROOTS = {
+  regex: '^(date-fns|lucide-react-native|@expo-google-fonts/[^/]+)$',
+  allowTypeImports: true,
+  message: 'Metro would bundle the whole package. Import the function, icon or weight by its own path.',
+};
 
 const HERMES_MESSAGE = 'Hermes lacks this built-in, although it type-checks and runs in Node.';
 const MISSING_MEMBERS_BY_OBJECT = {
@@ -77,6 +82,7 @@ function createLayerConfig(layer) {
     (other) => other !== layer && !ALLOWED_IMPORTS_BY_LAYER[layer].includes(other),
   );
   const packagePatterns = [
+    PACKAGE_ROOTS,
     ...(['domain', 'database', 'services'].includes(layer) ? [FRAMEWORK_PACKAGES] : []),
     ...(layer === 'adapters' ? [] : [DEVICE_PACKAGES]),
   ];
