@@ -1,22 +1,12 @@
-import { MS_PER_MINUTE } from '../time/duration';
-
 /** A smaller disagreement between the two clocks is drift. */
 const MIN_JUMP_MS = 2000;
-/** The monotonic clock can stand still in the background, so only this much counts as a forward jump there. */
-const MIN_BACKGROUND_JUMP_MS = 10 * MS_PER_MINUTE;
 
 export interface ClockReading {
   phoneTimeMs: number;
   monotonicTimeMs: number;
-  /** The evidence that the phone did not sleep since the previous reading. */
-  awakeEvidence: 'foreground' | 'continuousTrack' | 'none';
+  /** The app was in the foreground since the previous reading, so the phone did not sleep. */
+  wasAwake: boolean;
 }
-
-const MIN_FORWARD_JUMP_MS: Record<ClockReading['awakeEvidence'], number> = {
-  foreground: MIN_JUMP_MS,
-  continuousTrack: MIN_BACKGROUND_JUMP_MS,
-  none: Infinity,
-};
 
 /** The time line of one ride: the phone's time plus an offset that cancels changes to the phone's clock. */
 export class RideClock {
@@ -43,12 +33,13 @@ export class RideClock {
     this.timestampMs = Math.max(this.timestampMs, Math.round(reading.phoneTimeMs) + this.offsetMs);
   }
 
-  private measureJumpMs({ phoneTimeMs, monotonicTimeMs, awakeEvidence }: ClockReading): number {
+  private measureJumpMs({ phoneTimeMs, monotonicTimeMs, wasAwake }: ClockReading): number {
     const last = this.lastReading;
     // After a restart there is no monotonic reference, and only a clock set back can be recognized.
     if (!last) return Math.min(Math.round(phoneTimeMs) + this.offsetMs - this.timestampMs, 0);
 
     const jumpMs = Math.round(phoneTimeMs - last.phoneTimeMs - (monotonicTimeMs - last.monotonicTimeMs));
-    return jumpMs < -MIN_JUMP_MS || jumpMs > MIN_FORWARD_JUMP_MS[awakeEvidence] ? jumpMs : 0;
+    // Deep sleep stops the monotonic clock, which looks like a forward jump but is ride time.
+    return jumpMs < -MIN_JUMP_MS || (wasAwake && jumpMs > MIN_JUMP_MS) ? jumpMs : 0;
   }
 }

@@ -49,7 +49,7 @@ export class RecordingSession {
   /** Returns whether any fix was usable. */
   addFixes(fixes: readonly LocationFix[]): boolean {
     const points = createTrackPoints(fixes);
-    const timestampMs = this.clock.readTimestampMs(points[points.length - 1]);
+    const timestampMs = this.clock.readTimestampMs();
     const datedPoints = this.dateFilter.filterBatch(points, {
       startTimestampMs: this.ride.startTimestampMs,
       currentTimestampMs: timestampMs,

@@ -65,16 +65,19 @@ describe('a wrong receiver date', () => {
   });
 });
 
-describe.each(['active', 'background'] as const)('a phone clock change while %s', (lifecycleState) => {
+describe('a phone clock change', () => {
   test.each([
-    { jumpMs: HOUR_MS, fixOffsetMs: 0 },
-    { jumpMs: HOUR_MS, fixOffsetMs: -HOUR_MS },
-    { jumpMs: -HOUR_MS, fixOffsetMs: 0 },
-    { jumpMs: -HOUR_MS, fixOffsetMs: HOUR_MS },
-    { jumpMs: -20_000, fixOffsetMs: 0 },
-  ])(
-    'of $jumpMs ms, with fixes then $fixOffsetMs ms off, leaves the ride unbroken',
-    async ({ jumpMs, fixOffsetMs }) => {
+    { lifecycleState: 'active', jumpMs: HOUR_MS, fixOffsetMs: 0 },
+    { lifecycleState: 'active', jumpMs: HOUR_MS, fixOffsetMs: -HOUR_MS },
+    { lifecycleState: 'active', jumpMs: -HOUR_MS, fixOffsetMs: 0 },
+    { lifecycleState: 'active', jumpMs: -HOUR_MS, fixOffsetMs: HOUR_MS },
+    { lifecycleState: 'active', jumpMs: -20_000, fixOffsetMs: 0 },
+    { lifecycleState: 'background', jumpMs: -HOUR_MS, fixOffsetMs: 0 },
+    { lifecycleState: 'background', jumpMs: -HOUR_MS, fixOffsetMs: HOUR_MS },
+    { lifecycleState: 'background', jumpMs: -20_000, fixOffsetMs: 0 },
+  ] as const)(
+    'of $jumpMs ms while $lifecycleState, with fixes then $fixOffsetMs ms off, leaves the ride unbroken',
+    async ({ lifecycleState, jumpMs, fixOffsetMs }) => {
       const phone = await startTestRide();
       phone.appLifecycle.setState(lifecycleState);
       await playSteadyTrack(phone, WALK);
@@ -85,6 +88,23 @@ describe.each(['active', 'background'] as const)('a phone clock change while %s'
       expect(await finishAndGetTotals(phone)).toMatchObject(UNBROKEN_MINUTE);
     },
   );
+});
+
+test.each([
+  { description: 'a new fix from the same position', fixOffsetMs: 0 },
+  { description: 'delayed fixes from before it', fixOffsetMs: -HOUR_MS },
+])('an hour of deep sleep that ends with $description counts as ride time', async ({ fixOffsetMs }) => {
+  const phone = await startTestRide();
+  phone.appLifecycle.setState('background');
+  await playSteadyTrack(phone, WALK);
+
+  phone.clock.setTimeMs(phone.clock.getTimeMs() + HOUR_MS);
+  await playSteadyTrack(phone, { ...WALK, fixOffsetMs });
+
+  expect(await finishAndGetTotals(phone)).toMatchObject({
+    rideDurationSec: 3660,
+    distanceM: expect.closeTo(88.5, 0),
+  });
 });
 
 test('a ride keeps counting while deep sleep stops the monotonic clock', async () => {
