@@ -32,10 +32,11 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'android.permission.READ_MEDIA_IMAGES',
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.WRITE_EXTERNAL_STORAGE',
-  // Push messages and launcher badges, from the dependencies of expo-notifications.
+  // Push messages, launcher badges and the install referrer, from the dependencies of expo-notifications.
   'android.permission.READ_APP_BADGE',
   'com.anddoes.launcher.permission.UPDATE_COUNT',
   'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
   'com.htc.launcher.permission.READ_SETTINGS',
   'com.htc.launcher.permission.UPDATE_SHORTCUT',
   'com.huawei.android.launcher.permission.CHANGE_BADGE',

@@ -55,6 +55,15 @@ test('declares only the permissions that the app uses', async () => {
   ]);
 });
 
+test.each([
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+])('removes %s, which a Maven dependency declares', async (name) => {
+  const { manifest } = await readManifest('default');
+
+  expect(manifest['uses-permission']).toContainEqual({ $: { 'android:name': name, 'tools:node': 'remove' } });
+});
+
 test('disables auto backup', async () => {
   const application = getMainApplicationOrThrow(await readManifest('default'));
 
