@@ -92,6 +92,24 @@ test('ride', async ({ app, panel, page, scenes }) => {
   await scenes.captureScene('heart-rate-cursor', { includeSmall: true });
 });
 
+test('late stop', async ({ app, panel, scenes }) => {
+  await panel.chooseOption('Location', 'Permission', 'Always');
+  await panel.chooseOption('Premium', 'Premium', 'Granted');
+  await app.openRoute('/start');
+  await panel.pressButton('Watch', 'Start ride');
+  await panel.skipMinutes(10);
+  await panel.chooseOption('Watch', 'Link', 'Disconnected');
+  await panel.pressButton('Watch', 'Stop');
+  await panel.skipMinutes(5);
+  await panel.chooseOption('Watch', 'Link', 'Connected');
+  await expect(app.getByText('5 min trimmed')).toBeVisible();
+  await scenes.captureScene('late-stop-summary', { includeSmall: true });
+
+  await app.pressButton('Done');
+  await expect(app.getByRole('button', 'Edit ride')).toBeVisible();
+  await scenes.captureScene('late-stop-detail');
+});
+
 test('indoor ride', async ({ app, panel, scenes }) => {
   await panel.chooseOption('Premium', 'Premium', 'Granted');
   await app.openTab('Settings');

@@ -4,6 +4,7 @@ import { insertTestRide } from '../builders/buildRide';
 import {
   createWatchPhone,
   deliverHeartRate,
+  deliverMessage,
   operateWatch,
   relaunchWatchPhone,
 } from '../builders/createWatchPhone';
@@ -107,6 +108,43 @@ describe('the recording screen', () => {
     await runOutsideUi(() => phone.premium.restorePremium());
 
     expect(screen.queryByLabelText(/^Heart/)).toBeNull();
+  });
+});
+
+describe('a Stop from the wrist', () => {
+  async function openStoppedRide({ delayMs, subpath = '' }) {
+    const phone = await startTestRide({ isIndoor: true }, await createWatchPhone());
+    phone.clock.advanceTimeMs(300_000);
+    const sentAtMs = phone.clock.getTimeMs();
+    phone.clock.advanceTimeMs(delayMs);
+    await deliverMessage(phone, { type: 'stop', rideId: phone.rideId, sentAtMs });
+    await renderApp(phone, { initialUrl: `/ride/${phone.rideId}${subpath}` });
+    return phone;
+  }
+
+  test.each(['', '/summary'])(
+    'that arrives 20 min late shows the trimmed time on ride%s',
+    async (subpath) => {
+      await openStoppedRide({ delayMs: 1_200_000, subpath });
+
+      expect(screen.getByRole('button', { name: /^20 min trimmed/ })).toBeOnTheScreen();
+    },
+  );
+
+  test('that arrives late lets the rider bring the trimmed time back', async () => {
+    const { rides, rideId } = await openStoppedRide({ delayMs: 1_200_000 });
+
+    await pressButton(/^20 min trimmed/);
+    await pressButton('Keep it all');
+    await pressButton('Save');
+
+    expect((await rides.getRide(rideId)).totals.rideDurationSec).toBe(1500);
+  });
+
+  test('that arrives within seconds trims nothing', async () => {
+    await openStoppedRide({ delayMs: 5000 });
+
+    expect(screen.queryByText(/trimmed$/)).toBeNull();
   });
 });
 

@@ -12,6 +12,7 @@ import { getRideTitle, hasKnownGait } from '../common/rides/rideLabels';
 import { RideLoader } from '../common/rides/RideLoader';
 import { useRideTrack } from '../common/rides/rideQueries';
 import { RideTrimSuggestion } from '../common/rides/RideTrimSuggestion';
+import { TrimmedTimeRow } from '../common/rides/TrimmedTimeRow';
 import { DeleteRideButton } from './DeleteRideButton';
 import { DiarySaveBanner } from './diary/DiarySaveBanner';
 import { GaitsCard } from './GaitsCard';
@@ -57,6 +58,7 @@ function RideDetail({ ride }: { ride: Ride }): ReactNode {
     >
       <RideHeading ride={ride} />
       <DiarySaveBanner rideId={ride.id} />
+      <TrimmedTimeRow rideId={ride.id} />
       <RideTrimSuggestion ride={ride} />
       {trackQuery.isError && (
         <RetryBanner

@@ -14,6 +14,7 @@ import { RideCard } from '../../common/rides/RideCard';
 import { RideLoader } from '../../common/rides/RideLoader';
 import { useRideTrack } from '../../common/rides/rideQueries';
 import { RideTrimSuggestion } from '../../common/rides/RideTrimSuggestion';
+import { TrimmedTimeRow } from '../../common/rides/TrimmedTimeRow';
 import { useCurrentTimeMs } from '../../common/useCurrentTimeMs';
 import { DiaryFields } from './DiaryFields';
 import { DiaryFooter } from './DiaryFooter';
@@ -41,6 +42,7 @@ function RideSummary({ ride }: { ride: Ride }): ReactNode {
         <IconButton icon={X} label="Close" onPress={openRide} />
       </View>
       <RideCard ride={ride} lines={track?.routeLines ?? []} dateText={dateText} />
+      <TrimmedTimeRow rideId={ride.id} />
       <RideTrimSuggestion ride={ride} />
       <DiaryFields ride={ride} />
     </Screen>
