@@ -11,13 +11,22 @@ const MESSAGE_RETENTION_MS = 30 * MS_PER_DAY;
 /** The ride that a watch message belongs to. */
 export interface WatchTargetRide {
   rideKey: number;
+  recordingStartTimestampMs: number;
+  /** `null` while the ride is open, like `endTimestampMs`. */
+  recordingEndTimestampMs: number | null;
   startTimestampMs: number;
-  /** `null` while the ride is open. */
   endTimestampMs: number | null;
   energyKcal: number | null;
 }
 
-const TARGET_COLUMNS = ['rideKey', 'startTimestampMs', 'endTimestampMs', 'energyKcal'] as const;
+const TARGET_COLUMNS = [
+  'rideKey',
+  'recordingStartTimestampMs',
+  'recordingEndTimestampMs',
+  'startTimestampMs',
+  'endTimestampMs',
+  'energyKcal',
+] as const;
 
 export async function selectIsMessageHandled(database: Database, messageId: string): Promise<boolean> {
   const query = database.selectFrom('watchMessages').select('messageId').where('messageId', '=', messageId);
@@ -40,7 +49,7 @@ export async function insertHandledMessage(
     .execute();
 }
 
-/** The ride with `rideId`. Without one, the recorded ride that overlaps `range` the longest. */
+/** The ride with `rideId`. Without one, the ride whose recording, trimmed or not, overlaps the range the longest. */
 export async function selectTargetRide(
   database: Database,
   rideId: string | undefined,
@@ -49,7 +58,8 @@ export async function selectTargetRide(
   const query = database.selectFrom('rides').select(TARGET_COLUMNS);
   if (rideId !== undefined) return (await query.where('id', '=', rideId).executeTakeFirst()) ?? null;
   const overlapMs = sql<number>`
-    min(coalesce(endTimestampMs, ${endTimestampMs}), ${endTimestampMs}) - max(startTimestampMs, ${startTimestampMs})`;
+    min(coalesce(recordingEndTimestampMs, ${endTimestampMs}), ${endTimestampMs})
+      - max(recordingStartTimestampMs, ${startTimestampMs})`;
   const ride = await query
     .where('source', '=', 'recorded')
     .where(overlapMs, '>', 0)

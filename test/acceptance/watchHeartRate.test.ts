@@ -118,6 +118,50 @@ describe('samples', () => {
   });
 });
 
+describe('a sample for a ride that was restored as interrupted', () => {
+  async function restoreInterruptedRide(lifecycleState) {
+    const killedPhone = await recordTwoSamples();
+    killedPhone.clock.advanceTimeMs(300_000);
+    killedPhone.appLifecycle.setState(lifecycleState);
+    return { ...(await relaunchWatchPhone(killedPhone)), rideId: killedPhone.rideId };
+  }
+
+  test('continues the ride while the app is in the background', async () => {
+    const phone = await restoreInterruptedRide('background');
+
+    await deliverHeartRate(phone, phone.rideId, 130);
+
+    expect(phone.recorder.status.getSnapshot()).toMatchObject({ phase: 'recording', rideDurationSec: 420 });
+  });
+
+  test('does not continue the ride when it is over a minute old', async () => {
+    const phone = await restoreInterruptedRide('background');
+    const timestampMs = phone.clock.getTimeMs() - 61_000;
+
+    await deliverMessage(phone, { type: 'hr', rideId: phone.rideId, timestampMs, heartRateBpm: 130 });
+
+    expect(phone.recorder.status.getSnapshot().phase).toBe('interrupted');
+  });
+
+  test('leaves the choice to a rider who has the app open', async () => {
+    const phone = await restoreInterruptedRide('active');
+
+    await deliverHeartRate(phone, phone.rideId, 130);
+
+    expect(phone.recorder.status.getSnapshot().phase).toBe('interrupted');
+  });
+
+  test('moves the default end', async () => {
+    const phone = await restoreInterruptedRide('active');
+    await deliverHeartRate(phone, phone.rideId, 130);
+    phone.clock.advanceTimeMs(30_000);
+
+    await phone.recorder.finishRide();
+
+    expect((await phone.rides.getRide(phone.rideId)).totals.rideDurationSec).toBe(420);
+  });
+});
+
 describe('a summary', () => {
   test('gives the ride its figures', async () => {
     const phone = await finishTwoSamples();
@@ -179,6 +223,44 @@ describe('a summary', () => {
     });
 
     expect(await getFigures(phone)).toEqual([120, 140, 15]);
+  });
+
+  test('leaves the heart rate of a ride that was trimmed by 30 s to the samples', async () => {
+    const phone = await finishTwoSamples();
+    const { inputs } = await phone.rideEditor.getEditableRide(phone.rideId);
+    const trimRange = { ...inputs.trimRange, endTimestampMs: TEST_START_TIMESTAMP_MS + 90_000 };
+    await phone.rideEditor.saveEdits(phone.rideId, {
+      relabels: [],
+      thresholds: inputs.thresholds,
+      trimRange,
+    });
+
+    await deliverMessage(phone, { ...SUMMARY, rideId: phone.rideId });
+
+    expect(await getFigures(phone)).toEqual([100, 100, 15]);
+  });
+
+  test('gives its figures to a ride that its own late stop trimmed', async () => {
+    const phone = await recordTwoSamples();
+    phone.clock.advanceTimeMs(MS_PER_HOUR);
+    await deliverMessage(phone, {
+      type: 'stop',
+      rideId: phone.rideId,
+      sentAtMs: SUMMARY.endTimestampMs - 50,
+    });
+
+    await deliverMessage(phone, { ...SUMMARY, rideId: phone.rideId });
+
+    expect(await getFigures(phone)).toEqual([125, 161, 15]);
+  });
+
+  test('without a rideId lands on a ride whose trimmed time it overlaps', async () => {
+    const phone = await recordTwoSamples();
+    await phone.recorder.finishRide({ endTimestampMs: TEST_START_TIMESTAMP_MS + 60_000 });
+
+    await deliverMessage(phone, { ...SUMMARY, startTimestampMs: TEST_START_TIMESTAMP_MS + 90_000 });
+
+    expect(await getSavedRides(phone)).toMatchObject([{ id: phone.rideId, energyKcal: 15 }]);
   });
 
   test('is not replaced by a late sample', async () => {

@@ -164,6 +164,16 @@ export class OpenRide {
     }
   }
 
+  /** Moves the default end of an interrupted ride to the sample. With `canContinue`, a recent one ends the interruption. */
+  registerHeartRateSample(sampleTimestampMs: number, timestampMs: number, canContinue: boolean): void {
+    if (!this.isInterrupted) return;
+    this.lastActivityTimestampMs = Math.max(
+      this.lastActivityTimestampMs,
+      Math.min(sampleTimestampMs, timestampMs),
+    );
+    if (canContinue && timestampMs - sampleTimestampMs <= MAX_RESTORE_IDLE_MS) this.isInterrupted = false;
+  }
+
   pressGaitButton(button: GaitButton, timestampMs: number): void {
     if (button !== this.getSelectedButton()) this.addButtonPress(button, timestampMs);
   }

@@ -80,6 +80,16 @@ export class RideRecorder {
     }
   }
 
+  /** Call once the sample is stored. Like a fix, it continues an interrupted ride while the rider cannot be asked. */
+  registerHeartRateSample(sampleTimestampMs: number): Promise<void> {
+    return this.runOperation(async (session) => {
+      if (session?.ride.getPhase() !== 'interrupted') return;
+      const timestampMs = session.clock.readTimestampMs();
+      session.ride.registerHeartRateSample(sampleTimestampMs, timestampMs, !this.hasBeenVisible);
+      this.syncLocationUpdates();
+    });
+  }
+
   pressGaitButton(button: GaitButton): Promise<void> {
     return this.changeRide((ride, timestampMs) => ride.pressGaitButton(button, timestampMs));
   }

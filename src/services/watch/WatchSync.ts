@@ -119,15 +119,16 @@ export class WatchSync {
     await insertHandledMessage(database, message.messageId, clock.getTimeMs());
   }
 
-  /** Does not wait for the recorder, so that a sample can count as activity when the ride is restored. */
   private async handleHeartRate({ rideId, timestampMs, heartRateBpm }: HeartRateMessage): Promise<void> {
     // The watch follows the phone's clock. The ride's own time differs from it once that clock has been changed.
     const isOpenRide = rideId === this.recorder.status.getSnapshot()?.rideId;
     const offsetMs = isOpenRide ? this.recorder.getClockOffsetMs() : 0;
     const sample = { timestampMs: Math.round(timestampMs + offsetMs), heartRateBpm };
     const isLive = await storeHeartRateSample(this.context, rideId, sample);
+    if (!isLive) return;
     const latestTimestampMs = this.heartRateStore.getSnapshot()?.timestampMs ?? -Infinity;
-    if (isLive && sample.timestampMs > latestTimestampMs) this.heartRateStore.setSnapshot(sample);
+    if (sample.timestampMs > latestTimestampMs) this.heartRateStore.setSnapshot(sample);
+    await this.recorder.registerHeartRateSample(sample.timestampMs);
   }
 
   private async publishStatus(): Promise<void> {

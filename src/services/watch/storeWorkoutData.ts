@@ -3,8 +3,13 @@ import { insertFinishedRide } from '@/database/insertRide';
 import { selectLesson } from '@/database/lessonRepository';
 import { replaceRideRows } from '@/database/replaceRideRows';
 import { updateHeartRateTotals } from '@/database/rideEditRepository';
-import { insertHandledMessage, selectTargetRide, updateRideFromSummary } from '@/database/watchRepository';
-import { createTimeOnlyInputs } from '@/domain/ride/rideInputs';
+import {
+  insertHandledMessage,
+  selectTargetRide,
+  updateRideFromSummary,
+  type WatchTargetRide,
+} from '@/database/watchRepository';
+import { createTimeOnlyInputs, type RideInputs } from '@/domain/ride/rideInputs';
 import type { HeartRateSample } from '@/domain/watch/heartRate';
 import type { SummaryMessage } from '@/domain/watch/watchMessage';
 import { isWorkoutMatchingRide } from '@/domain/watch/watchRules';
@@ -54,6 +59,16 @@ async function insertTimeOnlyRide(
   );
 }
 
+/** `null` while the ride is open. */
+function getFinishedRanges(ride: WatchTargetRide): Pick<RideInputs, 'recordingRange' | 'trimRange'> | null {
+  const { startTimestampMs, endTimestampMs, recordingStartTimestampMs, recordingEndTimestampMs } = ride;
+  if (endTimestampMs === null || recordingEndTimestampMs === null) return null;
+  return {
+    recordingRange: { startTimestampMs: recordingStartTimestampMs, endTimestampMs: recordingEndTimestampMs },
+    trimRange: { startTimestampMs, endTimestampMs },
+  };
+}
+
 /** Adds the summary to its ride. A workout that never had a ride becomes one; that of a deleted ride is dropped. */
 export async function storeSummary(context: ServiceContext, summary: SummaryMessage): Promise<void> {
   await context.database.transaction().execute(async (transaction) => {
@@ -66,10 +81,9 @@ export async function storeSummary(context: ServiceContext, summary: SummaryMess
     }
     await updateRideFromSummary(transaction, ride, summary);
     // The watch measured the whole workout, also while out of reach. For any other range, only samples are exact.
-    const { startTimestampMs, endTimestampMs } = ride;
-    if (endTimestampMs !== null && !isWorkoutMatchingRide(summary, { startTimestampMs, endTimestampMs })) {
+    const ranges = getFinishedRanges(ride);
+    if (ranges && !isWorkoutMatchingRide(summary, ranges))
       await updateHeartRateTotals(transaction, ride.rideKey);
-    }
   });
   context.changeNotifier.publishChange('rides', 'tracks', 'lessons');
 }
