@@ -52,6 +52,14 @@ export function getReminderTimestampMs(
   return lesson.reminderMin === 0 ? null : lesson.startTimestampMs - lesson.reminderMin * MS_PER_MINUTE;
 }
 
+export function hasPendingReminder(
+  lesson: Pick<LessonFields, 'startTimestampMs' | 'reminderMin'>,
+  timeMs: number,
+): boolean {
+  const reminderTimestampMs = getReminderTimestampMs(lesson);
+  return reminderTimestampMs !== null && reminderTimestampMs > timeMs;
+}
+
 /** The path of the Start screen, filled in from the lesson. */
 export function getLessonStartRoute(lessonId: string): string {
   return `/start?lessonId=${encodeURIComponent(lessonId)}`;

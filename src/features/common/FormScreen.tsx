@@ -3,19 +3,22 @@ import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Banner } from '@/ui/feedback/Banner';
 import { StackScreen } from '@/ui/layout/StackScreen';
 
+import { SAVE_FAILURE_MESSAGE } from './failureMessages';
 import { navigateBack } from './navigateBack';
 import { UnsavedChangesGuard } from './UnsavedChangesGuard';
+import type { Action } from './useAction';
 
 interface FormScreenProps {
   title: string;
   isDirty: boolean;
-  isSaving: boolean;
-  /** Says why saving failed. It is pinned at the bottom, so that it is seen at any scroll position. */
-  saveError: string | null;
-  /** Set once the record is saved or deleted. The screen then closes without asking. */
-  isComplete: boolean;
+  /** The action that `onSave` runs. The screen closes once it succeeds, without asking. */
+  save: Pick<Action<unknown>, 'isPending' | 'isSuccess' | 'error'>;
+  /** Replaces the message for `save.error`. It is pinned at the bottom, to be seen at any scroll position. */
+  saveError?: string | null;
+  /** Closes the screen as a successful save does. */
+  isDeleted?: boolean;
   onSave: () => void;
-  /** Replaces going back when `isComplete` is set. */
+  /** Replaces going back after a save or a deletion. */
   onComplete?: () => void;
   /** Pinned at the bottom, under `saveError`. */
   footer?: ReactNode;
@@ -26,14 +29,15 @@ interface FormScreenProps {
 export function FormScreen({
   title,
   isDirty,
-  isSaving,
-  saveError,
-  isComplete,
+  save,
+  saveError = save.error && SAVE_FAILURE_MESSAGE,
+  isDeleted = false,
   onSave,
   onComplete = navigateBack,
   footer,
   children,
 }: FormScreenProps): ReactNode {
+  const isComplete = save.isSuccess || isDeleted;
   // Closing in an effect lets the guard see `isComplete` first.
   const closeScreen = useEffectEvent(onComplete);
   useEffect(() => {
@@ -44,7 +48,7 @@ export function FormScreen({
     <StackScreen
       title={title}
       onCancel={navigateBack}
-      action={{ label: 'Save', onPress: onSave, isBusy: isSaving || isComplete }}
+      action={{ label: 'Save', onPress: onSave, isBusy: save.isPending || isComplete }}
       footer={
         (saveError || footer) && (
           <>

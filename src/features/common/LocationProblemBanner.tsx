@@ -5,6 +5,7 @@ import type { LocationProblem } from '@/domain/ride/recordingStatus';
 import { Banner } from '@/ui/feedback/Banner';
 
 import { useServices } from './AppEnvironment';
+import { OPEN_SETTINGS_FAILURE_MESSAGE } from './failureMessages';
 import { useAction } from './useAction';
 
 const TEXTS_BY_PROBLEM: Record<LocationProblem, { title: string; message: string }> = {
@@ -38,7 +39,7 @@ export function LocationProblemBanner({ problem }: { problem: LocationProblem })
       tone="warning"
       icon={MapPinOff}
       title={title}
-      message={openSettings.error ? `${message} Open your phone’s settings yourself.` : message}
+      message={openSettings.error ? `${message} ${OPEN_SETTINGS_FAILURE_MESSAGE}` : message}
       action={{ label: 'Open phone settings', onPress: () => openSettings.runAction() }}
     />
   );

@@ -13,7 +13,6 @@ import { useIsCompactWindow } from '@/ui/layout/useIsCompactWindow';
 
 import { useServices } from '../common/AppEnvironment';
 import { useStable } from '../common/baseQueries';
-import { SAVE_FAILURE_MESSAGE } from '../common/failureMessages';
 import { FormScreen } from '../common/FormScreen';
 import { isGpsExpected } from '../common/rides/rideLabels';
 import { useAction } from '../common/useAction';
@@ -27,8 +26,9 @@ import { LearnButton } from './speeds/LearnButton';
 import { RememberSwitch } from './speeds/RememberSwitch';
 import { SpeedsPanel } from './speeds/SpeedsPanel';
 import { TrimPanel } from './trim/TrimPanel';
-import { useRideDraft, useUntrimmedAnalysis } from './useRideDraft';
+import { useRideDraft } from './useRideDraft';
 import { useThrottledValue } from './useThrottledValue';
+import { useUntrimmedAnalysis } from './useUntrimmedAnalysis';
 
 const MODE_OPTIONS = [
   { value: 'relabel', label: 'Relabel' },
@@ -101,9 +101,7 @@ export function GaitEditor({
     <FormScreen
       title="Edit gaits"
       isDirty={isDirty}
-      isSaving={save.isPending}
-      saveError={save.error && SAVE_FAILURE_MESSAGE}
-      isComplete={save.isSuccess}
+      save={save}
       onSave={save.runAction}
       footer={
         <>

@@ -5,6 +5,7 @@ import { Banner } from '@/ui/feedback/Banner';
 
 import { useServices } from '../common/AppEnvironment';
 import { useSettings } from '../common/baseQueries';
+import { OPEN_SETTINGS_FAILURE_MESSAGE } from '../common/failureMessages';
 import { useAction } from '../common/useAction';
 
 const MESSAGE =
@@ -20,7 +21,7 @@ export function ExactAlarmBanner(): ReactNode {
   return (
     <Banner
       icon={AlarmClock}
-      message={openSettings.error ? `${MESSAGE} Open your phone’s settings yourself.` : MESSAGE}
+      message={openSettings.error ? `${MESSAGE} ${OPEN_SETTINGS_FAILURE_MESSAGE}` : MESSAGE}
       action={{ label: 'Check the setting', onPress: () => openSettings.runAction() }}
       onDismiss={() => dismissHint.runAction()}
     />

@@ -68,16 +68,16 @@ export function LessonForm({ id, original, initialInput, hasFollowingLessons }: 
   }
 
   // Repeated in the pinned banner, since the invalid field can be off the screen.
-  const validationMessage = Object.values(formState.errors)[0]?.message ?? null;
+  const validationMessage = Object.values(formState.errors)[0]?.message;
   return (
     <FormScreen
       title={original ? 'Edit lesson' : 'New lesson'}
       isDirty={formState.isDirty}
-      isSaving={save.isPending}
+      save={save}
       saveError={
         validationMessage ? `Not saved yet. ${validationMessage}` : save.error && SAVE_FAILURE_MESSAGE
       }
-      isComplete={save.isSuccess || isDeleted}
+      isDeleted={isDeleted}
       onSave={submitForm}
     >
       <Card>

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { describeLesson } from '@/domain/lesson/describeLesson';
-import { getLessonEndTimestampMs, type Lesson } from '@/domain/lesson/lesson';
+import { getLessonEndTimestampMs, hasPendingReminder, type Lesson } from '@/domain/lesson/lesson';
 import { Button } from '@/ui/controls/Button';
 import { Touchable } from '@/ui/controls/Touchable';
 import { useFormatter } from '@/ui/format/FormatterProvider';
@@ -17,7 +17,7 @@ import { RADIUS, SPACING } from '@/ui/theme/tokens';
 import { useServices } from '../common/AppEnvironment';
 import { useStable } from '../common/baseQueries';
 import { useSnapshot } from '../common/useSnapshot';
-import { formatCountdown, formatReminder, hasPendingReminder } from './lessonLabels';
+import { formatCountdown, formatReminder } from './lessonLabels';
 import { openLessonStart } from './lessonNavigation';
 
 interface NextLessonCardProps {

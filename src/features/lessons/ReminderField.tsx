@@ -2,7 +2,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
-import { REMINDER_OFFSETS_MIN } from '@/domain/lesson/lesson';
+import { hasPendingReminder, REMINDER_OFFSETS_MIN } from '@/domain/lesson/lesson';
 import { SegmentedControl } from '@/ui/controls/SegmentedControl';
 import { Banner } from '@/ui/feedback/Banner';
 import { Section } from '@/ui/layout/Section';
@@ -10,7 +10,6 @@ import { Section } from '@/ui/layout/Section';
 import { useCurrentTimeMs } from '../common/useCurrentTimeMs';
 import { ExactAlarmBanner } from './ExactAlarmBanner';
 import type { LessonFormControl } from './lessonFormControl';
-import { hasPendingReminder } from './lessonLabels';
 
 const REMINDER_OPTIONS = REMINDER_OFFSETS_MIN.map((value) => ({
   value,

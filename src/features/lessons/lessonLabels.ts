@@ -1,6 +1,5 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
-import { getReminderTimestampMs, type Lesson } from '@/domain/lesson/lesson';
 import { MS_PER_MINUTE } from '@/domain/time/duration';
 import type { Formatter } from '@/ui/format/createFormatter';
 
@@ -28,12 +27,4 @@ export function formatReminder(reminderMin: number, { formatDuration }: Formatte
 
 export function formatRepeat(intervalWeeks: number): string {
   return intervalWeeks === 1 ? 'Every week' : `Every ${intervalWeeks} weeks`;
-}
-
-export function hasPendingReminder(
-  lesson: Pick<Lesson, 'startTimestampMs' | 'reminderMin'>,
-  timeMs: number,
-): boolean {
-  const reminderTimestampMs = getReminderTimestampMs(lesson);
-  return reminderTimestampMs !== null && reminderTimestampMs > timeMs;
 }

@@ -7,7 +7,7 @@ export function openNewLesson(): void {
 }
 
 export function openLessonEditor(lessonId: string): void {
-  router.navigate({ pathname: '/lesson/[id]', params: { id: lessonId } });
+  router.navigate(`/lesson/${lessonId}`);
 }
 
 export function openLessonStart(lessonId: string): void {
@@ -19,5 +19,5 @@ export function openPastRideForm(lessonId: string): void {
 }
 
 export function openRide(rideId: string): void {
-  router.navigate({ pathname: '/ride/[id]', params: { id: rideId } });
+  router.navigate(`/ride/${rideId}`);
 }

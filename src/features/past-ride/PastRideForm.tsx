@@ -10,7 +10,6 @@ import { SPACING } from '@/ui/theme/tokens';
 
 import { useServices } from '../common/AppEnvironment';
 import { useSettings } from '../common/baseQueries';
-import { SAVE_FAILURE_MESSAGE } from '../common/failureMessages';
 import { FormDateTimeField } from '../common/FormDateTimeField';
 import { FormScreen } from '../common/FormScreen';
 import { FormTextField } from '../common/FormTextField';
@@ -48,9 +47,7 @@ export function PastRideForm({
     <FormScreen
       title={title}
       isDirty={formState.isDirty}
-      isSaving={save.isPending}
-      saveError={save.error && SAVE_FAILURE_MESSAGE}
-      isComplete={save.isSuccess}
+      save={save}
       onSave={handleSubmit((values) => save.runAction(values))}
       onComplete={onComplete}
     >

@@ -10,7 +10,6 @@ import { ListRow } from '@/ui/layout/ListRow';
 import { Section } from '@/ui/layout/Section';
 
 import { useServices } from '../common/AppEnvironment';
-import { SAVE_FAILURE_MESSAGE } from '../common/failureMessages';
 import { FormScreen } from '../common/FormScreen';
 import { StablePickers } from '../common/pickers/StablePickers';
 import { RideLoader } from '../common/rides/RideLoader';
@@ -30,9 +29,7 @@ function RideEditForm({ ride }: { ride: Ride }): ReactNode {
     <FormScreen
       title="Edit ride"
       isDirty={STABLE_ITEM_KINDS.some((kind) => selection[`${kind}Id`] !== ride[`${kind}Id`])}
-      isSaving={save.isPending}
-      saveError={save.error && SAVE_FAILURE_MESSAGE}
-      isComplete={save.isSuccess}
+      save={save}
       onSave={() => save.runAction()}
     >
       <StablePickers selection={selection} onChange={setSelection} />

@@ -29,7 +29,7 @@ export function StableItemScreen(): ReactNode {
   return <StableItemForm key={id} kind={kind} id={id} />;
 }
 
-function toInput(item: (StableItem & Partial<Horse>) | undefined): StableItemInput {
+function createFormInput(item: (StableItem & Partial<Horse>) | undefined): StableItemInput {
   return {
     name: item?.name ?? '',
     breed: item?.breed ?? '',
@@ -46,7 +46,7 @@ function StableItemForm({ kind, id }: { kind: StableItemKind; id: string }): Rea
   const [isDeleted, setIsDeleted] = useState(false);
   const { control, formState, getValues, handleSubmit, setError, setValue } = useForm({
     resolver: zodResolver(createStableItemSchema(kind)),
-    defaultValues: toInput(initialItem),
+    defaultValues: createFormInput(initialItem),
   });
 
   const save = useAction(() => services.stable.saveItem(kind, id, getValues()), {
@@ -67,9 +67,9 @@ function StableItemForm({ kind, id }: { kind: StableItemKind; id: string }): Rea
     <FormScreen
       title={`${initialItem ? 'Edit' : 'New'} ${kind}`}
       isDirty={formState.isDirty}
-      isSaving={save.isPending}
-      saveError={save.error && !(save.error instanceof DuplicateNameError) ? SAVE_FAILURE_MESSAGE : null}
-      isComplete={save.isSuccess || isDeleted}
+      save={save}
+      saveError={save.error instanceof DuplicateNameError ? null : save.error && SAVE_FAILURE_MESSAGE}
+      isDeleted={isDeleted}
       onSave={submitForm}
     >
       <Card>

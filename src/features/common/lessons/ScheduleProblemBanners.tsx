@@ -9,6 +9,7 @@ import { Banner } from '@/ui/feedback/Banner';
 import type { IconComponent } from '@/ui/icons/Icon';
 
 import { useServices } from '../AppEnvironment';
+import { OPEN_SETTINGS_FAILURE_MESSAGE } from '../failureMessages';
 import { useLessons } from './useLessons';
 import { useAction } from '../useAction';
 import { useSnapshot } from '../useSnapshot';
@@ -79,7 +80,7 @@ function ProblemBanner({
       tone="warning"
       icon={icon}
       title={title}
-      message={resolveProblem.error ? `${message} Open your phone’s settings yourself.` : message}
+      message={resolveProblem.error ? `${message} ${OPEN_SETTINGS_FAILURE_MESSAGE}` : message}
       action={{ label: actionLabel, onPress: () => resolveProblem.runAction() }}
       onDismiss={() => setDismissedLessons(lessons)}
     />

@@ -10,7 +10,6 @@ import { Button } from '@/ui/controls/Button';
 import { Card } from '@/ui/layout/Card';
 import { Text } from '@/ui/Text';
 
-import { SAVE_FAILURE_MESSAGE } from '../failureMessages';
 import { FormScreen } from '../FormScreen';
 import { useAction } from '../useAction';
 import { ThresholdField } from './ThresholdField';
@@ -62,9 +61,7 @@ export function GaitThresholdsForm({
     <FormScreen
       title={title}
       isDirty={formState.isDirty}
-      isSaving={save.isPending}
-      saveError={save.error && SAVE_FAILURE_MESSAGE}
-      isComplete={save.isSuccess}
+      save={save}
       onSave={handleSubmit((submittedThresholds) => save.runAction(submittedThresholds))}
     >
       <Card>

@@ -20,7 +20,6 @@ import { StackScreen } from '@/ui/layout/StackScreen';
 import { Text } from '@/ui/Text';
 
 import { useServices } from '../../common/AppEnvironment';
-import { SAVE_FAILURE_MESSAGE } from '../../common/failureMessages';
 import { FormScreen } from '../../common/FormScreen';
 import { FormTextField } from '../../common/FormTextField';
 import { navigateBack } from '../../common/navigateBack';
@@ -72,9 +71,7 @@ function WeatherForm({ ride, weather }: { ride: Ride; weather: Weather | null })
     <FormScreen
       title={TITLE}
       isDirty={formState.isDirty}
-      isSaving={save.isPending}
-      saveError={save.error && SAVE_FAILURE_MESSAGE}
-      isComplete={save.isSuccess}
+      save={save}
       onSave={handleSubmit((correction) => save.runAction(correction))}
     >
       <Text color="textSecondary">What was it really like? A rough guess is fine.</Text>
