@@ -2,7 +2,7 @@ import type { SegmentGait } from '../gait/gait';
 import type { Ride } from '../ride/ride';
 import type { Settings } from '../settings/settings';
 import { getItemName, type Stable } from '../stable/stable';
-import { MS_PER_MINUTE } from '../time/duration';
+import { MS_PER_MINUTE, SECONDS_PER_MINUTE } from '../time/duration';
 import { convertFromCelsius, convertFromMeters, convertFromMps } from '../units/conversions';
 import type { Weather } from '../weather/weather';
 import type { CsvCell } from './formatCsv';
@@ -27,7 +27,7 @@ function roundNumber(value: number, fractionDigitCount: number): number {
 }
 
 function convertToMinutes(durationSec: number): number {
-  return roundNumber(durationSec / 60, 2);
+  return roundNumber(durationSec / SECONDS_PER_MINUTE, 2);
 }
 
 /** `HH:MM` where the ride took place. */

@@ -10,6 +10,10 @@ export const SEGMENT_GAITS: readonly SegmentGait[] = ['walk', 'trot', 'canter', 
 
 export type GaitTotals = Record<SegmentGait, number>;
 
+export function createGaitTotals(): GaitTotals {
+  return { halt: 0, walk: 0, trot: 0, canter: 0, unknown: 0 };
+}
+
 /** Exclusive upper speed bounds. Any speed from `trotMaxSpeedMps` up is canter. */
 export interface GaitThresholds {
   haltMaxSpeedMps: number;

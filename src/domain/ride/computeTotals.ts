@@ -1,11 +1,7 @@
-import type { Gait, GaitTotals } from '../gait/gait';
+import { createGaitTotals, type Gait } from '../gait/gait';
 import { MS_PER_SECOND } from '../time/duration';
 import type { GaitSegment, RideTotals } from './ride';
 import type { AnalyzedPoint } from './rideAnalysis';
-
-function createGaitTotals(): GaitTotals {
-  return { halt: 0, walk: 0, trot: 0, canter: 0, unknown: 0 };
-}
 
 /** The speed must hold for two points, because the median of a run's first point is that point alone. */
 function findTopSpeedMps(points: readonly AnalyzedPoint[]): number {

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { DistanceUnit } from '../settings/settings';
 import type { StableSelection } from '../stable/stable';
 import { createOptionalTextSchema, MAX_NOTES_LENGTH } from '../text/optionalTextSchema';
+import { SECONDS_PER_MINUTE } from '../time/duration';
 import { convertToMeters } from '../units/conversions';
 import { createDecimalTextSchema } from '../units/decimalTextSchema';
 
@@ -51,8 +52,11 @@ export function createPastRideSchema(
       durationMin: duration,
       distanceM: convertToMeters(distance, distanceUnit),
     }))
-    .refine(({ distanceM, durationMin }) => distanceM <= MAX_AVERAGE_SPEED_MPS * durationMin * 60, {
-      path: ['distance'],
-      message: 'That’s too far for the time. Check both numbers.',
-    });
+    .refine(
+      ({ distanceM, durationMin }) => distanceM <= MAX_AVERAGE_SPEED_MPS * durationMin * SECONDS_PER_MINUTE,
+      {
+        path: ['distance'],
+        message: 'That’s too far for the time. Check both numbers.',
+      },
+    );
 }

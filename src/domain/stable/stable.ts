@@ -47,7 +47,7 @@ export interface StableItemUsage {
   lessonCount: number;
 }
 
-export const DELETED_ITEM_NAME = '(deleted)';
+const DELETED_ITEM_NAME = '(deleted)';
 
 export function getStableItems(stable: Stable, kind: StableItemKind): StableItem[] {
   return stable[`${kind}s`];

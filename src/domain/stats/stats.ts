@@ -1,4 +1,4 @@
-import { SEGMENT_GAITS, type GaitTotals } from '../gait/gait';
+import { createGaitTotals, SEGMENT_GAITS, type GaitTotals } from '../gait/gait';
 import type { StableItemKind } from '../stable/stable';
 import type { LocalDate } from '../time/localDate';
 import { containsDate, type DateRange } from './dateRange';
@@ -63,8 +63,8 @@ export function sumTotals(parts: readonly StatsTotals[]): StatsTotals {
     rideCount: 0,
     rideDurationSec: 0,
     distanceM: 0,
-    durationSecByGait: { halt: 0, walk: 0, trot: 0, canter: 0, unknown: 0 },
-    distanceMByGait: { halt: 0, walk: 0, trot: 0, canter: 0, unknown: 0 },
+    durationSecByGait: createGaitTotals(),
+    distanceMByGait: createGaitTotals(),
   };
   for (const part of parts) {
     sum.rideCount += part.rideCount;

@@ -14,3 +14,20 @@ export function getLocalDate(timestampMs: number, utcOffsetMin: number): LocalDa
 export function toLocalDate(time: Date | number): LocalDate {
   return lightFormat(time, 'yyyy-MM-dd');
 }
+
+/** `YYYY`. */
+export function getYearText(date: LocalDate): string {
+  return date.slice(0, 4);
+}
+
+export function getDayOfMonth(date: LocalDate): number {
+  return Number(date.slice(8));
+}
+
+export function haveSameYear(first: LocalDate, second: LocalDate): boolean {
+  return getYearText(first) === getYearText(second);
+}
+
+export function haveSameMonth(first: LocalDate, second: LocalDate): boolean {
+  return first.slice(0, 7) === second.slice(0, 7);
+}

@@ -1,7 +1,7 @@
 import type { DistanceUnit, TemperatureUnit } from '../settings/settings';
+import { SECONDS_PER_HOUR } from '../time/duration';
 
 const METERS_PER_UNIT: Record<DistanceUnit, number> = { km: 1000, mi: 1609.344 };
-const SECONDS_PER_HOUR = 3600;
 
 export function convertFromMeters(distanceM: number, unit: DistanceUnit): number {
   return distanceM / METERS_PER_UNIT[unit];

@@ -34,7 +34,7 @@ const EXPORT_HINTS = [
 
 export function GpxImportScreen(): ReactNode {
   const [horseId, setHorseId] = useState<string | null>(null);
-  const { progress, report, isPending, isCancelling, error, startImport, cancelImport, clearReport } =
+  const { progress, report, isPending, isCanceling, error, startImport, cancelImport, clearReport } =
     useGpxImport();
 
   if (progress) {
@@ -43,9 +43,9 @@ export function GpxImportScreen(): ReactNode {
         title={SCREEN_TITLE}
         footer={
           <Button
-            label={isCancelling ? 'Stopping after this file' : 'Stop'}
+            label={isCanceling ? 'Stopping after this file' : 'Stop'}
             variant="secondary"
-            isBusy={isCancelling}
+            isBusy={isCanceling}
             onPress={cancelImport}
           />
         }

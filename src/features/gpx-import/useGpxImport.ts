@@ -10,7 +10,7 @@ interface GpxImport {
   progress: ImportProgress | null;
   report: ImportReport | null;
   isPending: boolean;
-  isCancelling: boolean;
+  isCanceling: boolean;
   error: Error | null;
   startImport: (horseId: string | null) => void;
   cancelImport: () => void;
@@ -22,7 +22,7 @@ export function useGpxImport(): GpxImport {
   const { gpxImporter } = useServices();
   const [progress, setProgress] = useState<ImportProgress | null>(null);
   const [report, setReport] = useState<ImportReport | null>(null);
-  const [isCancelling, setIsCancelling] = useState(false);
+  const [isCanceling, setIsCanceling] = useState(false);
   const controllerRef = useRef<AbortController>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
@@ -33,20 +33,20 @@ export function useGpxImport(): GpxImport {
       setReport(await gpxImporter.pickAndImportFiles({ horseId, signal, onProgress: setProgress }));
     } finally {
       setProgress(null);
-      setIsCancelling(false);
+      setIsCanceling(false);
     }
   });
 
   function cancelImport(): void {
     controllerRef.current?.abort();
-    setIsCancelling(true);
+    setIsCanceling(true);
   }
 
   return {
     progress,
     report,
     isPending,
-    isCancelling,
+    isCanceling,
     error,
     startImport: runAction,
     cancelImport,

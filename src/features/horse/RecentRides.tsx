@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { haveSameYear } from '@/domain/time/localDate';
 import { Button } from '@/ui/controls/Button';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 import { Section } from '@/ui/layout/Section';
@@ -13,12 +14,12 @@ import type { HorseRides } from './useHorseRides';
 export function RecentRides({ horseId, totals, recentRides }: HorseRides & { horseId: string }): ReactNode {
   const { formatCount, formatRelativeDate } = useFormatter();
   const nowMs = useCurrentTimeMs();
-  const currentYear = useToday().slice(0, 4);
+  const today = useToday();
   if (recentRides.length === 0) return null;
   return (
     <Section label="Latest rides">
       {recentRides.map((ride) => {
-        const dateStyle = ride.localDate.startsWith(currentYear) ? 'dayMonth' : 'dayMonthYear';
+        const dateStyle = haveSameYear(ride.localDate, today) ? 'dayMonth' : 'dayMonthYear';
         return (
           <RideRow
             key={ride.id}

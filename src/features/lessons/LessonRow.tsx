@@ -7,7 +7,8 @@ import { View } from 'react-native';
 import { describeLesson } from '@/domain/lesson/describeLesson';
 import type { LessonWithRide } from '@/domain/lesson/lesson';
 import { getItemName } from '@/domain/stable/stable';
-import { toLocalDate } from '@/domain/time/localDate';
+import { SECONDS_PER_MINUTE } from '@/domain/time/duration';
+import { getDayOfMonth, toLocalDate } from '@/domain/time/localDate';
 import { Touchable } from '@/ui/controls/Touchable';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 import { Icon } from '@/ui/icons/Icon';
@@ -61,7 +62,7 @@ export const LessonRow = memo(function LessonRow({
               {formatDate(date, 'weekdayShort')}
             </Text>
             <Text variant="buttonLarge" style={styles.dayNumber}>
-              {new Date(startTimestampMs).getDate()}
+              {getDayOfMonth(date)}
             </Text>
           </View>
           <View style={styles.titles}>
@@ -69,7 +70,7 @@ export const LessonRow = memo(function LessonRow({
               {time} · {getItemName(stable.disciplines, lesson.disciplineId) ?? 'Lesson'}
             </Text>
             <Text variant="secondary" color="textSecondary" numberOfLines={2}>
-              {names.filter(Boolean).join(' · ') || formatDuration(lesson.durationMin * 60)}
+              {names.filter(Boolean).join(' · ') || formatDuration(lesson.durationMin * SECONDS_PER_MINUTE)}
             </Text>
           </View>
           {isUpcoming && !ride && (

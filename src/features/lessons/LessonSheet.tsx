@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { describeLesson } from '@/domain/lesson/describeLesson';
 import { getLessonEndTimestampMs, isLessonUpcoming, type LessonWithRide } from '@/domain/lesson/lesson';
+import { SECONDS_PER_MINUTE } from '@/domain/time/duration';
 import { Button } from '@/ui/controls/Button';
 import { Callout } from '@/ui/feedback/Callout';
 import { useFormatter } from '@/ui/format/FormatterProvider';
@@ -43,7 +44,7 @@ export function LessonSheet({ lesson, timeMs, onClose }: LessonSheetProps): Reac
   const formatter = useFormatter();
   const { id, ride, repeatIntervalWeeks, notes } = lesson;
   const isUpcoming = isLessonUpcoming(lesson, timeMs);
-  const duration = formatter.formatDuration(lesson.durationMin * 60);
+  const duration = formatter.formatDuration(lesson.durationMin * SECONDS_PER_MINUTE);
   const endTime = formatter.formatTime(getLessonEndTimestampMs(lesson));
 
   function closeAndOpen(openScreen: (id: string) => void, recordId: string): void {

@@ -1,6 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
-import { MS_PER_MINUTE } from '@/domain/time/duration';
+import { MS_PER_MINUTE, SECONDS_PER_MINUTE } from '@/domain/time/duration';
 import type { Formatter } from '@/ui/format/createFormatter';
 
 /** Below this, a lesson after midnight is counted in hours too. */
@@ -22,7 +22,7 @@ export function formatCountdown(
 }
 
 export function formatReminder(reminderMin: number, { formatDuration }: Formatter): string {
-  return reminderMin === 0 ? 'No reminder' : `${formatDuration(reminderMin * 60)} before`;
+  return reminderMin === 0 ? 'No reminder' : `${formatDuration(reminderMin * SECONDS_PER_MINUTE)} before`;
 }
 
 export function formatRepeat(intervalWeeks: number): string {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { PastRideValues } from '@/domain/ride/pastRideSchema';
 import type { Ride } from '@/domain/ride/ride';
-import { MS_PER_MINUTE } from '@/domain/time/duration';
+import { MS_PER_MINUTE, SECONDS_PER_MINUTE } from '@/domain/time/duration';
 import { convertFromMeters } from '@/domain/units/conversions';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 
@@ -48,7 +48,7 @@ function EditPastRideForm({ ride }: { ride: Ride }): ReactNode {
       title="Edit ride"
       defaultValues={{
         startTimestampMs: ride.startTimestampMs + zoneShiftMs,
-        duration: formatInputNumber(totals.rideDurationSec / 60, 2),
+        duration: formatInputNumber(totals.rideDurationSec / SECONDS_PER_MINUTE, 2),
         distance:
           totals.distanceM > 0 ? formatInputNumber(convertFromMeters(totals.distanceM, distanceUnit), 2) : '',
         selection: { horseId, instructorId, disciplineId },

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
 
+import { SECONDS_PER_MINUTE } from '@/domain/time/duration';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 import { ListCard } from '@/ui/layout/Card';
 import { ListRow } from '@/ui/layout/ListRow';
@@ -20,7 +21,7 @@ export function LessonCard({ lessonId }: { lessonId: string }): ReactNode {
       <ListRow
         icon={CalendarDays}
         title="Lesson"
-        subtitle={`${formatDateTime(lesson.startTimestampMs, nowMs)} · ${formatDuration(lesson.durationMin * 60)}`}
+        subtitle={`${formatDateTime(lesson.startTimestampMs, nowMs)} · ${formatDuration(lesson.durationMin * SECONDS_PER_MINUTE)}`}
         onPress={() => router.navigate(`/lesson/${lesson.id}`)}
       />
     </ListCard>

@@ -4,6 +4,7 @@ import { useContext, useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 
 import type { RideListItem } from '@/domain/ride/rideList';
+import { haveSameYear, haveSameMonth } from '@/domain/time/localDate';
 import { Banner } from '@/ui/feedback/Banner';
 import { ErrorState } from '@/ui/feedback/ErrorState';
 import { LoadingState } from '@/ui/feedback/LoadingState';
@@ -28,10 +29,6 @@ interface RideListProps {
   bottomPadding: number;
 }
 
-function isSameMonth(first: RideListItem, second: RideListItem | undefined): boolean {
-  return first.localDate.slice(0, 7) === second?.localDate.slice(0, 7);
-}
-
 /** Rides under month headings. It loads the next page before the end comes into view. */
 export function RideList({
   query,
@@ -48,15 +45,16 @@ export function RideList({
   const handleScroll = useContext(ScreenScrollContext);
 
   const { data: rides = [], isPending, isError, isFetching, hasNextPage, fetchNextPage, refetch } = query;
-  const currentYear = useToday().slice(0, 4);
+  const today = useToday();
   const firstRowIndex = isNewestFeatured ? 1 : 0;
 
   function renderRide({ item: ride, index }: ListRenderItemInfo<RideListItem>): ReactElement {
     if (index < firstRowIndex) {
       return <NewestRideCard ride={ride} dateText={formatRelativeDate(ride.localDate, nowMs)} />;
     }
-    const isMonthStart = index === firstRowIndex || !isSameMonth(ride, rides[index - 1]);
-    const monthStyle = ride.localDate.startsWith(currentYear) ? 'month' : 'monthYear';
+    const previousRow = index === firstRowIndex ? undefined : rides[index - 1];
+    const isMonthStart = !previousRow || !haveSameMonth(ride.localDate, previousRow.localDate);
+    const monthStyle = haveSameYear(ride.localDate, today) ? 'month' : 'monthYear';
     return (
       <View style={styles.item}>
         {isMonthStart && <Section label={formatDate(ride.localDate, monthStyle)} />}

@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { getItemName } from '@/domain/stable/stable';
 import { containsDate } from '@/domain/stats/dateRange';
 import type { PersonalBest, Stats } from '@/domain/stats/stats';
-import type { LocalDate } from '@/domain/time/localDate';
+import { haveSameYear, type LocalDate } from '@/domain/time/localDate';
 import { SegmentedControl } from '@/ui/controls/SegmentedControl';
 import type { Formatter } from '@/ui/format/createFormatter';
 import { useFormatter } from '@/ui/format/FormatterProvider';
@@ -46,7 +46,7 @@ export function BestsCard({ stats, today }: { stats: Stats; today: LocalDate }):
 
   function renderBest(best: PersonalBest): ReactNode {
     const { title, icon } = ROW_BY_MEASURE[best.measure];
-    const isCurrentYear = best.localDate.slice(0, 4) === today.slice(0, 4);
+    const isCurrentYear = haveSameYear(best.localDate, today);
     const dateText = formatter.formatDate(best.localDate, isCurrentYear ? 'dayMonth' : 'dayMonthYear');
     const subtitle = [getItemName(horses, best.horseId), dateText].filter(Boolean).join(' · ');
     const valueText = formatBest(best, formatter);

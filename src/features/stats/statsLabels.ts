@@ -1,7 +1,7 @@
 import { getLastDate, type CalendarUnit, type DateRange } from '@/domain/stats/dateRange';
 import type { Period } from '@/domain/stats/period';
 import type { StatsMeasure } from '@/domain/stats/stats';
-import type { LocalDate } from '@/domain/time/localDate';
+import { getYearText, haveSameYear, type LocalDate } from '@/domain/time/localDate';
 import type { Formatter } from '@/ui/format/createFormatter';
 
 export function formatMeasure(value: number, measure: StatsMeasure, formatter: Formatter): string {
@@ -15,10 +15,10 @@ export function formatRange(
   today: LocalDate,
   { formatDate }: Formatter,
 ): string {
-  if (unit === 'year') return range.startDate.slice(0, 4);
+  if (unit === 'year') return getYearText(range.startDate);
   if (unit === 'month') return formatDate(range.startDate, 'monthYear');
   const lastDate = getLastDate(range);
-  const isCurrentYear = lastDate.slice(0, 4) === today.slice(0, 4);
+  const isCurrentYear = haveSameYear(lastDate, today);
   if (lastDate === range.startDate) return formatDate(lastDate, isCurrentYear ? 'weekdayDayMonth' : 'full');
   const lastText = formatDate(lastDate, isCurrentYear ? 'dayMonth' : 'dayMonthYear');
   return `${formatDate(range.startDate, 'dayMonth')} – ${lastText}`;

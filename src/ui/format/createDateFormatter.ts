@@ -1,6 +1,6 @@
 import type { LocalePreferences } from '@/domain/settings/settings';
 import { MS_PER_DAY, MS_PER_MINUTE } from '@/domain/time/duration';
-import { getLocalDate, type LocalDate } from '@/domain/time/localDate';
+import { getLocalDate, haveSameYear, type LocalDate } from '@/domain/time/localDate';
 
 /** The examples are for en-GB. */
 const OPTIONS_BY_DATE_STYLE = {
@@ -68,7 +68,7 @@ export function createDateFormatter({ languageTag, uses24HourClock }: LocalePref
   function formatRelativeDate(date: LocalDate, nowMs: number, style?: DateStyle): string {
     const today = getLocalDate(nowMs, getPhoneUtcOffsetMin(nowMs));
     const dayOffset = (Date.parse(date) - Date.parse(today)) / MS_PER_DAY;
-    const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
+    const isCurrentYear = haveSameYear(date, today);
     return (
       RELATIVE_DAY_NAMES[dayOffset] ??
       formatDate(date, style ?? (isCurrentYear ? 'weekdayDayMonth' : 'dayMonthYear'))

@@ -1,3 +1,5 @@
+import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from '@/domain/time/duration';
+
 import { formatDuration, formatStopwatch } from '../format/durations';
 
 const TICK_INTERVALS_SEC = [
@@ -15,7 +17,9 @@ export interface TimelineTick {
 
 function formatTick(rideTimeSec: number, intervalSec: number): string {
   if (intervalSec < 60) return formatStopwatch(rideTimeSec);
-  return intervalSec < 3600 ? String(rideTimeSec / 60) : formatDuration(rideTimeSec);
+  return intervalSec < SECONDS_PER_HOUR
+    ? String(rideTimeSec / SECONDS_PER_MINUTE)
+    : formatDuration(rideTimeSec);
 }
 
 /** Returns the round ride times to label between the start of the axis and its end. */

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { DateRange } from '@/domain/stats/dateRange';
 import type { RideSums } from '@/domain/stats/stats';
-import type { LocalDate } from '@/domain/time/localDate';
+import { getDayOfMonth, type LocalDate } from '@/domain/time/localDate';
 import { Touchable } from '@/ui/controls/Touchable';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 import { Text } from '@/ui/Text';
@@ -35,7 +35,7 @@ export function CalendarDay({ day, today, sums }: CalendarDayProps): ReactNode {
           maxFontSizeMultiplier={1.3}
           isTabular
         >
-          {Number(day.startDate.slice(8))}
+          {getDayOfMonth(day.startDate)}
         </Text>
       </View>
     </View>

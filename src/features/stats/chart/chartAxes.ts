@@ -1,12 +1,14 @@
 import { getLastDate, type DateRange } from '@/domain/stats/dateRange';
 import type { Period } from '@/domain/stats/period';
 import type { StatsMeasure } from '@/domain/stats/stats';
+import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from '@/domain/time/duration';
+import { getDayOfMonth, getYearText } from '@/domain/time/localDate';
 import { convertToMeters } from '@/domain/units/conversions';
 import type { Formatter } from '@/ui/format/createFormatter';
 
 const STEP_MANTISSAS = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8];
 /** A taller bar puts the axis in hours. */
-const MAX_MINUTE_AXIS_SEC = 100 * 60;
+const MAX_MINUTE_AXIS_SEC = 100 * SECONDS_PER_MINUTE;
 /** With more bars than this, only some are labelled. */
 const MAX_LABEL_COUNT = 5;
 
@@ -32,7 +34,9 @@ function getAxisUnit(
   { distanceUnit }: Formatter,
 ): { label: string; size: number } {
   if (measure === 'distanceM') return { label: distanceUnit, size: convertToMeters(1, distanceUnit) };
-  return largestValue <= MAX_MINUTE_AXIS_SEC ? { label: 'min', size: 60 } : { label: 'h', size: 3600 };
+  return largestValue <= MAX_MINUTE_AXIS_SEC
+    ? { label: 'min', size: SECONDS_PER_MINUTE }
+    : { label: 'h', size: SECONDS_PER_HOUR };
 }
 
 /** Three gridlines at round values of the rider's unit, the top one at or above `largestValue`. */
@@ -46,8 +50,8 @@ export function getValueAxis(largestValue: number, measure: StatsMeasure, format
 }
 
 function formatDayNumbers(bar: DateRange): string {
-  const firstDay = Number(bar.startDate.slice(8));
-  const lastDay = Number(getLastDate(bar).slice(8));
+  const firstDay = getDayOfMonth(bar.startDate);
+  const lastDay = getDayOfMonth(getLastDate(bar));
   return firstDay === lastDay ? String(firstDay) : `${firstDay}–${lastDay}`;
 }
 
@@ -64,6 +68,6 @@ export function getBarLabels(
   const labelInterval = Math.ceil(bars.length / MAX_LABEL_COUNT);
   return bars.map((bar, barIndex) => {
     if ((bars.length - 1 - barIndex) % labelInterval !== 0) return null;
-    return period.barUnit === 'year' ? bar.startDate.slice(0, 4) : formatDate(bar.startDate, 'monthShort');
+    return period.barUnit === 'year' ? getYearText(bar.startDate) : formatDate(bar.startDate, 'monthShort');
   });
 }
