@@ -71,6 +71,7 @@ test('search', async ({ app, panel, scenes }) => {
   await scenes.captureScene('search', { includeSmall: true });
 
   await app.fillField('Search notes and names', 'canter');
+  await expect(app.getByText(/the canters short/).first()).toBeVisible();
   await scenes.captureScene('search-notes');
 
   await app.pressButton('Filter by horse, any');

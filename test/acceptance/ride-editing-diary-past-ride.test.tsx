@@ -136,7 +136,7 @@ test('keeps the local time of a ride from another time zone through an edit', as
   await typeText('Length', '40');
   await pressButton('Save');
 
-  expect(screen.getByLabelText('Start, 19:00')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Started, 19:00')).toBeOnTheScreen();
 });
 
 test('takes the values of a lesson and links the ride to it', async () => {

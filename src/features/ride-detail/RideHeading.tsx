@@ -78,12 +78,12 @@ export function RideHeading({ ride }: { ride: Ride }): ReactNode {
         ) : (
           <>
             <Metric
-              label="Start"
+              label="Started"
               size="medium"
               value={formatter.formatTime(ride.startTimestampMs, ride.utcOffsetMin)}
             />
             <Metric
-              label="Finish"
+              label="Ended"
               size="medium"
               value={formatter.formatTime(ride.endTimestampMs, ride.utcOffsetMin)}
             />

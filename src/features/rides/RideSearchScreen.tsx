@@ -3,6 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { RideFilter } from '@/domain/ride/rideList';
 import { findNotesExcerpt, MAX_SEARCH_LENGTH } from '@/domain/ride/rideSearch';
@@ -10,7 +11,8 @@ import { IconButton } from '@/ui/controls/IconButton';
 import { TextField } from '@/ui/controls/TextField';
 import { EmptyState } from '@/ui/feedback/EmptyState';
 import { useFormatter } from '@/ui/format/FormatterProvider';
-import { StackScreen } from '@/ui/layout/StackScreen';
+import { NavigationBar } from '@/ui/layout/NavigationBar';
+import { Screen } from '@/ui/layout/Screen';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme/tokens';
 
@@ -33,6 +35,7 @@ function hasCondition(filter: RideFilter): boolean {
 
 function RideSearch({ initialFilter }: { initialFilter: RideFilter }): ReactNode {
   const formatter = useFormatter();
+  const insets = useSafeAreaInsets();
   const [filter, setFilter] = useState(initialFilter);
   const listedFilter = useDeferredValue(filter);
   const query = useRideList(listedFilter);
@@ -43,12 +46,9 @@ function RideSearch({ initialFilter }: { initialFilter: RideFilter }): ReactNode
     setFilter({ ...filter, searchText });
   }
 
-  return (
-    <StackScreen
-      title={isOpenedToSearch ? 'Search rides' : 'Rides'}
-      onBack={navigateBack}
-      isScrollable={false}
-    >
+  const header = (
+    <>
+      <NavigationBar title={isOpenedToSearch ? 'Search rides' : 'Rides'} onBack={navigateBack} />
       <TextField
         label="Search notes and names"
         placeholder="Search notes and names"
@@ -68,10 +68,14 @@ function RideSearch({ initialFilter }: { initialFilter: RideFilter }): ReactNode
         }
         style={styles.searchField}
       />
+    </>
+  );
+  return (
+    <Screen header={header} safeEdges={['top']} isScrollable={false}>
       <RideList
         query={query}
         getExcerpt={(ride) => findNotesExcerpt(ride, listedFilter.searchText ?? '')}
-        bottomPadding={0}
+        bottomPadding={insets.bottom}
         header={
           <View style={styles.header}>
             <RideFilterChips filter={filter} onChange={setFilter} />
@@ -93,7 +97,7 @@ function RideSearch({ initialFilter }: { initialFilter: RideFilter }): ReactNode
           />
         }
       />
-    </StackScreen>
+    </Screen>
   );
 }
 

@@ -38,7 +38,7 @@ export function RouteThumbnail({
             lineGroups={[lines]}
             viewport={VIEWPORT}
             strokeWidth={2.5}
-            arenaStrokeWidth={0.35}
+            arenaStrokeWidth={0.45}
             hasEndpoints={false}
           />
         )}
