@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { toLocalDate } from '@/domain/time/localDate';
 import { FieldError } from '@/ui/controls/FieldError';
 import { useFormatter } from '@/ui/format/FormatterProvider';
+import { useIsLargeText } from '@/ui/layout/useIsLargeText';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme/tokens';
 
@@ -29,6 +30,7 @@ export function FormDateTimeField<Input extends FieldValues, Output>({
 }: FormDateTimeFieldProps<Input, Output>): ReactNode {
   const { DateTimeInput } = useNativeViews();
   const { formatDate, formatTime } = useFormatter();
+  const isLargeText = useIsLargeText();
   const {
     field: { value: timestampMs, onChange },
     fieldState: { error },
@@ -49,7 +51,7 @@ export function FormDateTimeField<Input extends FieldValues, Output>({
           mode="date"
           accessibilityLabel="Date"
           value={date}
-          valueText={formatDate(toLocalDate(date), 'full')}
+          valueText={formatDate(toLocalDate(date), isLargeText ? 'dayMonthYear' : 'full')}
           maximumDate={maximumDate}
           onChange={changeDate}
         />
@@ -68,5 +70,5 @@ export function FormDateTimeField<Input extends FieldValues, Output>({
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.xs },
-  inputs: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  inputs: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { areEditsEqual, type RideEdits } from '@/domain/editing/rideEdits';
 import { Button } from '@/ui/controls/Button';
+import { useIsLargeText } from '@/ui/layout/useIsLargeText';
 import { ConfirmSheet } from '@/ui/sheet/ConfirmSheet';
 import { SPACING } from '@/ui/theme/tokens';
 
@@ -16,6 +17,7 @@ export function EditorFooter({
   draft: RideDraft;
   detectedEdits: RideEdits;
 }): ReactNode {
+  const isLargeText = useIsLargeText();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function resetEdits(): void {
@@ -34,7 +36,8 @@ export function EditorFooter({
         onPress={draft.undoChange}
       />
       <Button
-        label="Reset to detected"
+        label={isLargeText ? 'Reset' : 'Reset to detected'}
+        accessibilityLabel="Reset to detected"
         variant="text"
         size="compact"
         isDisabled={areEditsEqual(draft.edits, detectedEdits)}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { RecordingStatus } from '@/domain/ride/recordingStatus';
 import { getFreshHeartRateBpm } from '@/domain/watch/heartRate';
 import { useFormatter } from '@/ui/format/FormatterProvider';
+import { useIsLargeText } from '@/ui/layout/useIsLargeText';
 import { Metric, MetricRow } from '@/ui/metric/Metric';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme/tokens';
@@ -21,7 +22,8 @@ export function LiveFigures({ status, hasTrack, isCompact }: LiveFiguresProps): 
   const formatter = useFormatter();
   const { rideDurationSec, distanceM, speedMps } = status;
   const stopwatchText = formatter.formatStopwatch(rideDurationSec);
-  const size = isCompact ? 'small' : 'medium';
+  const isLargeText = useIsLargeText();
+  const size = isCompact || isLargeText ? 'small' : 'medium';
   const latestSample = useVisibleSnapshot(useServices().watch.sync.heartRate);
   const heartRateBpm = getFreshHeartRateBpm(latestSample, status.timestampMs);
   const heartMetric =

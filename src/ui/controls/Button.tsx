@@ -31,11 +31,14 @@ const COLORS_BY_VARIANT = {
 /** `compact` is a pill inside a card, and `floating` a pill with a shadow over a list. */
 type ButtonSize = 'compact' | 'regular' | 'floating' | 'saddle';
 
-const CONTENT_BY_SIZE: Record<ButtonSize, { textVariant: TextVariant; iconSize: number }> = {
-  compact: { textVariant: 'bodyStrong', iconSize: 18 },
-  regular: { textVariant: 'button', iconSize: 20 },
-  floating: { textVariant: 'button', iconSize: 20 },
-  saddle: { textVariant: 'buttonLarge', iconSize: 24 },
+const CONTENT_BY_SIZE: Record<
+  ButtonSize,
+  { textVariant: TextVariant; iconSize: number; maxFontScale: number }
+> = {
+  compact: { textVariant: 'bodyStrong', iconSize: 18, maxFontScale: 1.4 },
+  regular: { textVariant: 'button', iconSize: 20, maxFontScale: 1.6 },
+  floating: { textVariant: 'button', iconSize: 20, maxFontScale: 1.4 },
+  saddle: { textVariant: 'buttonLarge', iconSize: 24, maxFontScale: 1.3 },
 };
 
 interface ButtonProps {
@@ -65,7 +68,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { content, fill, outline }: ButtonColors = COLORS_BY_VARIANT[variant];
-  const { textVariant, iconSize } = CONTENT_BY_SIZE[size];
+  const { textVariant, iconSize, maxFontScale } = CONTENT_BY_SIZE[size];
   const isTextOnly = !fill && !outline;
   return (
     <Touchable
@@ -86,7 +89,12 @@ export function Button({
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[content]} />}
       {!isBusy && icon && <Icon icon={icon} size={iconSize} color={content} />}
-      <Text variant={isTextOnly ? 'bodyStrong' : textVariant} color={content} style={styles.label}>
+      <Text
+        variant={isTextOnly ? 'bodyStrong' : textVariant}
+        color={content}
+        maxFontSizeMultiplier={maxFontScale}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
+import { useIsLargeText } from '../layout/useIsLargeText';
 import { Text } from '../Text';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../theme/tokens';
@@ -23,6 +24,7 @@ export function SegmentedControl<Value extends string | number>({
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {
@@ -34,7 +36,7 @@ export function SegmentedControl<Value extends string | number>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, isLargeText ? styles.contentWidth : styles.equalWidth]}
           >
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
               <Text
@@ -57,7 +59,9 @@ const THUMB_INSET = 3;
 
 const useStyles = createThemedStyles(({ colors }) => ({
   track: { flexDirection: 'row', borderRadius: RADIUS.sm + THUMB_INSET, backgroundColor: colors.track },
-  segment: { flex: 1, minHeight: TOUCH_TARGET.compact, padding: THUMB_INSET },
+  segment: { minWidth: TOUCH_TARGET.compact, minHeight: TOUCH_TARGET.compact, padding: THUMB_INSET },
+  equalWidth: { flex: 1 },
+  contentWidth: { flexGrow: 1, flexShrink: 1 },
   thumb: {
     flexGrow: 1,
     alignItems: 'center',

@@ -2,6 +2,7 @@ import { type ReactElement, type Ref, use, useState } from 'react';
 import { type StyleProp, type TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
 
 import { Icon, type IconComponent } from '../icons/Icon';
+import { useFontScale } from '../layout/useFontScale';
 import { Text } from '../Text';
 import { TextSystemContext } from '../TextSystemContext';
 import { createThemedStyles } from '../theme/createThemedStyles';
@@ -9,6 +10,9 @@ import { RADIUS, SPACING } from '../theme/tokens';
 import { FONT_FAMILY, TEXT_VARIANTS } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
 import { FieldError } from './FieldError';
+
+const MAX_FONT_SCALE = TEXT_VARIANTS.body.maxFontScale;
+const MULTILINE_MIN_HEIGHT = 104;
 
 /** Takes every `TextInput` prop: `inputMode` selects the keypad, and `multiline` makes a notes field. */
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
@@ -45,6 +49,7 @@ export function TextField({
   const { ScaledTextInput } = use(TextSystemContext);
   const styles = useStyles();
   const { colors, colorScheme } = useTheme();
+  const multilineSize = { minHeight: MULTILINE_MIN_HEIGHT * Math.min(useFontScale(), MAX_FONT_SCALE) };
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[styles.field, style]}>
@@ -61,7 +66,7 @@ export function TextField({
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.accent}
           keyboardAppearance={colorScheme}
-          maxFontSizeMultiplier={TEXT_VARIANTS.body.maxFontScale}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -70,7 +75,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multilineInput]}
+          style={[styles.input, inputProps.multiline && [styles.multilineInput, multilineSize]]}
           {...inputProps}
         />
         {unit !== undefined && <Text color="textSecondary">{unit}</Text>}
@@ -113,6 +118,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multilineInput: { minHeight: 104, lineHeight: 23, textAlignVertical: 'top' },
+  multilineInput: { lineHeight: 23, textAlignVertical: 'top' },
   trailing: { marginRight: -SPACING.md },
 }));

@@ -7,6 +7,7 @@ import { Icon, type IconComponent } from '../icons/Icon';
 import { Text } from '../Text';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { SPACING } from '../theme/tokens';
+import { useIsLargeText } from './useIsLargeText';
 
 interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked' | 'accessibilityLabel'> {
   title: string;
@@ -39,6 +40,8 @@ export function ListRow({
   ...roleProps
 }: ListRowProps): ReactElement {
   const styles = useStyles();
+  // Beside a large value, the title would break inside a word.
+  const isValueStacked = useIsLargeText();
   const content = (
     <>
       {icon && (
@@ -56,8 +59,9 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {value && isValueStacked ? <Text color="textSecondary">{value}</Text> : null}
       </View>
-      {value ? (
+      {value && !isValueStacked ? (
         <Text color="textSecondary" align="right" numberOfLines={2} style={styles.value}>
           {value}
         </Text>

@@ -8,6 +8,7 @@ import { Text } from '../Text';
 import { SPACING, TOUCH_TARGET } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { useFontScale } from './useFontScale';
+import { useIsLargeText } from './useIsLargeText';
 
 const SIDE_MIN_WIDTH = 56;
 const MAX_FONT_SCALE = 1.4;
@@ -40,7 +41,10 @@ export function NavigationBar({
   trailing,
 }: NavigationBarProps): ReactElement {
   const fontScale = useFontScale();
-  const sideSize = { minWidth: SIDE_MIN_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) };
+  const isLargeText = useIsLargeText();
+  // The sides grow only to fit a text button.
+  const sideScale = onCancel || action ? Math.min(fontScale, MAX_FONT_SCALE) : 1;
+  const sideSize = { minWidth: SIDE_MIN_WIDTH * sideScale };
   return (
     <View style={styles.bar}>
       <View style={[styles.side, sideSize]}>
@@ -61,7 +65,7 @@ export function NavigationBar({
         <Text
           role="heading"
           variant="cardTitle"
-          numberOfLines={1}
+          numberOfLines={isLargeText ? 2 : 1}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.title}
         >

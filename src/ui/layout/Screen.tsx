@@ -54,6 +54,7 @@ export function Screen({
             bottomOffset={(footer ? footerHeight : 0) + SPACING.xxl}
             {...scrollViewProps}
             keyboardShouldPersistTaps="handled"
+            tabIndex={0}
             contentContainerStyle={[styles.content, { paddingBottom: contentInset + contentEndPadding }]}
           >
             {children}

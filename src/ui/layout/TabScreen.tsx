@@ -23,7 +23,7 @@ export function TabScreen({ title, subtitle, actions, ...screenProps }: TabScree
         {actions}
       </View>
       {subtitle ? (
-        <Text variant="secondary" color="textSecondary">
+        <Text variant="secondary" color="textSecondary" maxFontSizeMultiplier={1.4}>
           {subtitle}
         </Text>
       ) : null}

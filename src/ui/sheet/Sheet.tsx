@@ -93,6 +93,7 @@ function SheetPanel({
           <ScrollView
             {...scrollViewProps}
             keyboardShouldPersistTaps="handled"
+            tabIndex={0}
             style={styles.scroller}
             contentContainerStyle={styles.content}
           >

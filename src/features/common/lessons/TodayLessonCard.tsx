@@ -7,6 +7,7 @@ import { describeLesson } from '@/domain/lesson/describeLesson';
 import { findNextLesson, getLessonStartRoute } from '@/domain/lesson/lesson';
 import { Button } from '@/ui/controls/Button';
 import { useFormatter } from '@/ui/format/FormatterProvider';
+import { useIsLargeText } from '@/ui/layout/useIsLargeText';
 import { Text } from '@/ui/Text';
 import { createThemedStyles } from '@/ui/theme/createThemedStyles';
 import { RADIUS, SPACING } from '@/ui/theme/tokens';
@@ -22,13 +23,14 @@ export function TodayLessonCard({ style }: { style?: StyleProp<ViewStyle> }): Re
   const stable = useStable();
   const { formatTime } = useFormatter();
   const timeMs = useCurrentTimeMs();
+  const isStacked = useIsLargeText();
   const hasOpenRide = useHasOpenRide();
   const lesson = findNextLesson(useUpcomingLessons().data ?? [], timeMs);
   if (!lesson || hasOpenRide || lesson.startTimestampMs > endOfDay(timeMs).getTime()) return null;
 
   return (
-    <View style={[styles.card, style]}>
-      <View accessible style={styles.texts}>
+    <View style={[styles.card, !isStacked && styles.row, style]}>
+      <View accessible style={[styles.texts, !isStacked && styles.rowTexts]}>
         <Text variant="label" color="onAccent">
           {lesson.startTimestampMs > timeMs ? 'Today' : 'On now'} · {formatTime(lesson.startTimestampMs)}
         </Text>
@@ -49,13 +51,13 @@ export function TodayLessonCard({ style }: { style?: StyleProp<ViewStyle> }): Re
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.lg,
     backgroundColor: colors.accent,
   },
-  texts: { flex: 1, gap: 2 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  texts: { gap: 2 },
+  rowTexts: { flex: 1 },
 }));

@@ -52,14 +52,14 @@ export const RideRow = memo(function RideRow({ ride, dateText, excerpt }: RideRo
             <Text variant="cardTitle">{durationText}</Text>
           </View>
           <View style={lineStyle}>
-            <View style={[styles.subtitle, !isStacked && styles.name]}>
+            <View style={!isStacked && [styles.subtitle, styles.name]}>
               {disciplineName !== null && (
                 <Text variant="secondary" color="textSecondary" numberOfLines={1} style={styles.discipline}>
                   {disciplineName}
                 </Text>
               )}
               <Text variant="secondary" color="textSecondary" style={styles.date}>
-                {disciplineName === null ? dateText : `\u00a0· ${dateText}`}
+                {disciplineName === null || isStacked ? dateText : `\u00a0· ${dateText}`}
               </Text>
             </View>
             <Text variant="secondary" color="textSecondary">

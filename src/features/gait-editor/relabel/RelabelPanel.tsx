@@ -56,7 +56,7 @@ export function RelabelPanel({ draft, selection, isGpsExpected, onSelect }: Rela
         onTap={(timestampMs) => selectAndCenter(findSegmentAt(segments, timestampMs))}
         header={
           <>
-            <Text variant="secondary" color="textSecondary" style={styles.hint}>
+            <Text variant="secondary" color="textSecondary" maxFontSizeMultiplier={1.4} style={styles.hint}>
               {segments.length > 1 ? 'Tap a part, or drag' : 'Drag to mark a part'}
             </Text>
             <Button

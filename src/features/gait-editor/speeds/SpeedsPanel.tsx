@@ -9,6 +9,7 @@ import { useFormatter } from '@/ui/format/FormatterProvider';
 import { getGaitLabel } from '@/ui/gait/gaitLabels';
 import { GaitSwatch } from '@/ui/gait/GaitSwatch';
 import { Card } from '@/ui/layout/Card';
+import { useIsLargeText } from '@/ui/layout/useIsLargeText';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme/tokens';
 
@@ -26,6 +27,7 @@ export function SpeedsPanel({
 }): ReactNode {
   const { distanceUnit, formatSpeed, formatStopwatch } = useFormatter();
   const defaultThresholds = useSettings().thresholds;
+  const isStacked = useIsLargeText();
   const { thresholds } = draft.edits;
   const { durationSecByGait } = draft.analysis.totals;
 
@@ -50,8 +52,13 @@ export function SpeedsPanel({
           const label = getGaitLabel(boundary.fasterGait);
           const durationText = formatStopwatch(Math.round(durationSecByGait[boundary.fasterGait]));
           return (
-            <View key={boundary.thresholdName} style={styles.row}>
-              <View accessible role="group" aria-label={`${label}, ${durationText}`} style={styles.gait}>
+            <View key={boundary.thresholdName} style={!isStacked && styles.row}>
+              <View
+                accessible
+                role="group"
+                aria-label={`${label}, ${durationText}`}
+                style={[styles.gait, !isStacked && styles.rowGait]}
+              >
                 <GaitSwatch gait={boundary.fasterGait} />
                 <View style={styles.gaitTexts}>
                   <Text variant="bodyStrong">{label}</Text>
@@ -95,7 +102,8 @@ export function SpeedsPanel({
 const styles = StyleSheet.create({
   card: { padding: SPACING.sm, gap: 6 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  gait: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingLeft: SPACING.sm },
+  rowGait: { flex: 1 },
+  gait: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingLeft: SPACING.sm },
   gaitTexts: {
     flex: 1,
     flexDirection: 'row',

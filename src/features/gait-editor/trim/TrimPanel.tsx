@@ -42,7 +42,7 @@ export function TrimPanel({ draft, untrimmedAnalysis, isGpsExpected }: TrimPanel
         onDragEnd={draft.closeGroup}
         header={
           <>
-            <Text variant="secondary" color="textSecondary" style={styles.hint}>
+            <Text variant="secondary" color="textSecondary" maxFontSizeMultiplier={1.4} style={styles.hint}>
               Drag the ends in
             </Text>
             <Button

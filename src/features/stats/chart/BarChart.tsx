@@ -53,7 +53,7 @@ export function BarChart({ label, bars, axis, selectedIndex, onSelect }: BarChar
             <Touchable
               key={barIndex}
               aria-label={bar.readout}
-              aria-selected={isSelected}
+              aria-expanded={isSelected}
               onPress={() => onSelect(isSelected ? null : barIndex)}
               style={styles.column}
             >
