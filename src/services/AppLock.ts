@@ -1,7 +1,7 @@
 import { hasLockTimeoutExpired, type ClockReading } from '@/domain/lock/lockTimeout';
 import { MS_PER_MINUTE } from '@/domain/time/duration';
 import type { AppLifecycleState } from '@/ports/AppLifecycle';
-import type { AuthenticationResult } from '@/ports/Authenticator';
+import type { AuthenticationResult, Enrollment } from '@/ports/Authenticator';
 
 import { applyTimeout } from './applyTimeout';
 import type { ServiceContext } from './ServiceContext';
@@ -10,6 +10,7 @@ import { SnapshotStore, type SnapshotSource } from './SnapshotStore';
 
 /** A prompt that never answers must not disable the Unlock button for good. */
 const PROMPT_TIMEOUT_MS = 3 * MS_PER_MINUTE;
+const ENROLLMENT_TIMEOUT_MS = 10_000;
 
 export type LockState =
   | { phase: 'unlocked' }
@@ -45,7 +46,7 @@ export class AppLock {
       const result = await this.authenticateRider('Unlock your riding log');
       if (result !== 'success') return this.stateStore.setSnapshot({ phase: 'locked', attempt: result });
       // Only after the passcode: otherwise removing biometrics would bypass the lock.
-      if ((await this.context.authenticator.getEnrollment()) === 'biometrics') this.setUnlocked();
+      if ((await this.readEnrollment()) === 'biometrics') this.setUnlocked();
       else await this.turnOffLock();
     } catch (error) {
       this.context.logger.logError('unlockApp failed', error);
@@ -55,7 +56,7 @@ export class AppLock {
 
   /** Changes the setting only when the result is `success`. */
   async setLockEnabled(isLockEnabled: boolean): Promise<LockChangeResult> {
-    if (isLockEnabled && (await this.context.authenticator.getEnrollment()) !== 'biometrics') {
+    if (isLockEnabled && (await this.readEnrollment()) !== 'biometrics') {
       return 'notEnrolled';
     }
     const result = await this.authenticateRider(`Turn ${isLockEnabled ? 'on' : 'off'} the app lock`);
@@ -72,13 +73,18 @@ export class AppLock {
   /** A phone without a passcode has nothing to check against, which counts as a success. */
   private async authenticateRider(promptMessage: string): Promise<AuthenticationResult> {
     const { authenticator, clock } = this.context;
-    if ((await authenticator.getEnrollment()) === 'none') return 'success';
+    if ((await this.readEnrollment()) === 'none') return 'success';
     this.isPromptOpen = true;
     try {
       return await applyTimeout(authenticator.authenticateRider(promptMessage), PROMPT_TIMEOUT_MS, clock);
     } finally {
       this.isPromptOpen = false;
     }
+  }
+
+  private readEnrollment(): Promise<Enrollment> {
+    const { authenticator, clock } = this.context;
+    return applyTimeout(authenticator.getEnrollment(), ENROLLMENT_TIMEOUT_MS, clock);
   }
 
   private async turnOffLock(): Promise<void> {

@@ -6,7 +6,9 @@ import {
   isDeletionPending,
 } from '@/database/eraseDatabase';
 
+import { applyTimeout } from './applyTimeout';
 import { DATA_TOPICS } from './ChangeNotifier';
+import { TEMPORARY_FILE_TIMEOUT_MS } from './fileTimeouts';
 import type { LessonScheduler } from './lessons/LessonScheduler';
 import type { ServiceContext } from './ServiceContext';
 
@@ -34,10 +36,10 @@ export class DataEraser {
 
   /** Removes deleted content from the files. Does nothing unless a deletion was committed and not completed. */
   async completePendingDeletion(): Promise<void> {
-    const { database, fileExchange } = this.context;
+    const { clock, database, fileExchange } = this.context;
     if (!(await isDeletionPending(database))) return;
     await compactDatabase(database);
-    await fileExchange.deleteTemporaryFiles();
+    await applyTimeout(fileExchange.deleteTemporaryFiles(), TEMPORARY_FILE_TIMEOUT_MS, clock);
     await clearPendingDeletion(database);
   }
 }

@@ -10,13 +10,13 @@ import {
   upsertHorsePhoto,
   upsertStableItem,
 } from '@/database/stableRepository';
-import { truncateWriteAheadLog } from '@/database/truncateWriteAheadLog';
 import { DuplicateNameError } from '@/domain/errors';
 import type { GaitThresholds } from '@/domain/gait/gait';
 import type { Stable, StableItemKind, StableItemUsage } from '@/domain/stable/stable';
 import { createStableItemSchema, type StableItemInput } from '@/domain/stable/stableItemSchema';
 
 import type { ServiceContext } from './ServiceContext';
+import { truncateLogAfterCommit } from './truncateLogAfterCommit';
 
 /** Sharp on the horse page at a pixel ratio of 3. */
 const HORSE_PHOTO_SIZE_PX = 480;
@@ -84,7 +84,7 @@ export class StableService {
     const { database, changeNotifier } = this.context;
     await deleteHorsePhoto(database, horseId);
     changeNotifier.publishChange('stable');
-    await truncateWriteAheadLog(database);
+    await truncateLogAfterCommit(this.context);
   }
 
   /** Erases the item. Its rides and lessons keep the id, and show "(deleted)". */
@@ -92,6 +92,6 @@ export class StableService {
     const { database, changeNotifier } = this.context;
     await deleteStableItem(database, kind, id);
     changeNotifier.publishChange('stable');
-    await truncateWriteAheadLog(database);
+    await truncateLogAfterCommit(this.context);
   }
 }

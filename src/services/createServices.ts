@@ -1,6 +1,7 @@
 import { createDatabase } from '@/database/createDatabase';
 import type { Adapters } from '@/ports/Adapters';
 
+import { applyTimeout } from './applyTimeout';
 import { AppLock } from './AppLock';
 import { BackupService } from './backup/BackupService';
 import { RestoreService } from './backup/RestoreService';
@@ -22,6 +23,9 @@ import { SettingsService } from './SettingsService';
 import { StableService } from './StableService';
 import { StatsService } from './StatsService';
 import { WatchService } from './watch/WatchService';
+
+/** Covers opening the file only. A migration may take longer. */
+const OPEN_CONNECTION_TIMEOUT_MS = 30_000;
 
 export interface Services {
   appLock: AppLock;
@@ -48,9 +52,12 @@ export interface Services {
 
 /** Performs no I/O: the first query opens the database. */
 export function createServices(adapters: Adapters): Services {
+  const { clock, sqliteDriver } = adapters;
   const context: ServiceContext = {
     ...adapters,
-    database: createDatabase(adapters.sqliteDriver),
+    database: createDatabase({
+      openConnection: () => applyTimeout(sqliteDriver.openConnection(), OPEN_CONNECTION_TIMEOUT_MS, clock),
+    }),
     changeNotifier: new ChangeNotifier(),
   };
   const settings = new SettingsService(context);

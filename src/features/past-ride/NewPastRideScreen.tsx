@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import type { PastRideValues } from '@/domain/ride/pastRideSchema';
@@ -9,6 +9,7 @@ import { useServices } from '../common/AppEnvironment';
 import { useStable } from '../common/baseQueries';
 import { navigateBack } from '../common/navigateBack';
 import { QueryFallback } from '../common/QueryFallback';
+import { useLessonIdParameter } from '../common/useLessonIdParameter';
 import { PastRideForm } from './PastRideForm';
 import { usePastRideDefaults } from './usePastRideDefaults';
 
@@ -18,7 +19,7 @@ const TITLE = 'Add a past ride';
 export function NewPastRideScreen(): ReactNode {
   const { context, pastRides } = useServices();
   const stable = useStable();
-  const lessonId = useLocalSearchParams<{ lessonId?: string }>().lessonId ?? null;
+  const lessonId = useLessonIdParameter();
   // One id for the life of the form, so that a repeated save cannot add a second ride.
   const [rideId] = useState(() => context.idGenerator.generateId());
   const query = usePastRideDefaults(rideId, lessonId);

@@ -6,7 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/ui/controls/Button';
 import { SPACING } from '@/ui/theme/tokens';
 
+import { useHasRecentlyChanged } from './useHasRecentlyChanged';
 import { useRideCommand } from './useRideCommand';
+
+/** The longest interval between two taps that Android counts as a double tap. */
+const DOUBLE_TAP_TIMEOUT_MS = 300;
 
 interface RideButtonsProps {
   isPaused: boolean;
@@ -24,6 +28,8 @@ export const RideButtons = memo(function RideButtons({
   onFinish,
 }: RideButtonsProps): ReactNode {
   const runCommand = useRideCommand();
+  // Pause appears where Start or Resume was, so the second tap of a double tap would pause the ride.
+  const isIgnoringTaps = useHasRecentlyChanged(isPaused, DOUBLE_TAP_TIMEOUT_MS);
 
   function togglePause(): void {
     runCommand('impact', (recorder) =>
@@ -32,7 +38,7 @@ export const RideButtons = memo(function RideButtons({
   }
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isIgnoringTaps && styles.inert]}>
       <Button
         label={isPaused ? 'Resume' : 'Pause'}
         icon={isPaused ? Play : Pause}
@@ -54,6 +60,7 @@ export const RideButtons = memo(function RideButtons({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
+  inert: { pointerEvents: 'none' },
   pauseButton: { flex: 1 },
   finishButton: { minWidth: '33%' },
 });

@@ -1,4 +1,4 @@
-import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 
 import { LoadingState } from '@/ui/feedback/LoadingState';
@@ -6,12 +6,13 @@ import { StackScreen } from '@/ui/layout/StackScreen';
 
 import { navigateBack } from '../common/navigateBack';
 import { useHasOpenRide } from '../common/useHasOpenRide';
+import { useLessonIdParameter } from '../common/useLessonIdParameter';
 import { StartForm } from './StartForm';
 import { useStartDefaults } from './useStartDefaults';
 
 /** Gives way to the recording screen as soon as a ride is open, wherever it was started. */
 export function StartScreen(): ReactNode {
-  const { lessonId = null } = useLocalSearchParams<{ lessonId?: string }>();
+  const lessonId = useLessonIdParameter();
   const defaults = useStartDefaults(lessonId);
   const hasOpenRide = useHasOpenRide();
   const isFocused = useIsFocused();

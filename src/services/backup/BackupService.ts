@@ -2,7 +2,9 @@ import { countRidesEndedAfter, selectLogCounts } from '@/database/backup/logCoun
 import { writeBackup } from '@/database/backup/writeBackup';
 import type { LogCounts } from '@/domain/backup/backup';
 
+import { applyTimeout } from '../applyTimeout';
 import { createExportFileName } from '../createExportFileName';
+import { TEMPORARY_FILE_TIMEOUT_MS } from '../fileTimeouts';
 import type { ServiceContext } from '../ServiceContext';
 import type { SettingsService } from '../SettingsService';
 
@@ -31,12 +33,18 @@ export class BackupService {
   async shareBackup(): Promise<void> {
     const { clock, database, fileExchange, logger } = this.context;
     const createdAtMs = clock.getTimeMs();
-    const file = await fileExchange.createExportDatabaseFile(createExportFileName(clock, 'ridelog'));
+    const file = await applyTimeout(
+      fileExchange.createExportDatabaseFile(createExportFileName(clock, 'ridelog')),
+      TEMPORARY_FILE_TIMEOUT_MS,
+      clock,
+    );
     try {
       await writeBackup(database, file, createdAtMs);
       await file.shareFile();
     } catch (error) {
-      await file.deleteFile();
+      await applyTimeout(file.deleteFile(), TEMPORARY_FILE_TIMEOUT_MS, clock).catch((deletionError) =>
+        logger.logError('Deleting a failed backup failed', deletionError),
+      );
       throw error;
     }
     // The rider has the file by now, so a failure here is not a failed backup.

@@ -1,13 +1,15 @@
 import { prepareBackup } from '@/database/backup/checkBackup';
 import { mergeBackup, previewBackup } from '@/database/backup/mergeBackup';
 import { SCHEMA_VERSION } from '@/database/migrate';
-import { truncateWriteAheadLog } from '@/database/truncateWriteAheadLog';
 import { BackupFileError, type BackupPreview, type MergeResult } from '@/domain/backup/backup';
 import { checkBackupHeader, checkBackupSize, SQLITE_HEADER_SIZE_BYTES } from '@/domain/backup/backupHeader';
 import type { DatabaseFile, PickedFile } from '@/ports/FileExchange';
 
+import { applyTimeout } from '../applyTimeout';
 import { DATA_TOPICS } from '../ChangeNotifier';
+import { PICKED_FILE_TIMEOUT_MS, TEMPORARY_FILE_TIMEOUT_MS } from '../fileTimeouts';
 import type { ServiceContext } from '../ServiceContext';
+import { truncateLogAfterCommit } from '../truncateLogAfterCommit';
 
 /** The drivers report SQLite's errors as text only. */
 const INVALID_CONTENT_PATTERN =
@@ -34,13 +36,18 @@ export class RestoreService {
 
   /** Changes no data. Rejects with `BackupFileError` for an unusable file, and `OpenRideError` during a ride. */
   async openBackup(pickedFile: PickedFile): Promise<OpenedBackup> {
+    const { clock, database } = this.context;
     try {
       checkBackupSize(pickedFile.sizeBytes);
-      const header = await pickedFile.readFirstBytes(SQLITE_HEADER_SIZE_BYTES);
+      const header = await applyTimeout(
+        pickedFile.readFirstBytes(SQLITE_HEADER_SIZE_BYTES),
+        PICKED_FILE_TIMEOUT_MS,
+        clock,
+      );
       checkBackupHeader(header, pickedFile.sizeBytes, SCHEMA_VERSION);
-      const file = await pickedFile.copyToDatabaseFile();
+      const file = await applyTimeout(pickedFile.copyToDatabaseFile(), PICKED_FILE_TIMEOUT_MS, clock);
       await prepareBackup(file);
-      return { ...(await previewBackup(this.context.database, file)), file };
+      return { ...(await previewBackup(database, file)), file };
     } catch (error) {
       await this.discardBackup();
       throw convertContentError(error);
@@ -52,7 +59,7 @@ export class RestoreService {
     backup: OpenedBackup,
     onProgress: (completedFraction: number) => void = () => {},
   ): Promise<MergeResult> {
-    const { changeNotifier, database, logger } = this.context;
+    const { changeNotifier, database } = this.context;
     try {
       const result = await mergeBackup(database, backup.file, onProgress);
       // The lesson scheduler rebuilds reminders and calendar events on these topics.
@@ -63,15 +70,15 @@ export class RestoreService {
       throw convertContentError(error);
     } finally {
       // The log has grown by the size of the backup, whether the transaction committed or not.
-      await truncateWriteAheadLog(database).catch((error) => logger.logError('Checkpoint failed', error));
+      await truncateLogAfterCommit(this.context);
     }
   }
 
   /** Deletes the app's copies of the picked file. Never rejects: the next launch deletes what remains. */
   async discardBackup(): Promise<void> {
-    const { fileExchange, logger } = this.context;
-    await fileExchange
-      .deletePickedCopies()
-      .catch((error) => logger.logError('Deleting copies failed', error));
+    const { clock, fileExchange, logger } = this.context;
+    await applyTimeout(fileExchange.deletePickedCopies(), TEMPORARY_FILE_TIMEOUT_MS, clock).catch((error) =>
+      logger.logError('Deleting copies failed', error),
+    );
   }
 }

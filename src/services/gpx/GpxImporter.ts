@@ -16,6 +16,8 @@ import {
 import { parseGpx } from '@/domain/gpx/parseGpx';
 import type { PickedFile } from '@/ports/FileExchange';
 
+import { applyTimeout } from '../applyTimeout';
+import { PICKED_FILE_TIMEOUT_MS, TEMPORARY_FILE_TIMEOUT_MS } from '../fileTimeouts';
 import type { ServiceContext } from '../ServiceContext';
 import type { SettingsService } from '../SettingsService';
 
@@ -45,16 +47,16 @@ export class GpxImporter {
 
   /** Opens the document picker. Resolves to `null` when the rider picks nothing. */
   async pickAndImportFiles(options: ImportOptions): Promise<ImportReport | null> {
-    const { changeNotifier, fileExchange, logger } = this.context;
+    const { changeNotifier, clock, fileExchange, logger } = this.context;
     const files = await fileExchange.pickFiles({ isMultiple: true });
     if (files.length === 0) return null;
     try {
       return await this.importFiles(files, options);
     } finally {
       changeNotifier.publishChange('rides', 'tracks');
-      await fileExchange
-        .deletePickedCopies()
-        .catch((error) => logger.logError('deletePickedCopies failed after a GPX import', error));
+      await applyTimeout(fileExchange.deletePickedCopies(), TEMPORARY_FILE_TIMEOUT_MS, clock).catch((error) =>
+        logger.logError('deletePickedCopies failed after a GPX import', error),
+      );
     }
   }
 
@@ -92,7 +94,8 @@ export class GpxImporter {
 
     let tracks: ConvertedTrack[];
     try {
-      tracks = parseGpx(await file.readText()).map((track) =>
+      const text = await applyTimeout(file.readText(), PICKED_FILE_TIMEOUT_MS, clock);
+      tracks = parseGpx(text).map((track) =>
         convertTrack(track, { thresholds, getPhoneUtcOffsetMin: (timeMs) => clock.getUtcOffsetMin(timeMs) }),
       );
     } catch (error) {

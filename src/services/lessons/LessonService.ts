@@ -5,11 +5,11 @@ import {
   selectLessonsWithRides,
   upsertLesson,
 } from '@/database/lessonRepository';
-import { truncateWriteAheadLog } from '@/database/truncateWriteAheadLog';
 import type { Lesson, LessonWithRide, SeriesScope } from '@/domain/lesson/lesson';
 import type { LessonInput } from '@/domain/lesson/lessonSchema';
 
 import type { ServiceContext } from '../ServiceContext';
+import { truncateLogAfterCommit } from '../truncateLogAfterCommit';
 import type { LessonScheduler } from './LessonScheduler';
 import { planLessonChanges } from './planLessonChanges';
 
@@ -46,10 +46,12 @@ export class LessonService {
       for (const lesson of changes.savedLessons) await upsertLesson(transaction, lesson);
       return changes;
     });
+    // The screens must show the lesson even if a permission dialog never closes.
+    changeNotifier.publishChange('lessons');
     await this.requestPermissions(input);
     this.scheduler.markLessonsSaved(savedLessons.map((lesson) => lesson.id));
     changeNotifier.publishChange('lessons');
-    if (deletedIds.length > 0) await truncateWriteAheadLog(database);
+    if (deletedIds.length > 0) await truncateLogAfterCommit(this.context);
     return savedLessons.length;
   }
 
@@ -64,7 +66,7 @@ export class LessonService {
       lessons.map((deletedLesson) => deletedLesson.id),
     );
     changeNotifier.publishChange('lessons', 'rides');
-    await truncateWriteAheadLog(database);
+    await truncateLogAfterCommit(this.context);
   }
 
   /** Never rejects, since the lesson is already saved. A dialog waits for the rider, so it has no timeout. */

@@ -106,10 +106,11 @@ export class RideRecorder {
 
   /**
    * Resolves to the ride's id, also when repeated. `endTimestampMs` corrects the default end, and is clamped to
-   * the ride. After a rejection the ride is still open.
+   * the ride. With `rideId`, any other ride stays open. After a rejection the ride is still open.
    */
-  finishRide({ endTimestampMs }: { endTimestampMs?: number } = {}): Promise<string> {
+  finishRide({ rideId, endTimestampMs }: { rideId?: string; endTimestampMs?: number } = {}): Promise<string> {
     return this.runOperation(async (session) => {
+      if (rideId !== undefined && rideId !== session?.rideId) return rideId;
       if (session) {
         await session.finishRide(endTimestampMs);
         this.lastFinishedRideId = session.rideId;

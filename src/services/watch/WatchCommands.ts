@@ -42,7 +42,7 @@ export class WatchCommands {
 
     if (status?.phase === 'interrupted') {
       const isRecent = status.timestampMs - status.lastActivityTimestampMs <= MAX_RESUME_IDLE_MS;
-      await (isRecent ? this.recorder.resumeRide() : this.recorder.finishRide());
+      await (isRecent ? this.recorder.resumeRide() : this.recorder.finishRide({ rideId: status.rideId }));
     }
     this.lastStart = { rideId: await this.recorder.startRide(await this.getChoices()), sentAtMs };
   }
@@ -54,7 +54,11 @@ export class WatchCommands {
 
     const delayMs = this.context.clock.getTimeMs() - message.sentAtMs;
     const isAtDefaultEnd = delayMs <= MAX_STOP_DELAY_MS && status.phase !== 'interrupted';
-    await this.recorder.finishRide(isAtDefaultEnd ? {} : { endTimestampMs: status.timestampMs - delayMs });
+    // The recorder's queue may already hold a Finish and the Start of another ride.
+    await this.recorder.finishRide({
+      rideId: status.rideId,
+      endTimestampMs: isAtDefaultEnd ? undefined : status.timestampMs - delayMs,
+    });
   }
 
   private isStopForRide({ rideId, sentAtMs }: StopMessage, status: RecordingStatus): boolean {
