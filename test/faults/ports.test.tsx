@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { MS_PER_MINUTE } from '@/domain/time/duration';
 
 import { saveTestLesson } from '../builders/saveTestLesson';
-import { pressButton, renderApp, runOutsideUi } from '../renderApp';
+import { pressButton, pressByRole, renderApp, runOutsideUi } from '../renderApp';
 import { createFaultyPhone, type FaultMode } from './createFaultyPhone';
 import { PORT_SCENARIOS, SYNCHRONOUS_METHOD_NAMES, type PortScenario } from './portScenarios';
 import { readPortMethods } from './readPortMethods';
@@ -79,4 +79,16 @@ test('a lesson is listed although its permission dialog never closes', async () 
   await runOutsideUi(() => void saveTestLesson(phone));
 
   expect(screen.getByRole('button', { name: /^Next lesson/ })).toBeOnTheScreen();
+});
+
+test('the lock asks the rider to open the phone’s settings when it cannot', async () => {
+  const phone = createFaultyPhone();
+  phone.authenticator.enrollment = 'passcode';
+  phone.faults.startFault('systemSettings.openAppSettings', 'rejects');
+  await renderApp(phone, { initialUrl: '/settings' });
+  await pressByRole('switch', /App lock/);
+
+  await pressButton('Open phone settings');
+
+  expect(screen.getByRole('alert', { name: /open your phone’s Settings yourself/ })).toBeOnTheScreen();
 });

@@ -1,13 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { buildRideGpx } from '../builders/buildGpx';
+import { insertTestRide } from '../builders/buildRide';
 import { playSteadyTrack, startTestRide } from '../builders/startTestRide';
 import { createTestServices } from '../createTestServices';
 import { flushUpdates, renderApp, runOutsideUi } from '../renderApp';
 import { SAVING_BUTTONS, type SavingButton } from './savingButtons';
 
 const TAP_INTERVAL_MS = 150;
-const FAILURE_PATTERN = /couldn’t|wasn’t|aren’t saved|storage is full/;
+const FAILURE_PATTERN = /couldn’t|wasn’t|aren’t saved|still linked|storage is full/;
 const PREVIOUS_PATH = '/settings/about';
 
 /** The screen is two above the Rides tab, so that going back twice shows in the path. */
@@ -65,6 +67,37 @@ test.each(Object.entries(SAVING_BUTTONS))(
     expect(getPathname()).toMatch(button.expectedPath ?? PREVIOUS_PATH);
   },
 );
+
+function doubleTap(buttonName: string | RegExp) {
+  const button = screen.getByRole('button', { name: buttonName });
+  fireEvent.press(button);
+  fireEvent.press(button);
+  return flushUpdates();
+}
+
+test.each([
+  ['/data', /^Export a spreadsheet/],
+  ['/ride/ride/share', /^Share picture/],
+  ['/ride/ride/share', /^Export a GPX file/],
+])('a double tap in %s on %s opens one share sheet', async (initialUrl, buttonName) => {
+  const phone = createTestServices();
+  await insertTestRide(phone, { id: 'ride' });
+  await renderApp(phone, { initialUrl });
+
+  await doubleTap(buttonName);
+
+  expect(phone.fileExchange.sharedFiles).toHaveLength(1);
+});
+
+test('a double tap on Choose GPX files opens one picker', async () => {
+  const { fileExchange } = await renderApp(createTestServices(), { initialUrl: '/import' });
+  fileExchange.selectFile('hack.gpx', buildRideGpx());
+  const pickFiles = jest.spyOn(fileExchange, 'pickFiles');
+
+  await doubleTap('Choose GPX files');
+
+  expect(pickFiles).toHaveBeenCalledTimes(1);
+});
 
 describe('the second tap of a double tap does not undo', () => {
   async function doubleTapPauseButton(firstName: string, secondName: string) {

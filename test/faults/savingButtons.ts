@@ -163,6 +163,21 @@ export const SAVING_BUTTONS: Record<string, SavingButton> = {
     writePattern: /into "settings"/,
     expectedPath: '/settings/watch',
   },
+  'on Unlink watch': {
+    url: '/settings/watch',
+    arrange: ({ settings }) => settings.updateSettings({ isPremium: true, isWatchLinked: true }),
+    name: 'Unlink watch',
+    writePattern: /into "settings"/,
+    expectedPath: '/settings/watch',
+  },
+  'when dismissing a suggested trim': {
+    url: '/ride/ride/summary',
+    arrange: (phone) =>
+      insertTestRide(phone, { id: 'ride', legs: [{ speedMps: 1.5, durationSec: 120 }, { speedMps: 0, durationSec: 1200 }] }),
+    name: 'Dismiss',
+    writePattern: /update "rides" set "isTrimDismissed"/,
+    expectedPath: '/ride/ride/summary',
+  },
   'on Unlock Premium': {
     url: '/settings/watch',
     prepare: () => pressButton('Link watch'),
