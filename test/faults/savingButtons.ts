@@ -173,7 +173,13 @@ export const SAVING_BUTTONS: Record<string, SavingButton> = {
   'when dismissing a suggested trim': {
     url: '/ride/ride/summary',
     arrange: (phone) =>
-      insertTestRide(phone, { id: 'ride', legs: [{ speedMps: 1.5, durationSec: 120 }, { speedMps: 0, durationSec: 1200 }] }),
+      insertTestRide(phone, {
+        id: 'ride',
+        legs: [
+          { speedMps: 1.5, durationSec: 120 },
+          { speedMps: 0, durationSec: 1200 },
+        ],
+      }),
     name: 'Dismiss',
     writePattern: /update "rides" set "isTrimDismissed"/,
     expectedPath: '/ride/ride/summary',

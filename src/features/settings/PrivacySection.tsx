@@ -64,6 +64,7 @@ export function PrivacySection(): ReactNode {
         message="The lock needs face or fingerprint recognition. Set one up in your phone’s settings and allow this app to use it, then turn the lock on."
         confirmLabel="Open phone settings"
         cancelLabel="Not now"
+        error={openPhoneSettings.error && 'Please open your phone’s Settings yourself.'}
         onConfirm={() => openPhoneSettings.runAction()}
         onCancel={() => setResult(null)}
       />
