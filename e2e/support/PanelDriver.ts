@@ -52,16 +52,30 @@ export class PanelDriver {
 
   /** Kills the app, and launches it `deadTimeMin` later. */
   async restartApp(deadTimeMin = 0): Promise<void> {
-    await this.openSheet();
-    const pageLoad = this.page.waitForEvent('load', { timeout: ACTION_TIMEOUT_MS });
-    if (deadTimeMin > 0) await this.pressDurationButton('Kill for', deadTimeMin);
-    else await this.getSection('App').getByRole('button', { name: 'Restart' }).click();
-    await pageLoad;
-    await this.app.waitUntilReady();
+    await this.relaunchApp(() =>
+      deadTimeMin > 0
+        ? this.pressDurationButton('Kill for', deadTimeMin)
+        : this.getSection('App').getByRole('button', { name: 'Restart' }).click(),
+    );
+  }
+
+  /** Erases the database and the phone's state, which is what a new phone has. */
+  async reinstallApp(): Promise<void> {
+    await this.relaunchApp(() =>
+      this.getSection('App').getByRole('button', { name: 'Erase and reinstall' }).click(),
+    );
   }
 
   async loadSampleRides(): Promise<void> {
     await this.pressButton('Sample data', 'Load a year of rides');
+  }
+
+  private async relaunchApp(pressButton: () => Promise<void>): Promise<void> {
+    await this.openSheet();
+    const pageLoad = this.page.waitForEvent('load', { timeout: ACTION_TIMEOUT_MS });
+    await pressButton();
+    await pageLoad;
+    await this.app.waitUntilReady();
   }
 
   private getSection(title: string): Locator {
