@@ -38,7 +38,7 @@ export function RideHeading({ ride }: { ride: Ride }): ReactNode {
     <View style={styles.heading}>
       {missingTrackLabel !== null && (
         <View style={styles.pill}>
-          <StatusPill label={missingTrackLabel} />
+          <StatusPill label={missingTrackLabel} tone="neutral" />
         </View>
       )}
       <View style={styles.titleRow}>

@@ -32,12 +32,12 @@ export function DeletionSummary({ backupOffer }: { backupOffer: ReactNode }): Re
         <ListRow
           icon={HorseAndRiderIcon}
           title={counts ? formatCount(counts.rideCount, 'ride') : 'Rides'}
-          subtitle="With their routes and notes"
+          subtitle="Routes and notes too"
         />
         <ListRow
           icon={CalendarDays}
           title={counts ? formatCount(counts.lessonCount, 'lesson') : 'Lessons'}
-          subtitle="With their reminders and calendar events"
+          subtitle="Reminders and calendar events too"
         />
         <ListRow
           icon={HorseIcon}
