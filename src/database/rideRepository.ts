@@ -55,6 +55,21 @@ export async function selectLastRideChoices(
   return row ? { ...row, isIndoor: row.isIndoor === 1 } : null;
 }
 
+/** Whether the latest recorded ride of a lesson in `seriesId` was indoor, or `null` if there is none. */
+export async function selectIsSeriesIndoor(database: Database, seriesId: string): Promise<boolean | null> {
+  const row = await database
+    .selectFrom('rides')
+    .innerJoin('lessons', 'lessons.id', 'rides.lessonId')
+    .select('isIndoor')
+    .where('seriesId', '=', seriesId)
+    .where('state', '=', 'finished')
+    .where('source', '=', 'recorded')
+    .orderBy('rides.startTimestampMs', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return row ? row.isIndoor === 1 : null;
+}
+
 /** The goal of the latest finished ride with `horseId`, or of the latest without a horse for `null`. */
 export async function selectNextRideGoal(database: Database, horseId: string | null): Promise<string | null> {
   const row = await database

@@ -2,6 +2,7 @@ import { selectRideInputs } from '@/database/rideAnalysisRepository';
 import { selectRideListTotals, selectRidePage } from '@/database/rideListRepository';
 import {
   deleteFinishedRide,
+  selectIsSeriesIndoor,
   selectLastRideChoices,
   selectNextRideGoal,
   selectRide,
@@ -100,6 +101,11 @@ export class RideService {
     return (
       (await selectLastRideChoices(this.context.database)) ?? { ...EMPTY_STABLE_SELECTION, isIndoor: false }
     );
+  }
+
+  /** `null` until a lesson of the series has been recorded. */
+  isSeriesIndoor(seriesId: string): Promise<boolean | null> {
+    return selectIsSeriesIndoor(this.context.database, seriesId);
   }
 
   getNextRideGoal(horseId: string | null): Promise<string | null> {

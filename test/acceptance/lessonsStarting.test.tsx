@@ -4,6 +4,7 @@ import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@/domain/time/duration';
 
 import { insertTestRide } from '../builders/buildRide';
 import { addTestSelection, saveTestLesson } from '../builders/saveTestLesson';
+import { playSteadyTrack, startTestRide } from '../builders/startTestRide';
 import { createTestServices, type TestServices } from '../createTestServices';
 import { pressButton, renderApp, runOutsideUi } from '../renderApp';
 
@@ -190,3 +191,21 @@ test('"Log ride" opens the past-ride form filled in', async () => {
 
   expect(getSelectedNames()).toEqual(LESSON_NAMES);
 });
+
+test.each([true, false])(
+  'a weekly lesson keeps isIndoor=%s after a ride of the other kind',
+  async (isIndoor) => {
+    const testServices = createTestServices();
+    await saveTestLesson(testServices, { repeatIntervalWeeks: 1, repeatCountText: '2' });
+    const [firstLesson, secondLesson] = await testServices.lessons.getUpcomingLessons();
+    for (const choices of [{ lessonId: firstLesson.id, isIndoor }, { isIndoor: !isIndoor }]) {
+      await startTestRide(choices, testServices);
+      await playSteadyTrack(testServices, { speedMps: 1.5, durationSec: 61 });
+      await testServices.recorder.finishRide();
+    }
+
+    await renderApp(testServices, { initialUrl: `/start?lessonId=${secondLesson.id}` });
+
+    expect(screen.getByRole('switch', { name: /Indoor arena/, checked: isIndoor })).toBeOnTheScreen();
+  },
+);

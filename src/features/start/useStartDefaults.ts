@@ -24,8 +24,10 @@ async function loadStartDefaults(
   const lastChoices = { ...BLANK_DEFAULTS.choices, ...(await rides.getLastRideChoices()) };
   const lesson = await (lessonId === null ? watch.pendingLessons.getLesson() : lessons.getLesson(lessonId));
   if (!lesson) return lessonId === null ? { choices: lastChoices, lesson: null } : BLANK_DEFAULTS;
-  const { horseId, instructorId, disciplineId } = lesson;
-  return { choices: { ...lastChoices, horseId, instructorId, disciplineId, lessonId: lesson.id }, lesson };
+  const { horseId, instructorId, disciplineId, seriesId } = lesson;
+  const isSeriesIndoor = seriesId === null ? null : await rides.isSeriesIndoor(seriesId);
+  const isIndoor = isSeriesIndoor ?? lastChoices.isIndoor;
+  return { choices: { horseId, instructorId, disciplineId, isIndoor, lessonId: lesson.id }, lesson };
 }
 
 /** `null` while loading. A failed query gives blank choices, since it must not keep the rider from starting. */
