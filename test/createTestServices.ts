@@ -33,8 +33,6 @@ export function createTestAdapters() {
   };
 }
 
-export type TestAdapters = ReturnType<typeof createTestAdapters>;
-
 /** The real services on a fake phone. Passing the `adapters` of an earlier call simulates a process restart. */
 export function createTestServices(adapters = createTestAdapters()) {
   const services = createServices(adapters);

@@ -4,8 +4,7 @@ import { insertFinishedRide, type RideDetails } from '@/database/insertRide';
 import { replaceRideRows } from '@/database/replaceRideRows';
 import { updateHeartRateTotals } from '@/database/rideEditRepository';
 import { insertWeather } from '@/database/weatherRepository';
-import { DEFAULT_GAIT_THRESHOLDS } from '@/domain/gait/gait';
-import { RECORDED_MAX_GAP_MS, type GaitButtonPress } from '@/domain/ride/rideInputs';
+import { createTimeOnlyInputs, type GaitButtonPress } from '@/domain/ride/rideInputs';
 import { MS_PER_SECOND } from '@/domain/time/duration';
 import { createTrackPoints } from '@/domain/track/trackPoint';
 
@@ -59,14 +58,9 @@ export async function insertSampleRide(
       energyKcal: workout?.energyKcal,
     },
     {
-      recordingRange: range,
-      trimRange: range,
+      ...createTimeOnlyInputs(range),
       points,
-      pauses: [],
       buttonPresses: isIndoor ? createButtonPresses(gaitPlan, startTimestampMs) : [],
-      relabels: [],
-      thresholds: DEFAULT_GAIT_THRESHOLDS,
-      maxGapMs: RECORDED_MAX_GAP_MS,
     },
   );
 

@@ -10,7 +10,7 @@ import { getPermissionStatus } from './getPermissionStatus';
 const EVENT_NOT_FOUND_CODES = ['ERR_EVENT_NOT_FOUND', 'E_EVENT_NOT_FOUND'];
 
 /** An update replaces every field on iOS, so both writes send all of them. */
-function toEventDetails(content: CalendarEventContent): Partial<LegacyCalendar.Event> {
+function createEventDetails(content: CalendarEventContent): Partial<LegacyCalendar.Event> {
   const { title, notes, startTimestampMs, endTimestampMs, alarmMin } = content;
   return {
     title,
@@ -23,7 +23,7 @@ function toEventDetails(content: CalendarEventContent): Partial<LegacyCalendar.E
   };
 }
 
-function toStoredEvent({ id, notes }: LegacyCalendar.Event): StoredCalendarEvent {
+function readStoredEvent({ id, notes }: LegacyCalendar.Event): StoredCalendarEvent {
   return { id, notes: notes ?? '' };
 }
 
@@ -61,7 +61,7 @@ export class ExpoCalendar implements Calendar {
 
   async getEvent(eventId: string): Promise<StoredCalendarEvent | null> {
     try {
-      return toStoredEvent(await LegacyCalendar.getEventAsync(eventId));
+      return readStoredEvent(await LegacyCalendar.getEventAsync(eventId));
     } catch (error) {
       if (isEventNotFoundError(error)) return null;
       throw error;
@@ -76,15 +76,15 @@ export class ExpoCalendar implements Calendar {
       new Date(startTimestampMs),
       new Date(endTimestampMs),
     );
-    return events.map(toStoredEvent);
+    return events.map(readStoredEvent);
   }
 
   createEvent(calendarId: string, content: CalendarEventContent): Promise<string> {
-    return LegacyCalendar.createEventAsync(calendarId, toEventDetails(content));
+    return LegacyCalendar.createEventAsync(calendarId, createEventDetails(content));
   }
 
   updateEvent(eventId: string, content: CalendarEventContent): Promise<string> {
-    return LegacyCalendar.updateEventAsync(eventId, toEventDetails(content));
+    return LegacyCalendar.updateEventAsync(eventId, createEventDetails(content));
   }
 
   deleteEvent(eventId: string): Promise<void> {

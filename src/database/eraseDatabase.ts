@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 
-import { OpenRideError } from '@/domain/errors';
 import type { Settings } from '@/domain/settings/settings';
 
 import type { Database } from './createDatabase';
+import { assertNoOpenRide } from './openRideRepository';
 import type { Schema } from './schema';
 import { truncateWriteAheadLog } from './truncateWriteAheadLog';
 
@@ -14,7 +14,7 @@ const KEPT_SETTING_NAMES: readonly (keyof Settings)[] = ['isPremium', 'isLockEna
 const SKIPPED_TABLE_NAMES: readonly (keyof Schema)[] = ['settings', 'calendarEvents'];
 
 async function deleteRows(transaction: Database): Promise<void> {
-  if (await transaction.selectFrom('openRide').selectAll().executeTakeFirst()) throw new OpenRideError();
+  await assertNoOpenRide(transaction);
   const { rows: tables } = await sql<{ name: keyof Schema }>`
     SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT GLOB 'sqlite_*'
   `.execute(transaction);

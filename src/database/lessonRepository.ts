@@ -6,13 +6,13 @@ import { MS_PER_MINUTE } from '@/domain/time/duration';
 import type { Database } from './createDatabase';
 import type { LessonsTable } from './schema';
 
-function toLesson(row: LessonsTable): Lesson {
+function readLesson(row: LessonsTable): Lesson {
   return { ...row, isCalendarEnabled: row.isCalendarEnabled === 1 };
 }
 
 export async function selectLesson(database: Database, id: string): Promise<Lesson | null> {
   const row = await database.selectFrom('lessons').selectAll().where('id', '=', id).executeTakeFirst();
-  return row ? toLesson(row) : null;
+  return row ? readLesson(row) : null;
 }
 
 /** `isLessonUpcoming` in SQL. */
@@ -44,7 +44,7 @@ export async function selectLessonsToReconcile(
     .orderBy('lessons.startTimestampMs')
     .orderBy('id')
     .execute();
-  return rows.map(toLesson);
+  return rows.map(readLesson);
 }
 
 /** Earliest first, each with its latest finished ride. `upcomingAtMs` omits the lessons that have ended by then. */
@@ -66,7 +66,7 @@ export async function selectLessonsWithRides(
   const lessonsById = new Map<string, LessonWithRide>();
   for (const { rideId, rideDurationSec, ...row } of await query.execute()) {
     const ride = rideId === null || rideDurationSec === null ? null : { id: rideId, rideDurationSec };
-    lessonsById.set(row.id, { ...toLesson(row), ride });
+    lessonsById.set(row.id, { ...readLesson(row), ride });
   }
   return [...lessonsById.values()];
 }
@@ -81,7 +81,7 @@ export async function selectFollowingLessons(database: Database, lesson: Lesson)
     .where('startTimestampMs', '>=', lesson.startTimestampMs)
     .orderBy('startTimestampMs')
     .execute();
-  return rows.map(toLesson);
+  return rows.map(readLesson);
 }
 
 export async function upsertLesson(database: Database, lesson: Lesson): Promise<void> {

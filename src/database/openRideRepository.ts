@@ -1,4 +1,4 @@
-import type { GaitThresholds } from '@/domain/gait/gait';
+import { OpenRideError } from '@/domain/errors';
 import { analyzeRide } from '@/domain/ride/analyzeRide';
 import type { RecorderState, RideChanges, StoredOpenRide } from '@/domain/ride/OpenRide';
 import type { RideInputs } from '@/domain/ride/rideInputs';
@@ -10,21 +10,6 @@ import { selectRideInputs, storeRideAnalysis } from './rideAnalysisRepository';
 import { updateHeartRateTotals } from './rideEditRepository';
 import { runInTransaction } from './runInTransaction';
 import { insertTrackPoints } from './trackPointRepository';
-
-/** `null` when the horse has no thresholds of its own, or does not exist. */
-export async function selectHorseThresholds(
-  database: Database,
-  horseId: string,
-): Promise<GaitThresholds | null> {
-  const row = await database
-    .selectFrom('horses')
-    .select(['haltMaxSpeedMps', 'walkMaxSpeedMps', 'trotMaxSpeedMps'])
-    .where('id', '=', horseId)
-    .where('haltMaxSpeedMps', 'is not', null)
-    .$narrowType<GaitThresholds>()
-    .executeTakeFirst();
-  return row ?? null;
-}
 
 function getLastEventTimestampMs({ recordingRange, pauses, buttonPresses }: RideInputs): number {
   const pause = pauses[pauses.length - 1];
@@ -77,6 +62,11 @@ export async function selectOpenRide(database: Database): Promise<StoredOpenRide
     hasWeather: row.origin !== null,
     recorderState: { clockOffsetMs, fixOffsetMs, weatherAttemptTimestampMs, haltReminderTimestampMs },
   };
+}
+
+/** Rejects with `OpenRideError` during a ride. */
+export async function assertNoOpenRide(database: Database): Promise<void> {
+  if (await database.selectFrom('openRide').selectAll().executeTakeFirst()) throw new OpenRideError();
 }
 
 export function insertOpenRide(

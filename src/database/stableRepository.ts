@@ -8,7 +8,7 @@ import { foldText } from '@/domain/text/foldText';
 import type { Database } from './createDatabase';
 import type { HorsesTable } from './schema';
 
-function toHorse(row: Selectable<HorsesTable>): Horse {
+function readHorse(row: Selectable<HorsesTable>): Horse {
   const { id, name, breed, coatColor, notes, haltMaxSpeedMps, walkMaxSpeedMps, trotMaxSpeedMps } = row;
   const hasThresholds = haltMaxSpeedMps !== null && walkMaxSpeedMps !== null && trotMaxSpeedMps !== null;
   return {
@@ -30,7 +30,7 @@ function sortByName<Item extends StableItem>(items: Item[]): Item[] {
 export async function selectStable(database: Database): Promise<Stable> {
   const horseRows = await database.selectFrom('horses').selectAll().execute();
   return {
-    horses: sortByName(horseRows.map(toHorse)),
+    horses: sortByName(horseRows.map(readHorse)),
     instructors: sortByName(
       await database.selectFrom('instructors').select(['id', 'name', 'notes']).execute(),
     ),
@@ -98,6 +98,21 @@ export async function selectHorsePhoto(database: Database, horseId: string): Pro
     .where('horseId', '=', horseId)
     .executeTakeFirst();
   return row?.jpegBase64 ?? null;
+}
+
+/** `null` when the horse has no thresholds of its own, or does not exist. */
+export async function selectHorseThresholds(
+  database: Database,
+  horseId: string,
+): Promise<GaitThresholds | null> {
+  const row = await database
+    .selectFrom('horses')
+    .select(['haltMaxSpeedMps', 'walkMaxSpeedMps', 'trotMaxSpeedMps'])
+    .where('id', '=', horseId)
+    .where('haltMaxSpeedMps', 'is not', null)
+    .$narrowType<GaitThresholds>()
+    .executeTakeFirst();
+  return row ?? null;
 }
 
 /** `null` clears the horse's own thresholds. Does nothing for a deleted horse. */

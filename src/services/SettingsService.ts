@@ -1,4 +1,6 @@
 import { selectSettings, upsertSettings } from '@/database/settingsRepository';
+import { selectHorseThresholds } from '@/database/stableRepository';
+import type { GaitThresholds } from '@/domain/gait/gait';
 import { gaitThresholdsSchema } from '@/domain/gait/thresholdRules';
 import { createDefaultSettings, type Settings } from '@/domain/settings/settings';
 
@@ -10,6 +12,13 @@ export class SettingsService {
   async getSettings(): Promise<Settings> {
     const { database, localeSource } = this.context;
     return { ...createDefaultSettings(localeSource.getPreferences()), ...(await selectSettings(database)) };
+  }
+
+  /** The thresholds that a new ride starts with: the horse's own, or else those from Settings. */
+  async getRideThresholds(horseId: string | null): Promise<GaitThresholds> {
+    const horseThresholds =
+      horseId === null ? null : await selectHorseThresholds(this.context.database, horseId);
+    return horseThresholds ?? (await this.getSettings()).thresholds;
   }
 
   async updateSettings(changes: Partial<Settings>): Promise<void> {

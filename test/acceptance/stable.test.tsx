@@ -51,7 +51,7 @@ describe('lists', () => {
 });
 
 describe('editor', () => {
-  test('lists a new horse with its colour and breed', async () => {
+  test('lists a new horse with its color and breed', async () => {
     await openNewHorseForm();
     await typeText('Name', 'Biscuit');
     await typeText('Breed', 'Connemara');

@@ -5,7 +5,7 @@ import { insertWeather } from '@/database/weatherRepository';
 import { DEFAULT_GAIT_THRESHOLDS } from '@/domain/gait/gait';
 import { analyzeRide } from '@/domain/ride/analyzeRide';
 import type { Ride } from '@/domain/ride/ride';
-import { RECORDED_MAX_GAP_MS, type RideInputs } from '@/domain/ride/rideInputs';
+import { createTimeOnlyInputs, type RideInputs } from '@/domain/ride/rideInputs';
 import { EMPTY_STABLE_SELECTION } from '@/domain/stable/stable';
 import { getLocalDate } from '@/domain/time/localDate';
 import type { LocationFix } from '@/domain/track/track';
@@ -34,17 +34,7 @@ export function buildRideInputs(
     startTimestampMs: fixes[0].timestampMs,
     endTimestampMs: fixes[fixes.length - 1].timestampMs,
   };
-  return {
-    recordingRange,
-    trimRange: recordingRange,
-    points: createTrackPoints(fixes),
-    pauses: [],
-    buttonPresses: [],
-    relabels: [],
-    thresholds: DEFAULT_GAIT_THRESHOLDS,
-    maxGapMs: RECORDED_MAX_GAP_MS,
-    ...overrides,
-  };
+  return { ...createTimeOnlyInputs(recordingRange), points: createTrackPoints(fixes), ...overrides };
 }
 
 /** A ride that is not stored: a minute each of walk, trot and canter. */

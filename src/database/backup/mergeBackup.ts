@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 
 import type { BackupPreview, LogCounts, MergeResult } from '@/domain/backup/backup';
-import { OpenRideError } from '@/domain/errors';
 import type { DatabaseFile } from '@/ports/FileExchange';
 
 import type { Database } from '../createDatabase';
+import { assertNoOpenRide } from '../openRideRepository';
 import { checkBackupContent, selectBackupSettings } from './checkBackup';
 import { selectLogCounts } from './logCounts';
 import { copyRideChildren, mergeLessons, mergeRides, type ProgressListener } from './mergeRides';
@@ -42,7 +42,7 @@ async function mergeSettings(transaction: Database): Promise<string[]> {
 
 /** Merges everything except the rides' child rows, which are nearly all of a backup's size. */
 async function mergeRecords(transaction: Database): Promise<{ result: MergeResult; rideKeys: number[] }> {
-  if (await transaction.selectFrom('openRide').selectAll().executeTakeFirst()) throw new OpenRideError();
+  await assertNoOpenRide(transaction);
   const addedSettingNames = await mergeSettings(transaction);
   const hasAddedPreferences = addedSettingNames.some((name) => name !== 'lastBackupTimestampMs');
 

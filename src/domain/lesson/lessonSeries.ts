@@ -15,23 +15,23 @@ export interface Repeat {
 }
 
 /** The local date and time, read as if it were UTC. Every day has 24 hours on this scale. */
-function toWallClockMs(timestampMs: number, timeZone: TimeZone): number {
+function convertToWallClockMs(timestampMs: number, timeZone: TimeZone): number {
   return timestampMs + timeZone.getUtcOffsetMin(timestampMs) * MS_PER_MINUTE;
 }
 
 /** A local time that occurs twice gives the first instance, and a skipped one the time an hour later. */
-function toTimestampMs(wallClockMs: number, timeZone: TimeZone): number {
+function convertFromWallClockMs(wallClockMs: number, timeZone: TimeZone): number {
   const byEarlierOffsetMs = wallClockMs - timeZone.getUtcOffsetMin(wallClockMs - MS_PER_DAY) * MS_PER_MINUTE;
   const byLaterOffsetMs = wallClockMs - timeZone.getUtcOffsetMin(wallClockMs + MS_PER_DAY) * MS_PER_MINUTE;
   const candidates = [byEarlierOffsetMs, byLaterOffsetMs];
   return (
-    candidates.find((timestampMs) => toWallClockMs(timestampMs, timeZone) === wallClockMs) ??
+    candidates.find((timestampMs) => convertToWallClockMs(timestampMs, timeZone) === wallClockMs) ??
     byEarlierOffsetMs
   );
 }
 
 function getDayNumber(timestampMs: number, timeZone: TimeZone): number {
-  return Math.floor(toWallClockMs(timestampMs, timeZone) / MS_PER_DAY);
+  return Math.floor(convertToWallClockMs(timestampMs, timeZone) / MS_PER_DAY);
 }
 
 /** The start of each occurrence, all at the local time of the first. */
@@ -40,10 +40,12 @@ export function getOccurrenceTimestamps(
   repeat: Repeat,
   timeZone: TimeZone,
 ): number[] {
-  const firstWallClockMs = toWallClockMs(firstTimestampMs, timeZone);
+  const firstWallClockMs = convertToWallClockMs(firstTimestampMs, timeZone);
   const timestamps = [firstTimestampMs];
   for (let index = 1; index < repeat.occurrenceCount; index++) {
-    timestamps.push(toTimestampMs(firstWallClockMs + index * repeat.intervalWeeks * MS_PER_WEEK, timeZone));
+    timestamps.push(
+      convertFromWallClockMs(firstWallClockMs + index * repeat.intervalWeeks * MS_PER_WEEK, timeZone),
+    );
   }
   return timestamps;
 }
@@ -75,10 +77,12 @@ export function applySeriesEdit(
 
   const dayCount =
     getDayNumber(occurrence.startTimestampMs, timeZone) - getDayNumber(original.startTimestampMs, timeZone);
-  const movedWallClockMs = toWallClockMs(edited.startTimestampMs, timeZone) + dayCount * MS_PER_DAY;
+  const movedWallClockMs = convertToWallClockMs(edited.startTimestampMs, timeZone) + dayCount * MS_PER_DAY;
   const isMoved = edited.startTimestampMs !== original.startTimestampMs;
   return {
-    startTimestampMs: isMoved ? toTimestampMs(movedWallClockMs, timeZone) : occurrence.startTimestampMs,
+    startTimestampMs: isMoved
+      ? convertFromWallClockMs(movedWallClockMs, timeZone)
+      : occurrence.startTimestampMs,
     durationMin: chooseValue('durationMin'),
     horseId: chooseValue('horseId'),
     instructorId: chooseValue('instructorId'),

@@ -8,7 +8,7 @@ export type RideState = 'recording' | 'paused' | 'finished';
 /** `manual` is a past ride typed in by the rider. */
 export type RideSource = 'recorded' | 'manual' | 'imported';
 
-/** `manual` comes from a gait button, `edited` from a relabelled range. */
+/** `manual` comes from a gait button, `edited` from a relabeled range. */
 export const SEGMENT_ORIGINS = ['detected', 'manual', 'edited'] as const;
 export type SegmentOrigin = (typeof SEGMENT_ORIGINS)[number];
 

@@ -1,6 +1,5 @@
 import type { Database } from '@/database/createDatabase';
 import { hasDuplicateRide, insertImportedRide } from '@/database/gpxRepository';
-import { selectHorseThresholds } from '@/database/openRideRepository';
 import { isStorageFullError } from '@/domain/errors';
 import type { GaitThresholds } from '@/domain/gait/gait';
 import { convertTrack, type ImportedRide } from '@/domain/gpx/convertTrack';
@@ -62,9 +61,7 @@ export class GpxImporter {
 
   private async importFiles(files: PickedFile[], options: ImportOptions): Promise<ImportReport> {
     const { horseId, signal, onProgress } = options;
-    const horseThresholds =
-      horseId === null ? null : await selectHorseThresholds(this.context.database, horseId);
-    const thresholds = horseThresholds ?? (await this.settings.getSettings()).thresholds;
+    const thresholds = await this.settings.getRideThresholds(horseId);
     const entries: ImportEntry[] = [];
     let fileIndex = 0;
     for (const file of files) {

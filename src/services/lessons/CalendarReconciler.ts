@@ -43,12 +43,12 @@ export class CalendarReconciler {
         savedLessonIds.has(lesson.id) || this.isEventStale(lesson, stable, linksByLessonId.get(lesson.id)),
     );
     if (orphanedLinks.length === 0 && staleLessons.length === 0) return null;
-    if ((await this.limitCall(calendar.getPermission())) !== 'granted') return 'permissionMissing';
+    if ((await this.awaitWithTimeout(calendar.getPermission())) !== 'granted') return 'permissionMissing';
 
     const areRemoved = await this.runForEach(orphanedLinks, (link) => this.removeEvent(link));
     if (staleLessons.length === 0) return areRemoved ? null : 'failed';
 
-    const calendarId = await this.limitCall(calendar.getWritableCalendarId());
+    const calendarId = await this.awaitWithTimeout(calendar.getWritableCalendarId());
     if (calendarId === null) return 'noWritableCalendar';
     const areWritten = await this.runForEach(staleLessons, (lesson) =>
       this.writeEvent(
@@ -86,9 +86,9 @@ export class CalendarReconciler {
     if (eventId === null) {
       // Stored first, so that the event is found again if the process ends before its id is stored.
       await upsertCalendarEventLink(database, pendingLink);
-      eventId = await this.limitCall(calendar.createEvent(calendarId, content));
+      eventId = await this.awaitWithTimeout(calendar.createEvent(calendarId, content));
     } else {
-      eventId = await this.limitCall(calendar.updateEvent(eventId, content));
+      eventId = await this.awaitWithTimeout(calendar.updateEvent(eventId, content));
     }
     await upsertCalendarEventLink(database, {
       ...pendingLink,
@@ -99,7 +99,7 @@ export class CalendarReconciler {
 
   private async removeEvent(link: CalendarEventLink): Promise<void> {
     const eventId = await this.findEventId(link);
-    if (eventId !== null) await this.limitCall(this.context.calendar.deleteEvent(eventId));
+    if (eventId !== null) await this.awaitWithTimeout(this.context.calendar.deleteEvent(eventId));
     await deleteCalendarEventLink(this.context.database, link.lessonId);
   }
 
@@ -107,10 +107,10 @@ export class CalendarReconciler {
   private async findEventId({ lessonId, eventId, startTimestampMs }: EventLocation): Promise<string | null> {
     const { calendar } = this.context;
     const marker = getEventMarker(lessonId);
-    const linkedEvent = eventId === null ? null : await this.limitCall(calendar.getEvent(eventId));
+    const linkedEvent = eventId === null ? null : await this.awaitWithTimeout(calendar.getEvent(eventId));
     if (linkedEvent?.notes.includes(marker)) return eventId;
 
-    const nearbyEvents = await this.limitCall(
+    const nearbyEvents = await this.awaitWithTimeout(
       calendar.findEvents({
         startTimestampMs: startTimestampMs - MS_PER_DAY,
         endTimestampMs: startTimestampMs + MS_PER_DAY,
@@ -137,7 +137,7 @@ export class CalendarReconciler {
     return hasSucceeded;
   }
 
-  private limitCall<Result>(call: Promise<Result>): Promise<Result> {
+  private awaitWithTimeout<Result>(call: Promise<Result>): Promise<Result> {
     return applyTimeout(call, CALENDAR_TIMEOUT_MS, this.context.clock);
   }
 }

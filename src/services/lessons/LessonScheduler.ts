@@ -1,7 +1,7 @@
 import { selectLessonsToReconcile } from '@/database/lessonRepository';
 import { selectStable } from '@/database/stableRepository';
 
-import { SerialQueue } from '../SerialQueue';
+import { CoalescingTask } from '../CoalescingTask';
 import type { ServiceContext } from '../ServiceContext';
 import { SnapshotStore, type SnapshotSource } from '../SnapshotStore';
 import { CalendarReconciler } from './CalendarReconciler';
@@ -13,10 +13,8 @@ export class LessonScheduler {
   private readonly problemStore = new SnapshotStore<ScheduleProblems>({ reminders: null, calendar: null });
   /** The result of the latest run. */
   readonly problems: SnapshotSource<ScheduleProblems> = this.problemStore;
-  private readonly queue = new SerialQueue();
+  private readonly task = new CoalescingTask(() => this.runReconciliation());
   private readonly calendarReconciler: CalendarReconciler;
-  /** A run that has not read the database yet, so that later callers can share it. */
-  private queuedRun: Promise<ScheduleProblems> | null = null;
   private savedLessonIds = new Set<string>();
 
   constructor(private readonly context: ServiceContext) {
@@ -33,18 +31,18 @@ export class LessonScheduler {
 
   /** Resolves once every change committed before the call has been handled. Never rejects. */
   reconcileSchedule(): Promise<ScheduleProblems> {
-    this.queuedRun ??= this.queue.enqueueOperation(async () => {
-      const { savedLessonIds } = this;
-      this.savedLessonIds = new Set();
-      this.queuedRun = null;
-      const problems = await this.runReconciliation(savedLessonIds);
-      this.problemStore.setSnapshot(problems);
-      return problems;
-    });
-    return this.queuedRun;
+    return this.task.requestRun();
   }
 
-  private async runReconciliation(savedLessonIds: ReadonlySet<string>): Promise<ScheduleProblems> {
+  private async runReconciliation(): Promise<ScheduleProblems> {
+    const { savedLessonIds } = this;
+    this.savedLessonIds = new Set();
+    const problems = await this.reconcilePhone(savedLessonIds);
+    this.problemStore.setSnapshot(problems);
+    return problems;
+  }
+
+  private async reconcilePhone(savedLessonIds: ReadonlySet<string>): Promise<ScheduleProblems> {
     const { clock, database, logger } = this.context;
     function reportFailure(error: unknown): 'failed' {
       logger.logError('Reconciling lessons failed', error);

@@ -62,28 +62,28 @@ export async function reconcileReminders(
   stable: Stable,
 ): Promise<ReminderProblem | null> {
   const { clock, notifier } = context;
-  function limitCall<Result>(call: Promise<Result>): Promise<Result> {
+  function awaitWithTimeout<Result>(call: Promise<Result>): Promise<Result> {
     return applyTimeout(call, NOTIFIER_TIMEOUT_MS, clock);
   }
 
   const upcomingLessons = lessons.filter((lesson) => isLessonUpcoming(lesson, clock.getTimeMs()));
-  const deliveredIds = await limitCall(notifier.getDeliveredIds());
+  const deliveredIds = await awaitWithTimeout(notifier.getDeliveredIds());
   for (const id of findOrphanedIds(deliveredIds, upcomingLessons.map(getReminderId))) {
-    await limitCall(notifier.dismissNotification(id));
+    await awaitWithTimeout(notifier.dismissNotification(id));
   }
 
   const reminders = planReminders(context, upcomingLessons, stable);
-  const scheduledIds = await limitCall(notifier.getScheduledIds());
+  const scheduledIds = await awaitWithTimeout(notifier.getScheduledIds());
   for (const id of findOrphanedIds(
     scheduledIds,
     reminders.map((reminder) => reminder.id),
   )) {
-    await limitCall(notifier.cancelReminder(id));
+    await awaitWithTimeout(notifier.cancelReminder(id));
   }
 
   if (reminders.length === 0) return null;
-  if ((await limitCall(notifier.getPermission())) !== 'granted') return 'permissionMissing';
+  if ((await awaitWithTimeout(notifier.getPermission())) !== 'granted') return 'permissionMissing';
   // All are scheduled again: Android still lists a reminder whose alarm a force stop has cancelled.
-  for (const reminder of reminders) await limitCall(notifier.scheduleReminder(reminder));
+  for (const reminder of reminders) await awaitWithTimeout(notifier.scheduleReminder(reminder));
   return null;
 }

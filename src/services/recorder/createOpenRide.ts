@@ -1,19 +1,18 @@
-import { insertOpenRide, selectHorseThresholds } from '@/database/openRideRepository';
+import { insertOpenRide } from '@/database/openRideRepository';
 import type { RideChoices, StoredOpenRide } from '@/domain/ride/OpenRide';
-import { RECORDED_MAX_GAP_MS } from '@/domain/ride/rideInputs';
+import { createTimeOnlyInputs } from '@/domain/ride/rideInputs';
 
 import type { ServiceContext } from '../ServiceContext';
 import type { SettingsService } from '../SettingsService';
 
-/** Stores a ride that starts now, with the horse's own thresholds or else those from Settings. */
+/** Stores a ride that starts now. */
 export async function createOpenRide(
   { database, clock, idGenerator }: ServiceContext,
   settings: SettingsService,
   { horseId, instructorId, disciplineId, lessonId, isIndoor }: RideChoices,
 ): Promise<StoredOpenRide> {
   const range = { startTimestampMs: Math.round(clock.getTimeMs()), endTimestampMs: Infinity };
-  const horseThresholds = horseId === null ? null : await selectHorseThresholds(database, horseId);
-  const thresholds = horseThresholds ?? (await settings.getSettings()).thresholds;
+  const thresholds = await settings.getRideThresholds(horseId);
   return insertOpenRide(
     database,
     {
@@ -26,15 +25,6 @@ export async function createOpenRide(
       lessonId,
       isIndoor,
     },
-    {
-      recordingRange: range,
-      trimRange: range,
-      points: [],
-      pauses: [],
-      buttonPresses: [],
-      relabels: [],
-      thresholds,
-      maxGapMs: RECORDED_MAX_GAP_MS,
-    },
+    { ...createTimeOnlyInputs(range), thresholds },
   );
 }

@@ -4,8 +4,8 @@ import { parseWatchMessage, type HeartRateMessage, type WatchMessage } from '@/d
 import type { InboxEntry } from '@/ports/WatchLink';
 
 import { applyTimeout } from '../applyTimeout';
+import { CoalescingTask } from '../CoalescingTask';
 import type { RideRecorder } from '../recorder/RideRecorder';
-import { SerialQueue } from '../SerialQueue';
 import type { ServiceContext } from '../ServiceContext';
 import type { SettingsService } from '../SettingsService';
 import { SnapshotStore, type SnapshotSource } from '../SnapshotStore';
@@ -22,11 +22,9 @@ export class WatchSync {
   /** The open ride's latest sample, which may be stale. */
   readonly heartRate: SnapshotSource<HeartRateSample | null> = this.heartRateStore;
 
-  private readonly queue = new SerialQueue();
+  private readonly task = new CoalescingTask(() => this.runSynchronization());
   private readonly commands: WatchCommands;
   private readonly publisher: WatchPublisher;
-  /** Queued and not yet started, so it will see every change made until now. */
-  private waitingSynchronization: Promise<void> | null = null;
   private isRecorderRestored = false;
   private lastStatusKey = getStatusKey(null);
 
@@ -65,19 +63,19 @@ export class WatchSync {
 
   /** Handles the inbox, then sends the watch what has changed. Never rejects. */
   synchronize(): Promise<void> {
+    return this.task.requestRun();
+  }
+
+  private async runSynchronization(): Promise<void> {
     const { clock, logger, watchLink } = this.context;
-    this.waitingSynchronization ??= this.queue.enqueueOperation(async () => {
-      this.waitingSynchronization = null;
-      try {
-        for (const entry of await applyTimeout(watchLink.readInbox(), LINK_TIMEOUT_MS, clock)) {
-          await this.handleEntry(entry);
-        }
-        await this.publishStatus();
-      } catch (error) {
-        logger.logError('Watch synchronization failed', error);
+    try {
+      for (const entry of await applyTimeout(watchLink.readInbox(), LINK_TIMEOUT_MS, clock)) {
+        await this.handleEntry(entry);
       }
-    });
-    return this.waitingSynchronization;
+      await this.publishStatus();
+    } catch (error) {
+      logger.logError('Watch synchronization failed', error);
+    }
   }
 
   /** After a failure the entry stays in the inbox for the next attempt, unless it is malformed. */

@@ -19,7 +19,7 @@ interface GaitLegendProps {
 /** The gait split over many rides. Each row's accessibility label has the form "Walk, 26 h 10 min, 55%". */
 export function GaitLegend({ valueByGait, formatValue }: GaitLegendProps): ReactElement {
   const fontScale = useFontScale();
-  // A few metres at a halt would read "0.0 km".
+  // A few meters at a halt would read "0.0 km".
   const shares = getGaitShares(valueByGait).filter(({ value }) => formatValue(value) !== formatValue(0));
   return (
     <View>

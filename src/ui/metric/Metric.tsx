@@ -14,7 +14,7 @@ interface MetricProps {
   size?: keyof typeof TEXT_VARIANT_BY_SIZE;
 }
 
-/** A labelled figure. Its accessibility label has the form "Distance, 6.9 km". */
+/** A labeled figure. Its accessibility label has the form "Distance, 6.9 km". */
 export function Metric({ label, value, size = 'small' }: MetricProps): ReactElement {
   const parts: readonly MetricPart[] = typeof value === 'string' ? [{ value }] : value;
   return (

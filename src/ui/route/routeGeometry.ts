@@ -1,7 +1,10 @@
 import type { SegmentGait } from '@/domain/gait/gait';
+import {
+  getMetersPerLongitudeDegree,
+  METERS_PER_LATITUDE_DEGREE,
+  wrapLongitude,
+} from '@/domain/track/geodesy';
 import type { Coordinate, RouteLine } from '@/domain/track/track';
-
-const METERS_PER_DEGREE = 111_195;
 
 /** The smallest extent that fills the view, so that the first strides of a ride are not magnified. */
 const MIN_FITTED_EXTENT_M = 40;
@@ -38,10 +41,9 @@ export interface ViewTransform {
 
 /** An equirectangular projection around `origin`, in meters. It is continuous across the antimeridian. */
 export function projectCoordinate(coordinate: Coordinate, origin: Coordinate): Point {
-  const longitudeDelta = ((coordinate.longitude - origin.longitude + 540) % 360) - 180;
   return {
-    x: longitudeDelta * METERS_PER_DEGREE * Math.cos((origin.latitude * Math.PI) / 180),
-    y: (origin.latitude - coordinate.latitude) * METERS_PER_DEGREE,
+    x: wrapLongitude(coordinate.longitude - origin.longitude) * getMetersPerLongitudeDegree(origin.latitude),
+    y: (origin.latitude - coordinate.latitude) * METERS_PER_LATITUDE_DEGREE,
   };
 }
 

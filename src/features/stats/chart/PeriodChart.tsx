@@ -46,7 +46,7 @@ export function PeriodChart({ stats, measure, today, onMeasureChange }: PeriodCh
   const axisLabels = getBarLabels(period, bars, formatter);
   const largestValue = Math.max(...bars.map((bar) => bar[measure]));
 
-  function toChartBar(bar: StatsBar, barIndex: number): ChartBar {
+  function createChartBar(bar: StatsBar, barIndex: number): ChartBar {
     const title = formatRange(bar, period.barUnit, today, formatter);
     const valueText = bar.rideCount === 0 ? 'No rides' : formatMeasure(bar[measure], measure, formatter);
     return {
@@ -67,7 +67,7 @@ export function PeriodChart({ stats, measure, today, onMeasureChange }: PeriodCh
     <View style={styles.chart}>
       <BarChart
         label={`${measure === 'distanceM' ? 'Distance' : 'Ride time'} by ${period.barUnit}`}
-        bars={bars.map(toChartBar)}
+        bars={bars.map(createChartBar)}
         axis={getValueAxis(largestValue, measure, formatter)}
         selectedIndex={selectedIndex}
         onSelect={selectBar}

@@ -9,11 +9,11 @@ import type { Formatter } from '@/ui/format/createFormatter';
 const STEP_MANTISSAS = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8];
 /** A taller bar puts the axis in hours. */
 const MAX_MINUTE_AXIS_SEC = 100 * SECONDS_PER_MINUTE;
-/** With more bars than this, only some are labelled. */
+/** With more bars than this, only some are labeled. */
 const MAX_LABEL_COUNT = 5;
 
 export interface ValueAxis {
-  /** In seconds or metres. */
+  /** In seconds or meters. */
   maxValue: number;
   /** For the top, the middle and the base. */
   labels: string[];
