@@ -1,3 +1,5 @@
+const { readdirSync } = require('node:fs');
+
 const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const typescriptEslint = require('typescript-eslint');
@@ -16,6 +18,16 @@ const ALLOWED_IMPORTS_BY_LAYER = {
   adapters: ['domain', 'ports', 'ui'],
 };
 const LAYERS = Object.keys(ALLOWED_IMPORTS_BY_LAYER);
+
+const FEATURES = readdirSync('src/features');
+/** `shell` composes the app, so it may import any feature. Settings embeds one section of another feature. */
+const FEATURE_ZONES = FEATURES.filter((feature) => feature !== 'shell').map((feature) => ({
+  target: `./src/features/${feature}`,
+  from: './src/features',
+  except: [...new Set([feature, 'common']), ...(feature === 'settings' ? ['watch/WatchSection.tsx'] : [])],
+  message: 'Move what several features use to features/common.',
+}));
+const DEVELOPMENT_DIRECTORIES = ['./dev', './test', './e2e', './bench'];
 
 const FRAMEWORK_PACKAGES = {
   regex: '^(react|expo|@expo|@react-native|@tanstack)',
@@ -55,7 +67,25 @@ const ITERATOR_HELPER_SELECTOR =
   '[object.callee.property.name=/^(entries|keys|matchAll|values)$/]' +
   '[object.callee.object.name!="Object"]';
 
-const HERMES_CONFIG = {
+const HERMES_SYNTAX = [
+  {
+    selector: ITERATOR_HELPER_SELECTOR,
+    message: 'Hermes lacks iterator helpers. Spread into an array first.',
+  },
+];
+const SYSTEM_TIME_SYNTAX = [
+  'MemberExpression[object.name=/^(Date|performance)$/][property.name="now"]',
+  'NewExpression[callee.name="Date"][arguments.length=0]',
+].map((selector) => ({ selector, message: 'Read the time from the Clock port.' }));
+const ENTRY_BRANCH_SYNTAX = [
+  'Identifier[name="__DEV__"]',
+  'BinaryExpression[left.property.name="OS"][right.value="web"]',
+].map((selector) => ({
+  selector,
+  message: 'The dev entry hands stand-ins in. src does not branch on its entry.',
+}));
+
+const RELEASE_CONFIG = {
   files: ['index.ts', 'src/**'],
   ignores: TEST_FILES,
   rules: {
@@ -67,12 +97,26 @@ const HERMES_CONFIG = {
         properties.map((property) => ({ object, property, message: HERMES_MESSAGE })),
       ),
     ],
-    'no-restricted-syntax': [
+    'no-restricted-syntax': ['error', ...HERMES_SYNTAX, ...SYSTEM_TIME_SYNTAX, ...ENTRY_BRANCH_SYNTAX],
+    'import/no-restricted-paths': [
       'error',
-      {
-        selector: ITERATOR_HELPER_SELECTOR,
-        message: 'Hermes lacks iterator helpers. Spread into an array first.',
-      },
+      { zones: [{ target: ['./index.ts', './src'], from: DEVELOPMENT_DIRECTORIES }] },
+    ],
+  },
+};
+
+const SYSTEM_CLOCK_CONFIG = {
+  files: ['src/adapters/SystemClock.ts'],
+  rules: { 'no-restricted-syntax': ['error', ...HERMES_SYNTAX, ...ENTRY_BRANCH_SYNTAX] },
+};
+
+const DEV_CONFIG = {
+  files: ['dev/**'],
+  ignores: TEST_FILES,
+  rules: {
+    'import/no-restricted-paths': [
+      'error',
+      { zones: [{ target: './dev', from: ['./test', './e2e', './bench'] }] },
     ],
   },
 };
@@ -86,10 +130,10 @@ function createLayerConfig(layer) {
     ...(['domain', 'database', 'services'].includes(layer) ? [FRAMEWORK_PACKAGES] : []),
     ...(layer === 'adapters' ? [] : [DEVICE_PACKAGES]),
   ];
-  const zones = [...forbiddenLayers.map((other) => `./src/${other}`), './dev', './test'].map((from) => ({
-    target: `./src/${layer}`,
-    from,
-  }));
+  const zones = [...forbiddenLayers.map((other) => `./src/${other}`), ...DEVELOPMENT_DIRECTORIES].map(
+    (from) => ({ target: `./src/${layer}`, from }),
+  );
+  if (layer === 'features') zones.push(...FEATURE_ZONES);
   return {
     files: [`src/${layer}/**`],
     ignores: TEST_FILES,
@@ -130,6 +174,8 @@ module.exports = defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
-  HERMES_CONFIG,
+  RELEASE_CONFIG,
+  SYSTEM_CLOCK_CONFIG,
+  DEV_CONFIG,
   ...LAYERS.map(createLayerConfig),
 ]);

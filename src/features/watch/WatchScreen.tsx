@@ -8,9 +8,9 @@ import { Text } from '@/ui/Text';
 
 import { useServices } from '../common/AppEnvironment';
 import { navigateBack } from '../common/navigateBack';
-import { useAction } from '../common/useAction';
-import { WatchBenefits } from '../premium/WatchBenefits';
 import { PageIntroduction } from '../common/PageIntroduction';
+import { useAction } from '../common/useAction';
+import { WatchBenefits } from './premium/WatchBenefits';
 import { useLinkWatch } from './useLinkWatch';
 import { isLinkedStatus, useWatchStatus, WATCH_STATUS_TEXTS } from './watchStatus';
 

@@ -10,8 +10,8 @@ import { ListRow } from '@/ui/layout/ListRow';
 import { Section } from '@/ui/layout/Section';
 
 import { useSettings } from '../common/baseQueries';
-import { PremiumProblemBanner } from '../premium/PremiumProblemBanner';
-import { usePremiumActions } from '../premium/usePremiumActions';
+import { PremiumProblemBanner } from './premium/PremiumProblemBanner';
+import { usePremiumActions } from './premium/usePremiumActions';
 import { useLinkWatch } from './useLinkWatch';
 import { isLinkedStatus, useWatchStatus, WATCH_STATUS_TEXTS } from './watchStatus';
 

@@ -5,7 +5,7 @@ import { Banner } from '@/ui/feedback/Banner';
 import { useServices } from '../common/AppEnvironment';
 import { useSettings } from '../common/baseQueries';
 import { useAction } from '../common/useAction';
-import { UpgradeSheet } from '../premium/UpgradeSheet';
+import { UpgradeSheet } from './premium/UpgradeSheet';
 import { useWatchStatus } from './watchStatus';
 
 interface LinkWatch {

@@ -8,9 +8,9 @@ import { Illustration } from '@/ui/illustrations/Illustration';
 import { Sheet } from '@/ui/sheet/Sheet';
 import { Text } from '@/ui/Text';
 
-import { useServices } from '../common/AppEnvironment';
-import { useSettings } from '../common/baseQueries';
-import { useSnapshot } from '../common/useSnapshot';
+import { useServices } from '../../common/AppEnvironment';
+import { useSettings } from '../../common/baseQueries';
+import { useSnapshot } from '../../common/useSnapshot';
 import { PremiumProblemBanner } from './PremiumProblemBanner';
 import { usePremiumActions } from './usePremiumActions';
 import { WatchBenefits } from './WatchBenefits';

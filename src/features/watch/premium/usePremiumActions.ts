@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { useServices } from '../common/AppEnvironment';
-import { useAction, type Action } from '../common/useAction';
+import { useServices } from '../../common/AppEnvironment';
+import { useAction, type Action } from '../../common/useAction';
 
 export type PremiumProblem = 'purchaseFailed' | 'restoreFailed' | 'nothingToRestore';
 
