@@ -121,6 +121,8 @@ export function createPreview(): Preview {
   // Before the stored link state applies, so that the panel can leave the Android state without a restart.
   void services.watch.sync.startSync();
   persistPhoneState(preview);
+  // A phone delivers reminders while the app is closed.
+  device.notifier.deliverDueReminders(time.clock.getTimeMs());
   time.addStepListener((range) => deliverFixes(preview, range));
   time.addStepListener((range) => device.notifier.deliverDueReminders(range.endTimestampMs));
   time.addStepListener(() => deliverHeartRate(preview));
