@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { createPastRideSchema, type PastRideInput, type PastRideValues } from '@/domain/ride/pastRideSchema';
 import { Card } from '@/ui/layout/Card';
+import { useIsLargeText } from '@/ui/layout/useIsLargeText';
 import { SPACING } from '@/ui/theme/tokens';
 
 import { useServices } from '../common/AppEnvironment';
@@ -34,6 +35,7 @@ export function PastRideForm({
   onSave,
   onComplete,
 }: PastRideFormProps): ReactNode {
+  const numberFieldStyle = useIsLargeText() ? styles.fullWidth : styles.numberField;
   const { clock } = useServices().context;
   const { distanceUnit } = useSettings();
   const nowMs = useCurrentTimeMs();
@@ -66,7 +68,7 @@ export function PastRideForm({
             unit="min"
             inputMode="numeric"
             selectTextOnFocus
-            style={styles.numberField}
+            style={numberFieldStyle}
           />
           <FormTextField
             control={control}
@@ -75,7 +77,7 @@ export function PastRideForm({
             unit={distanceUnit}
             placeholder="Optional"
             inputMode="decimal"
-            style={styles.numberField}
+            style={numberFieldStyle}
           />
         </View>
       </Card>
@@ -99,5 +101,6 @@ export function PastRideForm({
 const styles = StyleSheet.create({
   numberRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   numberField: { flexGrow: 1, flexBasis: 136 },
+  fullWidth: { width: '100%' },
   notes: { paddingTop: SPACING.xs },
 });
