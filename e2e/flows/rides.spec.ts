@@ -18,7 +18,7 @@ test('shows the gait, time and speed where a drag along the timeline ends', asyn
 
 test('finds a past ride by its notes after a reload', async ({ app }) => {
   await app.openRoute('/ride/new');
-  await app.fillField('Length', '40');
+  await app.fillField('Ride time', '40');
   await app.pressButton('Save');
   await app.pressButton('Add notes');
   await app.fillField('Notes', 'First canter on the beach');

@@ -4,17 +4,18 @@ import { expect, type Page } from '@playwright/test';
 
 import { test } from '../support/fixtures';
 import { HIDDEN_HANDLE_STYLE } from '../support/SceneCapturer';
+import { setColorScheme } from '../support/setColorScheme';
 
 const OUTPUT_PATH = path.resolve(__dirname, '../../docs/images/screens.png');
-const REPAINT_DELAY_MS = 600;
+const ANIMATION_DELAY_MS = 600;
 const STRIP_STYLE = `
   main { display: flex; gap: 28px; width: max-content; }
   img { border-radius: 46px; outline: 2px solid #80808059; outline-offset: -2px; }
 `;
 
 async function captureScreen(page: Page, colorScheme: 'light' | 'dark'): Promise<Buffer> {
-  await page.emulateMedia({ colorScheme });
-  await page.waitForTimeout(REPAINT_DELAY_MS);
+  await setColorScheme(page, colorScheme);
+  await page.waitForTimeout(ANIMATION_DELAY_MS);
   return page.screenshot({ style: HIDDEN_HANDLE_STYLE });
 }
 

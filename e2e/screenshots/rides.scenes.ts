@@ -94,7 +94,7 @@ test('long names', async ({ app, scenes }) => {
     await app.pressButton('Save');
     await expect(app.getByRole('radio', name)).toBeChecked();
   }
-  await app.fillField('Length', '615');
+  await app.fillField('Ride time', '615');
   await app.fillField('Distance', '120');
   await app.pressButton('Save');
   await expect(app.getByText('Weather unavailable')).toBeVisible();
@@ -130,17 +130,17 @@ test('past ride', async ({ app, scenes }) => {
   await scenes.captureScene('empty', { includeSmall: true });
 
   await app.getByRole('button', 'Add a past ride').first().click();
-  await expect(app.getByText('Length')).toBeVisible();
+  await expect(app.getByText('Ride time')).toBeVisible();
   await scenes.captureScene('past-ride', { includeSmall: true });
 
   await app.fillField('Time', '23:00');
-  await app.fillField('Length', '');
+  await app.fillField('Ride time', '');
   await app.fillField('Distance', 'far');
   await app.pressButton('Save');
   await scenes.captureScene('past-ride-invalid');
 
   await app.fillField('Time', '07:30');
-  await app.fillField('Length', '75');
+  await app.fillField('Ride time', '75');
   await app.fillField('Distance', '9,5');
   await app.pressButton('Save');
   await expect(app.getByText('Weather unavailable')).toBeVisible();

@@ -55,7 +55,7 @@ test('past rides over ten years, with long names', async ({ app, scenes }) => {
       await expect(app.getByRole('radio', horseName)).toBeChecked();
     }
     await app.fillField('Date', date);
-    await app.fillField('Length', horseName ? '95' : '40');
+    await app.fillField('Ride time', horseName ? '95' : '40');
     await app.pressButton('Save');
     await expect(app.getByText('Weather unavailable')).toBeVisible();
   }

@@ -3,12 +3,12 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 
 import { PHONE_SIZES } from './phoneSizes';
+import { setColorScheme } from './setColorScheme';
 
 const SCREENSHOTS_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 export const HIDDEN_HANDLE_STYLE = '[data-testid="panel-handle"] { visibility: hidden; }';
 /** Lets a sheet, a scroll or a layout change finish. Their animations are not CSS, so Playwright cannot end them. */
 const ANIMATION_DELAY_MS = 350;
-const REPAINT_DELAY_MS = 100;
 
 /** Saves the current state as `screenshots/FEATURE/NAME-SCHEME.png`. */
 export class SceneCapturer {
@@ -29,10 +29,9 @@ export class SceneCapturer {
   private async captureColorSchemes(fileStem: string): Promise<void> {
     await this.page.waitForTimeout(ANIMATION_DELAY_MS);
     await this.saveScreenshot(`${fileStem}-light.png`);
-    await this.page.emulateMedia({ colorScheme: 'dark' });
-    await this.page.waitForTimeout(REPAINT_DELAY_MS);
+    await setColorScheme(this.page, 'dark');
     await this.saveScreenshot(`${fileStem}-dark.png`);
-    await this.page.emulateMedia({ colorScheme: 'light' });
+    await setColorScheme(this.page, 'light');
   }
 
   private async saveScreenshot(fileName: string): Promise<void> {

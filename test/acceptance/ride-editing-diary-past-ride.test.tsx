@@ -8,7 +8,7 @@ async function fillPastRide(app = createTestServices()) {
   await renderApp(app, { initialUrl: '/ride/new' });
   await typeText('Date', '2027-06-07');
   await typeText('Time', '17:30');
-  await typeText('Length', '75');
+  await typeText('Ride time', '75');
   await typeText('Distance', '9,5');
   return app;
 }
@@ -90,10 +90,10 @@ test('saves once on a double tap', async () => {
 
 test.each([
   ['Date', '2027-06-10', 'Choose a date and time that has passed.'],
-  ['Length', '', 'Enter the minutes you rode, from 1 to 1440.'],
-  ['Length', '1441', 'Enter the minutes you rode, from 1 to 1440.'],
-  ['Length', '1:30', 'Enter the minutes you rode, from 1 to 1440.'],
-  ['Length', '1,5', 'Enter whole minutes: 90 for an hour and a half.'],
+  ['Ride time', '', 'Enter the minutes you rode, from 1 to 1440.'],
+  ['Ride time', '1441', 'Enter the minutes you rode, from 1 to 1440.'],
+  ['Ride time', '1:30', 'Enter the minutes you rode, from 1 to 1440.'],
+  ['Ride time', '1,5', 'Enter whole minutes: 90 for an hour and a half.'],
   ['Distance', 'far', 'Enter a number such as 6.5, or leave it blank.'],
   ['Distance', '950', 'That’s too far for the time. Check both numbers.'],
 ])('refuses %s = "%s"', async (label, text, expectedMessage) => {
@@ -121,7 +121,7 @@ test('changes a saved ride', async () => {
 
   await pressButton('Edit ride');
   await typeText('Date', '2027-05-31');
-  await typeText('Length', '40');
+  await typeText('Ride time', '40');
   await pressButton('Save');
 
   expect(await listRides(app)).toMatchObject([
@@ -133,7 +133,7 @@ test('keeps the local time of a ride from another time zone through an edit', as
   await renderRide({ source: 'manual', utcOffsetMin: 600, inputs: { points: [] } });
 
   await pressButton('Edit ride');
-  await typeText('Length', '40');
+  await typeText('Ride time', '40');
   await pressButton('Save');
 
   expect(screen.getByLabelText('Started, 19:00')).toBeOnTheScreen();

@@ -111,7 +111,7 @@ export const SAVING_BUTTONS: Record<string, SavingButton> = {
         notes: null,
         lessonId: null,
       }),
-    prepare: () => typeText('Length', '40'),
+    prepare: () => typeText('Ride time', '40'),
     name: 'Save',
     writePattern: /into "gaitSegments"/,
   },

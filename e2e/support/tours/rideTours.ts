@@ -42,7 +42,7 @@ export async function visitRideLists({ app, panel, inspectScreen }: TourContext)
   await inspectScreen('start', 'Indoor arena');
   await app.pressButton('Cancel');
   await app.pressButton('Add a past ride');
-  await inspectScreen('past-ride', 'Length');
+  await inspectScreen('past-ride', 'Ride time');
   await app.fillField('Distance', 'far');
   await app.pressButton('Cancel');
   await inspectScreen('discard-changes', 'Discard your changes?');

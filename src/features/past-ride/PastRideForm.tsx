@@ -64,7 +64,7 @@ export function PastRideForm({
           <FormTextField
             control={control}
             name="duration"
-            label="Length"
+            label="Ride time"
             unit="min"
             inputMode="numeric"
             selectTextOnFocus

@@ -24,7 +24,7 @@ import { useKindParameter } from './useKindParameter';
 
 const EMPTY_MESSAGE_BY_KIND: Record<StableItemKind, string> = {
   horse: 'Add the horses you ride, and see how each one is coming on.',
-  instructor: 'Add who teaches you, and choose them for a lesson or a ride.',
+  instructor: 'Add the people who teach you, and choose one for a lesson or a ride.',
   discipline: 'Add the kinds of riding you do, or tap a suggestion.',
 };
 

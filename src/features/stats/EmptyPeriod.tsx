@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 
 import { containsDate } from '@/domain/stats/dateRange';
@@ -31,7 +32,11 @@ export function EmptyPeriod({
         illustration="stats"
         title="No rides to count yet"
         message="Your time in the saddle adds up here after your first ride."
-        action={hasOpenRide ? undefined : { label: 'Start ride', onPress: () => router.navigate('/start') }}
+        action={
+          hasOpenRide
+            ? undefined
+            : { label: 'Start ride', icon: Play, onPress: () => router.navigate('/start') }
+        }
       />
     );
   }

@@ -21,8 +21,8 @@ export function OpenRideScene(): ReactElement {
       />
       <StartRing x={30} y={84} />
       <Glyph path={HORSE_AND_RIDER_PATH} centerX={112} centerY={93} size={96} />
-      <Circle cx={164} cy={52} r={15} fill={colors.surface} />
-      <Circle cx={164} cy={52} r={8} fill={gaitColors.canter} />
+      <Circle cx={62} cy={48} r={15} fill={colors.surface} />
+      <Circle cx={62} cy={48} r={8} fill={gaitColors.canter} />
     </>
   );
 }
@@ -33,12 +33,12 @@ export function EmptyPeriodScene(): ReactElement {
   return (
     <>
       <Path
-        d="M156 38a20 20 0 1 0 22 27a17 17 0 0 1-22-27Z"
+        d="M58 36a16 16 0 1 0 18 21a13 13 0 0 1-18-21Z"
         fill={gaitColors.trot}
         stroke={colors.surface}
         strokeWidth={3}
       />
-      <Glyph path={HORSE_PATH} centerX={102} centerY={92} size={92} />
+      <Glyph path={HORSE_PATH} centerX={116} centerY={94} size={92} />
       <Path
         d="M46 144h10M66 144h10M86 144h10M106 144h10M126 144h10M146 144h10M166 144h10"
         stroke={colors.borderStrong}
