@@ -8,7 +8,9 @@ type StepListener = (range: TimeRange) => Promise<void> | void;
 
 const TICK_INTERVAL_MS = 100;
 /** Limits a batch of fixes, and the delay of a timer while time is skipped. */
-const MAX_STEP_MS = 30 * MS_PER_SECOND;
+const STEP_MS = 30 * MS_PER_SECOND;
+/** Each step costs a transaction and a render, so a long skip takes longer steps. */
+const MAX_STEP_COUNT = 60;
 /** A longer interval between ticks means that the page was suspended. The excess passes at 1x. */
 const MAX_ACCELERATED_INTERVAL_MS = 2 * MS_PER_SECOND;
 
@@ -68,11 +70,12 @@ export class PreviewTime {
   }
 
   private async advanceTime(durationMs: number): Promise<void> {
-    for (let remainingMs = durationMs; remainingMs > 0; remainingMs -= MAX_STEP_MS) {
+    const stepMs = Math.max(STEP_MS, Math.ceil(durationMs / MAX_STEP_COUNT));
+    for (let remainingMs = durationMs; remainingMs > 0; remainingMs -= stepMs) {
       // A fake answers in microtasks. Each step needs its own macrotask, or it could expire the timeout around a call.
-      if (durationMs > MAX_STEP_MS) await new Promise((resolve) => setTimeout(resolve, 0));
+      if (durationMs > stepMs) await new Promise((resolve) => setTimeout(resolve, 0));
       const startTimestampMs = this.clock.getTimeMs();
-      this.clock.advanceTimeMs(Math.min(remainingMs, MAX_STEP_MS));
+      this.clock.advanceTimeMs(Math.min(remainingMs, stepMs));
       // Saved before anything is recorded, so that a reload never starts earlier than a stored fix.
       this.saveOffset(0);
       const range = { startTimestampMs, endTimestampMs: this.clock.getTimeMs() };
