@@ -22,4 +22,6 @@ module.exports = {
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`],
   testTimeout: 60_000,
+  // Each screen suite leaves its module registry behind, so one process would run out of heap.
+  workerIdleMemoryLimit: '1GB',
 };
