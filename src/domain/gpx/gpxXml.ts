@@ -14,9 +14,20 @@ const UTF16_GPX_NAME = 'g\0p\0x\0';
  */
 const END_MARKER = '<script></script><style></style>';
 
+function toLocalName(qualifiedName: string): string {
+  return qualifiedName.slice(qualifiedName.indexOf(':') + 1).toLowerCase();
+}
+
 /** In lower case, without the namespace prefix. */
 export function getLocalName({ tagName }: XmlElement): string {
-  return tagName.slice(tagName.indexOf(':') + 1).toLowerCase();
+  return toLocalName(tagName);
+}
+
+/** Matches `localName` in any letter case and with any namespace prefix. */
+export function findAttribute({ attributes }: XmlElement, localName: string): string | null | undefined {
+  return (
+    attributes[localName] ?? Object.entries(attributes).find(([name]) => toLocalName(name) === localName)?.[1]
+  );
 }
 
 export function findChildren(parent: XmlElement, localName: string): XmlElement[] {

@@ -28,6 +28,8 @@ test.each([
   ['CDATA', CLEAN_GPX.replace(/<(time|name)>(.*?)</g, '<$1><![CDATA[$2]]><')],
   ['character references', CLEAN_GPX.replace('Tom', 'T&#111;m').replaceAll('lon="-', 'lon="&#x2d;')],
   ['a namespace prefix', CLEAN_GPX.replace(/<(\/?)(\w)/g, '<$1g:$2')],
+  ['prefixed attributes', CLEAN_GPX.replace(/ (lat|lon)=/g, ' g:$1=')],
+  ['upper-case attributes', CLEAN_GPX.replaceAll('lat=', 'LAT=').replaceAll('lon=', 'LON=')],
   ['another attribute order', CLEAN_GPX.replace(/(lat=".*?") (lon=".*?")/g, '$2\n$1')],
   ['single quotes', CLEAN_GPX.replaceAll('"', "'")],
   ['decimal commas', CLEAN_GPX.replaceAll('51.', '51,')],

@@ -1,6 +1,6 @@
 import type { LocationFix } from '../track/track';
 import { parseGpxTime } from './gpxTime';
-import { getLocalName, getText, type XmlElement } from './gpxXml';
+import { findAttribute, getLocalName, getText, type XmlElement } from './gpxXml';
 
 const MAX_HEART_RATE_BPM = 255;
 
@@ -61,8 +61,8 @@ function readFields(parent: XmlElement, point: GpxPoint): void {
 export function readGpxPoint(element: XmlElement): GpxPoint {
   const point: GpxPoint = {
     timestampMs: NaN,
-    latitude: parseNumber(element.attributes.lat),
-    longitude: parseNumber(element.attributes.lon),
+    latitude: parseNumber(findAttribute(element, 'lat')),
+    longitude: parseNumber(findAttribute(element, 'lon')),
     accuracyM: null,
     speedMps: null,
     utcOffsetMin: 0,
