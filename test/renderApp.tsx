@@ -56,6 +56,14 @@ export function pressButton(name: string | RegExp) {
   return pressByRole('button', name);
 }
 
+/** The second tap precedes any render. */
+export async function doubleTapButton(name: string | RegExp) {
+  const button = screen.getByRole('button', { name });
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await flushUpdates();
+}
+
 export async function typeText(label: string | RegExp, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await flushUpdates();

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { AppDriver } from './AppDriver';
+import { uploadFiles } from './fileTransfers';
 
 /** Presses the import screen's button, and answers the picker with one file for each entry. */
 export async function chooseGpxFiles(
@@ -8,14 +9,9 @@ export async function chooseGpxFiles(
   app: AppDriver,
   contentByName: Record<string, string | Buffer>,
 ): Promise<void> {
-  const chooserPromise = page.waitForEvent('filechooser');
-  await app.pressButton('Choose GPX files');
-  const chooser = await chooserPromise;
-  await chooser.setFiles(
-    Object.entries(contentByName).map(([name, content]) => ({
-      name,
-      mimeType: 'application/gpx+xml',
-      buffer: Buffer.from(content),
-    })),
-  );
+  const files = Object.entries(contentByName).map(([name, content]) => ({
+    name,
+    buffer: Buffer.from(content),
+  }));
+  await uploadFiles(page, () => app.pressButton('Choose GPX files'), ...files);
 }

@@ -7,10 +7,10 @@ function buildDiary(notes: string) {
 }
 
 async function createRideWithDraft() {
-  const app = createTestServices();
-  const rideId = await insertTestRide(app);
-  app.diary.setDraft(rideId, buildDiary('First'));
-  return { ...app, rideId };
+  const testServices = createTestServices();
+  const rideId = await insertTestRide(testServices);
+  testServices.diary.setDraft(rideId, buildDiary('First'));
+  return { ...testServices, rideId };
 }
 
 test('stores a draft 800 ms after its last change', async () => {

@@ -1,10 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createBackupBytes, createFilledPhone, editDatabaseBytes } from '../builders/buildBackup';
 import { insertTestRide } from '../builders/buildRide';
 import { startTestRide } from '../builders/startTestRide';
 import { createTestServices, TEST_START_TIMESTAMP_MS } from '../createTestServices';
-import { flushUpdates, pressButton, renderApp, typeText } from '../renderApp';
+import { doubleTapButton, pressButton, renderApp, typeText } from '../renderApp';
 
 async function chooseBackup(bytes: Uint8Array | string, phone = createTestServices()) {
   const app = await renderApp(phone, { initialUrl: '/data' });
@@ -40,11 +40,8 @@ test('says how many rides the last backup lacks', async () => {
 
 test('backs up once on a double tap', async () => {
   const { fileExchange } = await renderApp(await createFilledPhone(), { initialUrl: '/data' });
-  const button = screen.getByRole('button', { name: 'Back up now' });
 
-  fireEvent.press(button);
-  fireEvent.press(button);
-  await flushUpdates();
+  await doubleTapButton('Back up now');
 
   expect(fileExchange.sharedFiles).toHaveLength(1);
 });

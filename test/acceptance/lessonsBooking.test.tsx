@@ -1,10 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { MS_PER_DAY } from '@/domain/time/duration';
 
 import { addTestSelection, saveTestLesson } from '../builders/saveTestLesson';
 import { createTestServices } from '../createTestServices';
-import { flushUpdates, pressButton, pressByRole, renderApp, runOutsideUi, typeText } from '../renderApp';
+import { doubleTapButton, pressButton, pressByRole, renderApp, runOutsideUi, typeText } from '../renderApp';
 
 async function openNewLesson(testServices = createTestServices()) {
   const app = await renderApp(testServices, { initialUrl: '/lessons' });
@@ -51,11 +51,8 @@ describe('booking', () => {
   test('a double tap on Save books one series', async () => {
     const { lessons, calendar } = await openNewLesson();
     await pressByRole('radio', 'Weekly');
-    const saveButton = screen.getByRole('button', { name: 'Save' });
 
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
-    await flushUpdates();
+    await doubleTapButton('Save');
 
     expect(await lessons.getLessons()).toHaveLength(10);
     expect(calendar.events).toHaveLength(10);

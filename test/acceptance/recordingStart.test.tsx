@@ -1,10 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { buildFix } from '../builders/buildFix';
 import { playSteadyTrack, startTestRide } from '../builders/startTestRide';
 import { createTestServices } from '../createTestServices';
-import { flushUpdates, pressButton, pressByRole, renderApp, runOutsideUi, typeText } from '../renderApp';
+import { doubleTapButton, pressButton, pressByRole, renderApp, runOutsideUi, typeText } from '../renderApp';
 
 const PERMITTED_ACCESS = { permission: 'always', isPrecise: true, areServicesEnabled: true };
 
@@ -184,9 +184,7 @@ describe('Start', () => {
   test('runs once on a double tap', async () => {
     const { haptics } = await renderStart();
 
-    fireEvent.press(screen.getByRole('button', { name: 'Start' }));
-    fireEvent.press(screen.getByRole('button', { name: 'Start' }));
-    await flushUpdates();
+    await doubleTapButton('Start');
 
     expect(haptics.playedFeedback).toEqual(['success']);
   });

@@ -6,9 +6,9 @@ import { pressButton, pressByRole, renderApp, runOutsideUi, typeText } from '../
 import { renderRide } from '../renderRide';
 
 async function renderSummary() {
-  const app = createTestServices();
-  const rideId = await insertTestRide(app, { id: 'ride-1' });
-  return { ...(await renderApp(app, { initialUrl: `/ride/${rideId}/summary` })), rideId };
+  const testServices = createTestServices();
+  const rideId = await insertTestRide(testServices, { id: 'ride-1' });
+  return { ...(await renderApp(testServices, { initialUrl: `/ride/${rideId}/summary` })), rideId };
 }
 
 describe('the summary', () => {

@@ -1,7 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { EMPTY_STABLE_SELECTION } from '@/domain/stable/stable';
+
+import { saveTestLesson } from '../builders/saveTestLesson';
 import { createTestServices } from '../createTestServices';
-import { flushUpdates, pressButton, pressByRole, renderApp, typeText } from '../renderApp';
+import { doubleTapButton, flushUpdates, pressButton, pressByRole, renderApp, typeText } from '../renderApp';
 import { renderRide } from '../renderRide';
 
 async function fillPastRide(app = createTestServices()) {
@@ -82,8 +85,7 @@ test('stores a distance typed in miles as meters', async () => {
 test('saves once on a double tap', async () => {
   const app = await fillPastRide();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
-  await pressButton('Save');
+  await doubleTapButton('Save');
 
   expect(await listRides(app)).toHaveLength(1);
 });
@@ -143,17 +145,13 @@ test('takes the values of a lesson and links the ride to it', async () => {
   const app = createTestServices();
   const horseId = await app.stable.addItem('horse', { name: 'Biscuit' });
   const startTimestampMs = Date.UTC(2027, 5, 8, 16);
-  await app.context.database
-    .insertInto('lessons')
-    .values({
-      id: 'lesson-1',
-      startTimestampMs,
-      durationMin: 45,
-      reminderMin: 0,
-      isCalendarEnabled: 0,
-      horseId,
-    })
-    .execute();
+  await saveTestLesson(app, {
+    id: 'lesson-1',
+    startTimestampMs,
+    durationText: '45',
+    reminderMin: 0,
+    selection: { ...EMPTY_STABLE_SELECTION, horseId },
+  });
   await renderApp(app, { initialUrl: '/ride/new?lessonId=lesson-1' });
 
   await pressButton('Save');

@@ -8,25 +8,28 @@ import { pressButton, pressByRole, renderApp, typeText } from '../renderApp';
 
 /** One ride a day, from 9 June back to 6 June. */
 async function renderRides(initialUrl = '/rides') {
-  const app = createTestServices();
-  const biscuitId = await app.stable.addItem('horse', { name: 'Biscuit' });
+  const testServices = createTestServices();
+  const biscuitId = await testServices.stable.addItem('horse', { name: 'Biscuit' });
   const rides = [
     { horseId: biscuitId, notes: 'Spooked at the café, 100% my fault' },
     {
-      horseId: await app.stable.addItem('horse', { name: 'Éclair' }),
-      instructorId: await app.stable.addItem('instructor', { name: 'Coach A' }),
+      horseId: await testServices.stable.addItem('horse', { name: 'Éclair' }),
+      instructorId: await testServices.stable.addItem('instructor', { name: 'Coach A' }),
       nextRideGoal: 'Steadier canter',
     },
     {
-      disciplineId: await app.stable.addItem('discipline', { name: 'Jumping' }),
+      disciplineId: await testServices.stable.addItem('discipline', { name: 'Jumping' }),
       notes: 'Spooked at the oxer',
     },
     { horseId: 'deleted-horse-id' },
   ];
   for (const [dayCount, ride] of rides.entries()) {
-    await insertTestRide(app, { ...ride, startTimestampMs: TEST_START_TIMESTAMP_MS - dayCount * MS_PER_DAY });
+    await insertTestRide(testServices, {
+      ...ride,
+      startTimestampMs: TEST_START_TIMESTAMP_MS - dayCount * MS_PER_DAY,
+    });
   }
-  return renderApp(app, { initialUrl: initialUrl.replace('BISCUIT', biscuitId) });
+  return renderApp(testServices, { initialUrl: initialUrl.replace('BISCUIT', biscuitId) });
 }
 
 function getRideTitles() {

@@ -7,8 +7,9 @@ import { G, Path } from 'react-native-svg';
 import { insertTestRide } from '../builders/buildRide';
 import { saveTestLesson } from '../builders/saveTestLesson';
 import { createTestServices } from '../createTestServices';
-import { flushUpdates, pressButton, pressByRole, renderApp } from '../renderApp';
+import { pressButton, pressByRole, renderApp } from '../renderApp';
 import { renderRide } from '../renderRide';
+import { stepHandle } from '../screenReader';
 
 function getRouteColors() {
   const route = screen.getByRole('img', { name: 'Route, coloured by gait' });
@@ -112,11 +113,11 @@ test('says that an unknown ride was not found', async () => {
 });
 
 test('keeps the totals when the track fails to load', async () => {
-  const app = createTestServices();
-  const rideId = await insertTestRide(app);
-  app.sqliteDriver.shouldFail = (sql) => sql.includes('trackPoints');
+  const testServices = createTestServices();
+  const rideId = await insertTestRide(testServices);
+  testServices.sqliteDriver.shouldFail = (sql) => sql.includes('trackPoints');
 
-  await renderApp(app, { initialUrl: `/ride/${rideId}` });
+  await renderApp(testServices, { initialUrl: `/ride/${rideId}` });
 
   expect(screen.getByText(/The route and timeline didn’t load/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Distance, 0.6 km')).toBeOnTheScreen();
@@ -124,12 +125,12 @@ test('keeps the totals when the track fails to load', async () => {
 
 describe('editing', () => {
   async function openEditorAndChooseHorse() {
-    const app = createTestServices();
-    await app.stable.addItem('horse', { name: 'Juniper' });
-    await renderRide({}, app);
+    const testServices = createTestServices();
+    await testServices.stable.addItem('horse', { name: 'Juniper' });
+    await renderRide({}, testServices);
     await pressButton('Edit ride');
     await pressByRole('radio', 'Juniper');
-    return app;
+    return testServices;
   }
 
   test('changes the horse', async () => {
@@ -189,17 +190,12 @@ describe('deleting', () => {
 });
 
 describe('the timeline with a screen reader', () => {
-  async function stepCursor(...actionNames) {
-    for (const actionName of actionNames) {
-      fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent: { actionName } });
-      await flushUpdates();
-    }
-  }
+  const CURSOR_LABEL = 'Position in the ride';
 
   test('steps to the next segment', async () => {
     await renderRide();
 
-    await stepCursor('increment', 'increment');
+    await stepHandle(CURSOR_LABEL, 2);
 
     expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: 'Trot · 1:33 · 10.8 km/h' });
   });
@@ -207,7 +203,8 @@ describe('the timeline with a screen reader', () => {
   test('steps back to the previous segment', async () => {
     await renderRide();
 
-    await stepCursor('increment', 'increment', 'decrement');
+    await stepHandle(CURSOR_LABEL, 2);
+    await stepHandle(CURSOR_LABEL, -1);
 
     expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: 'Walk · 0:31 · 5.4 km/h' });
   });

@@ -34,13 +34,13 @@ describe('a fresh install', () => {
 });
 
 test('lists rides newest first with horse, discipline, date, time and distance', async () => {
-  const app = createTestServices();
-  const horseId = await app.stable.addItem('horse', { name: 'Biscuit' });
-  const disciplineId = await app.stable.addItem('discipline', { name: 'Hacking' });
-  await insertTestRide(app, { startTimestampMs: getDaysAgoMs(2), horseId, isIndoor: true });
-  await insertTestRide(app, { startTimestampMs: getDaysAgoMs(1), horseId, disciplineId });
+  const testServices = createTestServices();
+  const horseId = await testServices.stable.addItem('horse', { name: 'Biscuit' });
+  const disciplineId = await testServices.stable.addItem('discipline', { name: 'Hacking' });
+  await insertTestRide(testServices, { startTimestampMs: getDaysAgoMs(2), horseId, isIndoor: true });
+  await insertTestRide(testServices, { startTimestampMs: getDaysAgoMs(1), horseId, disciplineId });
 
-  await renderApp(app);
+  await renderApp(testServices);
 
   expect(getRideLabels()).toEqual([
     'Biscuit, Hacking · Yesterday, 3 min, 0.6 km',
@@ -49,48 +49,49 @@ test('lists rides newest first with horse, discipline, date, time and distance',
 });
 
 test('names a ride without a horse by its time of day', async () => {
-  const app = createTestServices();
-  await insertTestRide(app, { startTimestampMs: getDaysAgoMs(1) + 8 * MS_PER_HOUR });
+  const testServices = createTestServices();
+  await insertTestRide(testServices, { startTimestampMs: getDaysAgoMs(1) + 8 * MS_PER_HOUR });
 
-  await renderApp(app);
+  await renderApp(testServices);
 
   expect(getRideLabels()).toEqual(['Evening ride, Yesterday, 3 min, 0.6 km']);
 });
 
 test('shows "(deleted)" for a deleted horse', async () => {
-  const app = createTestServices();
-  await insertTestRide(app, { horseId: randomUUID() });
+  const testServices = createTestServices();
+  await insertTestRide(testServices, { horseId: randomUUID() });
 
-  await renderApp(app);
+  await renderApp(testServices);
 
   expect(getRideLabels()).toEqual(['(deleted), Today, 3 min, 0.6 km']);
 });
 
 test('heads each month, with the year for an earlier one', async () => {
-  const app = createTestServices();
+  const testServices = createTestServices();
   for (const dayCount of [0, 1, 2, 20, 365])
-    await insertTestRide(app, { startTimestampMs: getDaysAgoMs(dayCount) });
+    await insertTestRide(testServices, { startTimestampMs: getDaysAgoMs(dayCount) });
 
-  await renderApp(app);
+  await renderApp(testServices);
 
   const headings = screen.getAllByRole('heading').map((heading) => heading.props.children);
   expect(headings).toEqual(['Rides', 'June', 'May', 'June 2026']);
 });
 
 test('totals the rides since the first day of the week', async () => {
-  const app = createTestServices();
-  for (const dayCount of [0, 2, 3]) await insertTestRide(app, { startTimestampMs: getDaysAgoMs(dayCount) });
+  const testServices = createTestServices();
+  for (const dayCount of [0, 2, 3])
+    await insertTestRide(testServices, { startTimestampMs: getDaysAgoMs(dayCount) });
 
-  await renderApp(app);
+  await renderApp(testServices);
 
   expect(screen.getByText('This week: 2 rides · 6 min')).toBeOnTheScreen();
 });
 
 test('opens a ride from its row', async () => {
-  const app = createTestServices();
-  await insertTestRide(app);
-  const rideId = await insertTestRide(app, { startTimestampMs: getDaysAgoMs(1) });
-  const { getPathname } = await renderApp(app);
+  const testServices = createTestServices();
+  await insertTestRide(testServices);
+  const rideId = await insertTestRide(testServices, { startTimestampMs: getDaysAgoMs(1) });
+  const { getPathname } = await renderApp(testServices);
 
   await pressButton(/Yesterday/);
 
@@ -98,9 +99,9 @@ test('opens a ride from its row', async () => {
 });
 
 test('opens the Start screen from the floating button', async () => {
-  const app = createTestServices();
-  await insertTestRide(app);
-  const { getPathname } = await renderApp(app);
+  const testServices = createTestServices();
+  await insertTestRide(testServices);
+  const { getPathname } = await renderApp(testServices);
 
   await pressButton('Start ride');
 
@@ -108,12 +109,12 @@ test('opens the Start screen from the floating button', async () => {
 });
 
 test('hides the floating button during a ride', async () => {
-  const app = createTestServices();
-  await insertTestRide(app, { startTimestampMs: getDaysAgoMs(1) });
-  await renderApp(app);
+  const testServices = createTestServices();
+  await insertTestRide(testServices, { startTimestampMs: getDaysAgoMs(1) });
+  await renderApp(testServices);
 
   await runOutsideUi(() =>
-    app.recorder.startRide({
+    testServices.recorder.startRide({
       horseId: null,
       instructorId: null,
       disciplineId: null,
@@ -126,11 +127,11 @@ test('hides the floating button during a ride', async () => {
 });
 
 test('loads the next page at the end of the list', async () => {
-  const app = createTestServices();
+  const testServices = createTestServices();
   for (let dayCount = 0; dayCount < 25; dayCount++) {
-    await insertTestRide(app, { startTimestampMs: getDaysAgoMs(dayCount), isIndoor: true });
+    await insertTestRide(testServices, { startTimestampMs: getDaysAgoMs(dayCount), isIndoor: true });
   }
-  await renderApp(app);
+  await renderApp(testServices);
   expect(screen.getByLabelText('Ride list').props.data).toHaveLength(20);
 
   fireEvent(screen.getByLabelText('Ride list'), 'endReached');
@@ -140,22 +141,22 @@ test('loads the next page at the end of the list', async () => {
 });
 
 test('reads no track points', async () => {
-  const app = createTestServices();
-  await insertTestRide(app);
-  app.sqliteDriver.executedSql.length = 0;
+  const testServices = createTestServices();
+  await insertTestRide(testServices);
+  testServices.sqliteDriver.executedSql.length = 0;
 
-  await renderApp(app);
+  await renderApp(testServices);
 
-  expect(app.sqliteDriver.executedSql.filter((sql) => sql.includes('trackPoints'))).toEqual([]);
+  expect(testServices.sqliteDriver.executedSql.filter((sql) => sql.includes('trackPoints'))).toEqual([]);
 });
 
 test('shows the rides on a retry after a failed read', async () => {
-  const app = createTestServices();
-  await insertTestRide(app);
-  app.sqliteDriver.shouldFail = (sql) => sql.includes('routeThumbnails');
-  await renderApp(app);
+  const testServices = createTestServices();
+  await insertTestRide(testServices);
+  testServices.sqliteDriver.shouldFail = (sql) => sql.includes('routeThumbnails');
+  await renderApp(testServices);
   expect(screen.getByText('Your rides didn’t load')).toBeOnTheScreen();
-  app.sqliteDriver.stopFailing();
+  testServices.sqliteDriver.stopFailing();
 
   await pressButton('Try again');
 

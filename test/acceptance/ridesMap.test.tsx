@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 
 import { createTestServices } from '../createTestServices';
-import { flushUpdates, pressButton, runOutsideUi } from '../renderApp';
+import { pressButton, runOutsideUi } from '../renderApp';
 import { renderRide } from '../renderRide';
+import { stepHandle } from '../screenReader';
 
 const HIDDEN = { includeHiddenElements: true };
 
@@ -94,10 +95,7 @@ test('lets the rider pan the full-screen map', async () => {
 test('marks the position of the timeline cursor', async () => {
   await renderRideWithMap();
 
-  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
-    nativeEvent: { actionName: 'increment' },
-  });
-  await flushUpdates();
+  await stepHandle('Position in the ride', 1);
 
   const { chunks, markerCoordinate } = queryNativeMap().props;
   const [walkStart, walkEnd] = chunks[0].lines[0].coordinates;

@@ -1,37 +1,22 @@
-import { randomUUID } from 'node:crypto';
-
 import { screen } from '@testing-library/react-native';
 import { sql } from 'kysely';
 
 import { OpenRideError } from '@/domain/errors';
-import { toLessonInput } from '@/domain/lesson/lessonInput';
-import { MS_PER_DAY } from '@/domain/time/duration';
+import { EMPTY_STABLE_SELECTION } from '@/domain/stable/stable';
 
 import { insertTestRide } from '../builders/buildRide';
+import { saveTestLesson } from '../builders/saveTestLesson';
 import { startTestRide } from '../builders/startTestRide';
-import { createTestServices, TEST_START_TIMESTAMP_MS, type TestServices } from '../createTestServices';
+import { createTestServices, type TestServices } from '../createTestServices';
 import { readDatabaseBytes } from '../readDatabaseBytes';
 import { pressButton, pressByRole, renderApp, typeText } from '../renderApp';
 
 /** A horse with one ride, and one lesson that has a reminder and a calendar event. */
-async function createFilledPhone() {
+async function createPhoneWithRecords() {
   const phone = createTestServices();
   const horseId = await phone.stable.addItem('horse', { name: 'Biscuit' });
   await insertTestRide(phone, { horseId, notes: 'Biscuit was forward' });
-  await phone.lessons.saveLesson(
-    randomUUID(),
-    toLessonInput({
-      startTimestampMs: TEST_START_TIMESTAMP_MS + MS_PER_DAY,
-      durationMin: 60,
-      horseId,
-      instructorId: null,
-      disciplineId: null,
-      reminderMin: 30,
-      isCalendarEnabled: true,
-      notes: null,
-    }),
-  );
-  await phone.lessonScheduler.reconcileSchedule();
+  await saveTestLesson(phone, { selection: { ...EMPTY_STABLE_SELECTION, horseId } });
   return phone;
 }
 
@@ -57,13 +42,13 @@ async function getFilledTableNames({ context: { database } }: TestServices) {
 
 describe('the screen', () => {
   test('counts what will be deleted', async () => {
-    await openDeleteAll(await createFilledPhone());
+    await openDeleteAll(await createPhoneWithRecords());
 
     expect(screen.getAllByText(/^1 (ride|lesson|horse)$/)).toHaveLength(3);
   });
 
   test('deletes nothing until the word is typed', async () => {
-    const app = await openDeleteAll(await createFilledPhone());
+    const app = await openDeleteAll(await createPhoneWithRecords());
 
     await confirmDeletion('DELET');
 
@@ -71,7 +56,7 @@ describe('the screen', () => {
   });
 
   test.each(['DELETE', ' delete '])('empties the Rides tab after "%s"', async (text) => {
-    await openDeleteAll(await createFilledPhone());
+    await openDeleteAll(await createPhoneWithRecords());
 
     await confirmDeletion(text);
     await pressByRole('tab', 'Rides');
@@ -88,7 +73,7 @@ describe('the screen', () => {
   });
 
   test('shows a failure, and keeps every record', async () => {
-    const app = await openDeleteAll(await createFilledPhone());
+    const app = await openDeleteAll(await createPhoneWithRecords());
     app.sqliteDriver.shouldFail = (statement) => statement.startsWith('delete from "settings"');
 
     await confirmDeletion();
@@ -98,7 +83,7 @@ describe('the screen', () => {
   });
 
   test('says so when calendar events could not be removed', async () => {
-    const app = await openDeleteAll(await createFilledPhone());
+    const app = await openDeleteAll(await createPhoneWithRecords());
     app.calendar.permission = 'denied';
 
     await confirmDeletion();
@@ -109,7 +94,7 @@ describe('the screen', () => {
 
 describe('the deletion', () => {
   test('leaves the name of a horse in neither the database file nor its log', async () => {
-    const { dataEraser, sqliteDriver } = await createFilledPhone();
+    const { dataEraser, sqliteDriver } = await createPhoneWithRecords();
     expect(readDatabaseBytes(sqliteDriver.databasePath).includes('Biscuit')).toBe(true);
 
     await dataEraser.deleteAllData();
@@ -118,7 +103,7 @@ describe('the deletion', () => {
   });
 
   test('is completed at the next launch when it ended between the commit and VACUUM', async () => {
-    const { adapters, dataEraser, sqliteDriver } = await createFilledPhone();
+    const { adapters, dataEraser, sqliteDriver } = await createPhoneWithRecords();
     sqliteDriver.shouldFail = (statement) => statement === 'VACUUM';
     await expect(dataEraser.deleteAllData()).rejects.toThrow();
     sqliteDriver.stopFailing();
@@ -129,7 +114,7 @@ describe('the deletion', () => {
   });
 
   test('empties every table, including one that it was never told about', async () => {
-    const phone = await createFilledPhone();
+    const phone = await createPhoneWithRecords();
     await sql`CREATE TABLE saddles AS SELECT 'Dressage' AS name`.execute(phone.context.database);
 
     await phone.dataEraser.deleteAllData();
@@ -138,7 +123,7 @@ describe('the deletion', () => {
   });
 
   test('removes reminders and calendar events', async () => {
-    const { calendar, dataEraser, notifier } = await createFilledPhone();
+    const { calendar, dataEraser, notifier } = await createPhoneWithRecords();
     expect([notifier.scheduledReminders.length, calendar.events.length]).toEqual([1, 1]);
 
     await dataEraser.deleteAllData();
@@ -147,7 +132,7 @@ describe('the deletion', () => {
   });
 
   test('removes leftover calendar events once access returns', async () => {
-    const { calendar, dataEraser, lessonScheduler } = await createFilledPhone();
+    const { calendar, dataEraser, lessonScheduler } = await createPhoneWithRecords();
     calendar.permission = 'denied';
     await dataEraser.deleteAllData();
 

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { insertTestRide } from '../builders/buildRide';
 import { createTestServices } from '../createTestServices';
-import { flushUpdates, pressButton, pressByRole, renderApp, typeText } from '../renderApp';
+import { doubleTapButton, pressButton, pressByRole, renderApp, typeText } from '../renderApp';
 
 async function openList(name: string, testServices = createTestServices()) {
   const app = await renderApp(testServices, { initialUrl: '/settings' });
@@ -101,11 +101,8 @@ describe('editor', () => {
   test('closes one screen after a double tap on Save', async () => {
     const { getPathname } = await openNewHorseForm();
     await typeText('Name', 'Biscuit');
-    const saveButton = screen.getByRole('button', { name: 'Save' });
 
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
-    await flushUpdates();
+    await doubleTapButton('Save');
 
     expect(getPathname()).toBe('/stable/horse');
   });

@@ -1,9 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { insertTestRide } from '../builders/buildRide';
 import { createTestServices } from '../createTestServices';
-import { flushUpdates, pressButton, pressByRole, renderApp, runOutsideUi, typeText } from '../renderApp';
+import { doubleTapButton, pressButton, pressByRole, renderApp, runOutsideUi, typeText } from '../renderApp';
 
 /** "Horse 01" to "Horse 30". */
 async function renderStartWithThirtyHorses() {
@@ -105,11 +105,8 @@ test('a deleted horse stays selected on a saved ride', async () => {
 describe('"Add new"', () => {
   test('opens one editor on a double tap', async () => {
     const { getPathname } = await renderApp(createTestServices(), { initialUrl: '/start' });
-    const addButton = screen.getByRole('button', { name: 'Add new horse' });
 
-    fireEvent.press(addButton);
-    fireEvent.press(addButton);
-    await flushUpdates();
+    await doubleTapButton('Add new horse');
     await runOutsideUi(() => router.back());
 
     expect(getPathname()).toBe('/start');

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { insertTestRide } from '../builders/buildRide';
 import {
@@ -10,7 +10,8 @@ import {
 } from '../builders/createWatchPhone';
 import { addTestSelection, saveTestLesson } from '../builders/saveTestLesson';
 import { startTestRide } from '../builders/startTestRide';
-import { flushUpdates, pressButton, renderApp, runOutsideUi } from '../renderApp';
+import { pressButton, renderApp, runOutsideUi } from '../renderApp';
+import { stepHandle } from '../screenReader';
 
 // `startTestRide` waits for a real `setImmediate`.
 afterEach(() => jest.useRealTimers());
@@ -190,8 +191,7 @@ describe('ride detail', () => {
     await openRideWithSample();
     const slider = screen.getByRole('adjustable', { name: 'Position in the heart rate chart' });
 
-    fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
-    await flushUpdates();
+    await stepHandle('Position in the heart rate chart', 1);
 
     expect(slider).toHaveAccessibilityValue({ text: /^124 bpm · 0:3\d$/ });
   });

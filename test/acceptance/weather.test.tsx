@@ -16,11 +16,11 @@ const TYPICAL_WEATHER = {
 } as const;
 
 async function recordAndOpenRide(weatherBehavior) {
-  const app = createTestServices();
-  app.weatherSource.behavior = weatherBehavior;
-  await startTestRide({}, app);
-  await playSteadyTrack(app, { speedMps: 1.5, durationSec: 120 });
-  await renderApp(app, { initialUrl: '/recording' });
+  const testServices = createTestServices();
+  testServices.weatherSource.behavior = weatherBehavior;
+  await startTestRide({}, testServices);
+  await playSteadyTrack(testServices, { speedMps: 1.5, durationSec: 120 });
+  await renderApp(testServices, { initialUrl: '/recording' });
   await pressButton('Finish');
   await pressButton('Save ride');
   await pressButton('Done');

@@ -35,6 +35,13 @@ export interface TrackLeg {
   hasSignal?: boolean;
 }
 
+/** A minute each of walk, trot and canter: 570 m. */
+export const THREE_GAIT_LEGS: TrackLeg[] = [
+  { speedMps: 1.5, durationSec: 60 },
+  { speedMps: 3, durationSec: 60 },
+  { speedMps: 5, durationSec: 60 },
+];
+
 export interface TrackOptions {
   startTimestampMs?: number;
   intervalSec?: number;

@@ -1,11 +1,9 @@
 import type { LocationFix } from '@/domain/track/track';
 
-import { buildTrack } from './buildFix';
+import { buildTrack, THREE_GAIT_LEGS, type TrackOptions } from './buildFix';
 
-/** A minute each of walk, trot and canter: 570 m. */
-export function buildThreeGaitFixes(options: Parameters<typeof buildTrack>[1] = {}): LocationFix[] {
-  const legs = [1.5, 3, 5].map((speedMps) => ({ speedMps, durationSec: 60 }));
-  return buildTrack(legs, options);
+export function buildThreeGaitFixes(options: TrackOptions = {}): LocationFix[] {
+  return buildTrack(THREE_GAIT_LEGS, options);
 }
 
 /** `formatFields` adds elements after each point's time. */
@@ -30,6 +28,6 @@ export function buildGpx(...trackContents: string[]): string {
   );
 }
 
-export function buildRideGpx(options: Parameters<typeof buildTrack>[1] = {}): string {
+export function buildRideGpx(options: TrackOptions = {}): string {
   return buildGpx(buildGpxSegment(buildThreeGaitFixes(options)));
 }

@@ -14,16 +14,9 @@ import type { Weather } from '@/domain/weather/weather';
 import type { Services } from '@/services/createServices';
 
 import { TEST_START_TIMESTAMP_MS } from '../createTestServices';
-import { buildTrack, type TrackLeg } from './buildFix';
+import { buildTrack, THREE_GAIT_LEGS, type TrackLeg } from './buildFix';
 
 const LONDON_SUMMER_OFFSET_MIN = 60;
-
-/** Three minutes and 570 m. */
-const THREE_GAIT_LEGS: TrackLeg[] = [
-  { speedMps: 1.5, durationSec: 60 },
-  { speedMps: 3, durationSec: 60 },
-  { speedMps: 5, durationSec: 60 },
-];
 
 /** The ranges default to the time from the first fix to the last. */
 export function buildRideInputs(
