@@ -1,8 +1,8 @@
 import { ClimateWeatherSource } from '@/adapters/climate/ClimateWeatherSource';
 import type { Database } from '@/database/createDatabase';
+import { updateHeartRateTotals } from '@/database/heartRateRepository';
 import { insertFinishedRide, type RideDetails } from '@/database/insertRide';
 import { replaceRideRows } from '@/database/replaceRideRows';
-import { updateHeartRateTotals } from '@/database/rideEditRepository';
 import { insertWeather } from '@/database/weatherRepository';
 import { createTimeOnlyInputs, type GaitButtonPress } from '@/domain/ride/rideInputs';
 import { MS_PER_SECOND } from '@/domain/time/duration';

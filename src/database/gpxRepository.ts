@@ -1,13 +1,14 @@
 import type { ImportedRide } from '@/domain/gpx/convertTrack';
 import type { RideInputs } from '@/domain/ride/rideInputs';
+import { getOverlapMs } from '@/domain/time/timeRange';
 import { getDistanceM } from '@/domain/track/geodesy';
 import { findCoordinate } from '@/domain/track/pointSearch';
 import { COORDINATE_SCALE } from '@/domain/track/trackPoint';
 
 import type { Database } from './createDatabase';
+import { updateHeartRateTotals } from './heartRateRepository';
 import { insertFinishedRide } from './insertRide';
 import { replaceRideRows } from './replaceRideRows';
-import { updateHeartRateTotals } from './rideEditRepository';
 import { selectRideKey } from './rideRepository';
 
 /** Two devices on one rider agree within this, even when one records sparsely. */
@@ -50,9 +51,13 @@ export async function hasDuplicateRide(database: Database, ride: ImportedRide): 
     .where('recordingEndTimestampMs', '>', startTimestampMs)
     .execute();
   for (const stored of overlappingRides) {
-    const overlapMs =
-      Math.min(endTimestampMs, stored.recordingEndTimestampMs ?? Infinity) -
-      Math.max(startTimestampMs, stored.recordingStartTimestampMs);
+    const overlapMs = getOverlapMs(
+      { startTimestampMs, endTimestampMs },
+      {
+        startTimestampMs: stored.recordingStartTimestampMs,
+        endTimestampMs: stored.recordingEndTimestampMs ?? Infinity,
+      },
+    );
     if (overlapMs <= (endTimestampMs - startTimestampMs) / 2) continue;
     if (await hasPointOnTrack(database, stored.rideKey, ride.inputs)) return true;
   }

@@ -4,10 +4,10 @@ import type { RecorderState, RideChanges, StoredOpenRide } from '@/domain/ride/O
 import type { RideInputs } from '@/domain/ride/rideInputs';
 
 import type { Database } from './createDatabase';
+import { updateHeartRateTotals } from './heartRateRepository';
 import { insertRideRow, type RideDetails } from './insertRide';
 import { replaceRideRows } from './replaceRideRows';
 import { selectRideInputs, storeRideAnalysis } from './rideAnalysisRepository';
-import { updateHeartRateTotals } from './rideEditRepository';
 import { runInTransaction } from './runInTransaction';
 import { insertTrackPoints } from './trackPointRepository';
 

@@ -1,5 +1,3 @@
-import { sql } from 'kysely';
-
 import type { GaitThresholds } from '@/domain/gait/gait';
 
 import type { Database } from './createDatabase';
@@ -35,21 +33,4 @@ export async function updateOriginalThresholds(
 
 export async function markTrimDismissed(database: Database, rideId: string): Promise<void> {
   await database.updateTable('rides').set({ isTrimDismissed: 1 }).where('id', '=', rideId).execute();
-}
-
-/** Recomputes the average and maximum from the unpaused samples in the trim range. A ride without samples is unchanged. */
-export async function updateHeartRateTotals(database: Database, rideKey: number): Promise<void> {
-  await sql`
-    update rides set (averageHeartRateBpm, maxHeartRateBpm) = (
-      select round(avg(heartRateBpm)), max(heartRateBpm) from heartRateSamples as sample
-      where sample.rideKey = rides.rideKey
-        and sample.timestampMs between rides.startTimestampMs and rides.endTimestampMs
-        and not exists (
-          select 1 from ridePauses as pause
-          where pause.rideKey = rides.rideKey
-            and sample.timestampMs > pause.startTimestampMs and sample.timestampMs < pause.endTimestampMs
-        )
-    )
-    where rideKey = ${rideKey} and exists (select 1 from heartRateSamples where rideKey = ${rideKey})
-  `.execute(database);
 }

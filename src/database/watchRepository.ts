@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
 
 import { MS_PER_DAY, type TimeRange } from '@/domain/time/duration';
-import type { HeartRateSample } from '@/domain/watch/heartRate';
 import type { SummaryMessage } from '@/domain/watch/watchMessage';
 
 import type { Database } from './createDatabase';
@@ -84,19 +83,4 @@ export async function updateRideFromSummary(
     })
     .where('rideKey', '=', ride.rideKey)
     .execute();
-}
-
-/** The samples cross the native boundary as one JSON text, like track points. */
-export async function selectHeartRateSamples(database: Database, rideId: string): Promise<HeartRateSample[]> {
-  const { samplesJson } = await database
-    .selectFrom('heartRateSamples')
-    .innerJoin('rides', 'rides.rideKey', 'heartRateSamples.rideKey')
-    .select(
-      sql<string>`json_group_array(
-        json_object('timestampMs', timestampMs, 'heartRateBpm', heartRateBpm) order by timestampMs
-      )`.as('samplesJson'),
-    )
-    .where('rides.id', '=', rideId)
-    .executeTakeFirstOrThrow();
-  return JSON.parse(samplesJson);
 }

@@ -1,18 +1,19 @@
 import type { Database } from '@/database/createDatabase';
+import { updateHeartRateTotals } from '@/database/heartRateRepository';
 import { selectRideInputs, storeRideAnalysis } from '@/database/rideAnalysisRepository';
 import {
   markTrimDismissed,
   selectOriginalThresholds,
-  updateHeartRateTotals,
   updateOriginalThresholds,
 } from '@/database/rideEditRepository';
 import { selectRide, selectRideKey } from '@/database/rideRepository';
 import { updateHorseThresholds } from '@/database/stableRepository';
-import { areRangesEqual, validateEdits, type RideEdits } from '@/domain/editing/rideEdits';
+import { validateEdits, type RideEdits } from '@/domain/editing/rideEdits';
 import type { GaitThresholds } from '@/domain/gait/gait';
 import { analyzeRide } from '@/domain/ride/analyzeRide';
 import type { Ride } from '@/domain/ride/ride';
 import type { RideInputs } from '@/domain/ride/rideInputs';
+import { areRangesEqual } from '@/domain/time/timeRange';
 
 import type { ServiceContext } from './ServiceContext';
 

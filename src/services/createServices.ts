@@ -62,43 +62,29 @@ export function createServices(adapters: Adapters): Services {
   };
   const settings = new SettingsService(context);
   const appLock = new AppLock(context, settings);
-  const stable = new StableService(context);
   const recorder = new RideRecorder(context, settings);
   const lessonScheduler = new LessonScheduler(context);
-  const lessons = new LessonService(context, lessonScheduler);
-  const rideEditor = new RideEditor(context);
   const rides = new RideService(context);
-  const diary = new DiaryService(context, rides);
-  const pastRides = new PastRideService(context);
-  const stats = new StatsService(context);
-  const dataEraser = new DataEraser(context, lessonScheduler);
-  const premium = new PremiumService(context, settings);
-  const watch = new WatchService(context, settings, recorder);
-  const backup = new BackupService(context, settings);
-  const restore = new RestoreService(context);
-  const csvExporter = new CsvExporter(context, settings);
-  const gpxImporter = new GpxImporter(context, settings);
-  const rideExporter = new RideExporter(context);
   return {
     appLock,
-    backup,
+    backup: new BackupService(context, settings),
     context,
-    csvExporter,
-    dataEraser,
-    diary,
-    gpxImporter,
-    pastRides,
-    lessons,
+    csvExporter: new CsvExporter(context, settings),
+    dataEraser: new DataEraser(context, lessonScheduler),
+    diary: new DiaryService(context, rides),
+    gpxImporter: new GpxImporter(context, settings),
+    pastRides: new PastRideService(context),
+    lessons: new LessonService(context, lessonScheduler),
     lessonScheduler,
-    premium,
+    premium: new PremiumService(context, settings),
     recorder,
-    restore,
-    rideEditor,
-    rideExporter,
+    restore: new RestoreService(context),
+    rideEditor: new RideEditor(context),
+    rideExporter: new RideExporter(context),
     rides,
     settings,
-    stable,
-    stats,
-    watch,
+    stable: new StableService(context),
+    stats: new StatsService(context),
+    watch: new WatchService(context, settings, recorder),
   };
 }

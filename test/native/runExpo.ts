@@ -16,7 +16,7 @@ const BASE_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
   // Jest sets `test`, which changes the output of babel-preset-expo.
   NODE_ENV: 'production',
-};
+} as const;
 
 /** Runs the Expo CLI and returns its standard output. Rejects when the exit code is not 0. */
 export async function runExpo(directory: string, cliArguments: string[], environment = {}) {

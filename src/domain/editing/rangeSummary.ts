@@ -1,6 +1,7 @@
 import type { SegmentGait } from '../gait/gait';
 import type { RideAnalysis } from '../ride/rideAnalysis';
 import { MS_PER_SECOND, type TimeRange } from '../time/duration';
+import { getOverlapMs } from '../time/timeRange';
 import { slicePoints } from '../track/pointSearch';
 
 export interface RangeSummary {
@@ -15,10 +16,8 @@ export function summarizeRange({ segments, points }: RideAnalysis, range: TimeRa
   const gaits = new Set<SegmentGait>();
   let durationMs = 0;
   for (const segment of segments) {
-    const overlapMs =
-      Math.min(segment.endTimestampMs, range.endTimestampMs) -
-      Math.max(segment.startTimestampMs, range.startTimestampMs);
-    if (overlapMs <= 0) continue;
+    const overlapMs = getOverlapMs(segment, range);
+    if (overlapMs === 0) continue;
     gaits.add(segment.gait);
     durationMs += overlapMs;
   }

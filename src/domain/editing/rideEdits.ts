@@ -2,6 +2,7 @@ import type { GaitThresholds } from '../gait/gait';
 import { areThresholdsEqual, gaitThresholdsSchema } from '../gait/thresholdRules';
 import type { GaitSpan, RideInputs } from '../ride/rideInputs';
 import type { TimeRange } from '../time/duration';
+import { areRangesEqual } from '../time/timeRange';
 
 /** The inputs that the rider can change after a ride. Points, pauses and gait button presses never change. */
 export type RideEdits = Pick<RideInputs, 'relabels' | 'thresholds' | 'trimRange'>;
@@ -13,10 +14,6 @@ export function getRideEdits({ relabels, thresholds, trimRange }: RideInputs): R
 /** No relabels and no trim, with the thresholds that the ride was recorded with. */
 export function getDetectedEdits(recordingRange: TimeRange, originalThresholds: GaitThresholds): RideEdits {
   return { relabels: [], thresholds: originalThresholds, trimRange: recordingRange };
-}
-
-export function areRangesEqual(first: TimeRange, second: TimeRange): boolean {
-  return first.startTimestampMs === second.startTimestampMs && first.endTimestampMs === second.endTimestampMs;
 }
 
 export function areEditsEqual(first: RideEdits, second: RideEdits): boolean {

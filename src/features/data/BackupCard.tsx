@@ -8,12 +8,8 @@ import { StatusPill } from '@/ui/feedback/StatusPill';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 import { Text } from '@/ui/Text';
 
-import {
-  BACKUP_MADE_MESSAGE,
-  describeBackupFailure,
-  useLastBackupText,
-  useShareBackup,
-} from '../common/backup/useBackup';
+import { BackupResultBanner } from '../common/backup/BackupResultBanner';
+import { useLastBackupText, useShareBackup } from '../common/backup/useBackup';
 import { useHasOpenRide } from '../common/useHasOpenRide';
 import { IntroductionCard } from '../common/IntroductionCard';
 
@@ -35,8 +31,7 @@ export function BackupCard({ status: { laterRideCount } }: { status: BackupStatu
         <StatusPill tone="warning" label={`${formatCount(laterRideCount, 'ride')} since then`} />
       )}
       {hasOpenRide && <Banner message="The ride in progress won’t be in a backup until you finish it." />}
-      {shareBackup.isSuccess && <Banner title="Backup made" message={BACKUP_MADE_MESSAGE} />}
-      {shareBackup.error && <Banner tone="error" message={describeBackupFailure(shareBackup.error)} />}
+      <BackupResultBanner shareBackup={shareBackup} />
       <Button
         label="Back up now"
         icon={Share}

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/ui/controls/Button';
-import { Banner } from '@/ui/feedback/Banner';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme/tokens';
 
-import { BACKUP_MADE_MESSAGE, describeBackupFailure, useLastBackupText } from '../common/backup/useBackup';
+import { BackupResultBanner } from '../common/backup/BackupResultBanner';
+import { useLastBackupText } from '../common/backup/useBackup';
 import type { Action } from '../common/useAction';
 
 /** Offered before "Delete all data". */
@@ -25,8 +25,7 @@ export function BackupOffer({ shareBackup }: { shareBackup: Action<void> }): Rea
       <Text variant="secondary" color="textSecondary" align="center">
         {lastBackupText ? `Last backup: ${lastBackupText}` : 'You have no backup yet.'}
       </Text>
-      {shareBackup.isSuccess && <Banner title="Backup made" message={BACKUP_MADE_MESSAGE} />}
-      {shareBackup.error && <Banner tone="error" message={describeBackupFailure(shareBackup.error)} />}
+      <BackupResultBanner shareBackup={shareBackup} />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { selectHeartRateSamples } from '@/database/watchRepository';
+import { selectHeartRateSamples } from '@/database/heartRateRepository';
 import type { HeartRateSample } from '@/domain/watch/heartRate';
 import type { WatchLinkState } from '@/ports/WatchLink';
 

@@ -1,8 +1,8 @@
 import type { Database } from '@/database/createDatabase';
+import { updateHeartRateTotals } from '@/database/heartRateRepository';
 import { insertFinishedRide } from '@/database/insertRide';
 import { selectLesson } from '@/database/lessonRepository';
 import { replaceRideRows } from '@/database/replaceRideRows';
-import { updateHeartRateTotals } from '@/database/rideEditRepository';
 import {
   insertHandledMessage,
   selectTargetRide,

@@ -1,6 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { isStorageFullError } from '@/domain/errors';
 import type { BackupStatus } from '@/services/backup/BackupService';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 
@@ -8,9 +7,6 @@ import { useServices } from '../AppEnvironment';
 import { useSettings } from '../baseQueries';
 import { useAction, type Action } from '../useAction';
 import { useCurrentTimeMs } from '../useCurrentTimeMs';
-
-/** The share sheet does not report whether the file was saved, so the rider has to know. */
-export const BACKUP_MADE_MESSAGE = 'If you didn’t save or send the file just now, back up again.';
 
 export function useBackupStatus(): UseQueryResult<BackupStatus> {
   const { backup } = useServices();
@@ -32,10 +28,4 @@ export function useLastBackupText(): string | null {
 export function useShareBackup(): Action<void> {
   const { backup } = useServices();
   return useAction(() => backup.shareBackup());
-}
-
-export function describeBackupFailure(error: Error): string {
-  return isStorageFullError(error)
-    ? 'Your phone’s storage is full, so no backup was made. Your log is safe. Free up some space, then try again.'
-    : 'The backup couldn’t be made. Your log is safe. Try again.';
 }

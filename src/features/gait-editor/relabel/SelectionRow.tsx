@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { RangeSummary } from '@/domain/editing/rangeSummary';
-import { areRangesEqual } from '@/domain/editing/rideEdits';
 import type { TimeRange } from '@/domain/time/duration';
+import { areRangesEqual } from '@/domain/time/timeRange';
 import { IconButton } from '@/ui/controls/IconButton';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 import { getGaitLabel } from '@/ui/gait/gaitLabels';

@@ -1,10 +1,10 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { areRangesEqual } from '@/domain/editing/rideEdits';
 import { MIN_TRIMMED_DURATION_MS, suggestTrim } from '@/domain/editing/suggestTrim';
 import type { RideAnalysis } from '@/domain/ride/rideAnalysis';
 import { MS_PER_SECOND } from '@/domain/time/duration';
+import { areRangesEqual } from '@/domain/time/timeRange';
 import { Button } from '@/ui/controls/Button';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 import { Card } from '@/ui/layout/Card';
