@@ -71,7 +71,7 @@ export const PORT_SCENARIOS: PortScenario[] = [
       phone.locationSource.permissionAnswer = 'denied';
       return startTestRide({}, phone);
     },
-    act: () => pressButton(/^Open .*settings/i),
+    act: () => pressButton('Open phone settings'),
     methodNames: ['systemSettings.openAppSettings'],
   },
   {
@@ -80,7 +80,7 @@ export const PORT_SCENARIOS: PortScenario[] = [
       phone.locationSource.access = { permission: 'always', isPrecise: true, areServicesEnabled: false };
       return startTestRide({}, phone);
     },
-    act: () => pressButton(/^Open .*settings/i),
+    act: () => pressButton('Open phone settings'),
     methodNames: ['systemSettings.openLocationSettings'],
   },
   {
