@@ -18,7 +18,6 @@ test('slow and failing reads', async ({ app, page, panel, scenes }) => {
   const horseRoute = new URL(page.url()).pathname;
 
   const routesByScene = {
-    rides: '/',
     search: '/rides?horseId=none',
     lessons: '/lessons',
     'lesson-form': '/lesson/unread',
