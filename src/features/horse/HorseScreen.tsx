@@ -6,9 +6,9 @@ import { LoadingState } from '@/ui/feedback/LoadingState';
 import { Card } from '@/ui/layout/Card';
 import { Section } from '@/ui/layout/Section';
 import { StackScreen } from '@/ui/layout/StackScreen';
-import { Text } from '@/ui/Text';
 
 import { useSettings } from '../common/baseQueries';
+import { CollapsibleNotes } from '../common/CollapsibleNotes';
 import { navigateBack } from '../common/navigateBack';
 import { RetryBanner } from '../common/RetryBanner';
 import { ThresholdsCard } from '../common/thresholds/ThresholdsCard';
@@ -42,7 +42,7 @@ function HorsePage({ horse }: { horse: Horse }): ReactNode {
           {horseRides && <HorseTotalsCard {...horseRides} />}
           {horse.notes !== null && (
             <Card title="Notes">
-              <Text selectable>{horse.notes}</Text>
+              <CollapsibleNotes notes={horse.notes} />
             </Card>
           )}
           <Section label={horse.thresholds ? 'Own gait speeds' : 'Gait speeds from Settings'}>

@@ -34,29 +34,30 @@ export function OpenRideBar(): ReactNode {
   if (!status) return null;
 
   const { title, icon } = status.hasUnsavedData ? UNSAVED_HEADING : HEADING_BY_PHASE[status.phase];
+  const contentColor = status.hasUnsavedData ? 'onError' : 'onAccent';
   const distanceText = status.distanceM > 0 && formatter.formatDistance(status.distanceM);
   const detail = [distanceText, getItemName(horses, status.horseId)].filter(Boolean).join(' · ');
   return (
     <Touchable
       aria-label={`Return to your ride, ${title}`}
       onPress={() => router.navigate('/recording')}
-      style={styles.bar}
+      style={[styles.bar, status.hasUnsavedData && styles.unsavedBar]}
     >
-      <Icon icon={icon} size={26} color="onAccent" />
+      <Icon icon={icon} size={26} color={contentColor} />
       <View style={styles.texts}>
-        <Text variant="bodyStrong" color="onAccent" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <Text variant="bodyStrong" color={contentColor} numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {title}
         </Text>
         {detail !== '' && (
-          <Text variant="secondary" color="onAccent" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          <Text variant="secondary" color={contentColor} numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {detail}
           </Text>
         )}
       </View>
-      <Text variant="metricSmall" color="onAccent">
+      <Text variant="metricSmall" color={contentColor}>
         {formatter.formatStopwatch(status.rideDurationSec)}
       </Text>
-      <Icon icon={ChevronRight} size={20} color="onAccent" />
+      <Icon icon={ChevronRight} size={20} color={contentColor} />
     </Touchable>
   );
 }
@@ -71,5 +72,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: SPACING.sm,
     backgroundColor: colors.accent,
   },
+  unsavedBar: { backgroundColor: colors.error },
   texts: { flex: 1 },
 }));

@@ -7,6 +7,7 @@ import { Callout } from '@/ui/feedback/Callout';
 import { Card } from '@/ui/layout/Card';
 import { Text } from '@/ui/Text';
 
+import { CollapsibleNotes } from '../common/CollapsibleNotes';
 import { useDiaryDraft } from './diary/useDiaryDraft';
 
 export function NotesCard({ ride }: { ride: Ride }): ReactNode {
@@ -24,7 +25,7 @@ export function NotesCard({ ride }: { ride: Ride }): ReactNode {
       }}
     >
       {isEmpty && <Text color="textSecondary">How did it go, and what will you work on next time?</Text>}
-      {notes ? <Text selectable>{notes}</Text> : null}
+      {notes ? <CollapsibleNotes notes={notes} /> : null}
       {nextRideGoal ? <Callout label="Work on next time" text={nextRideGoal} /> : null}
     </Card>
   );

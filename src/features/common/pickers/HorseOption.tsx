@@ -53,8 +53,15 @@ export function HorseOption({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  // Four fit in a row of the narrowest phone.
-  option: { width: 72, marginHorizontal: -3, alignItems: 'center', gap: SPACING.xs },
+  // Four fit in a row of the narrowest phone. A long name widens its option, so that no word is split.
+  option: {
+    minWidth: 72,
+    maxWidth: 120,
+    paddingHorizontal: 2,
+    marginHorizontal: -3,
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
   ring: { padding: 3, borderWidth: 2, borderRadius: RADIUS.pill, borderColor: 'transparent' },
   selectedRing: { borderColor: colors.accent },
   disc: {

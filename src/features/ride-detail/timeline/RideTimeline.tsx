@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Ride } from '@/domain/ride/ride';
 import { getRideMoment } from '@/domain/ride/rideMoment';
@@ -9,7 +9,8 @@ import { getGaitLabel } from '@/ui/gait/gaitLabels';
 import { GaitSwatch } from '@/ui/gait/GaitSwatch';
 import { GaitTimeline } from '@/ui/gait/GaitTimeline';
 import { Text } from '@/ui/Text';
-import { SPACING } from '@/ui/theme/tokens';
+import { createThemedStyles } from '@/ui/theme/createThemedStyles';
+import { RADIUS, SPACING } from '@/ui/theme/tokens';
 
 import { isGpsExpected } from '../../common/rides/rideLabels';
 import { TimelineCursor } from './TimelineCursor';
@@ -32,6 +33,7 @@ export function RideTimeline({
   cursorTimestampMs,
   onCursorChange,
 }: RideTimelineProps): ReactNode {
+  const styles = useStyles();
   const { formatSpeed, formatStopwatch } = useFormatter();
   if (!track) return <View style={styles.placeholder} />;
 
@@ -76,8 +78,8 @@ export function RideTimeline({
   );
 }
 
-const styles = StyleSheet.create({
-  placeholder: { height: PLACEHOLDER_HEIGHT },
+const useStyles = createThemedStyles(({ colors }) => ({
+  placeholder: { height: PLACEHOLDER_HEIGHT, borderRadius: RADIUS.sm, backgroundColor: colors.background },
   timeline: { gap: SPACING.md },
   readout: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-});
+}));
