@@ -1,3 +1,4 @@
+import type { Lesson } from '@/domain/lesson/lesson';
 import type { Ride, RideDiary } from '@/domain/ride/ride';
 import { foldSearchText } from '@/domain/ride/rideSearch';
 import type { StableSelection } from '@/domain/stable/stable';
@@ -33,41 +34,42 @@ export async function selectRide(database: Database, rideId: string): Promise<Ri
 }
 
 /** The choices of the latest ride that the app recorded, less the items deleted or archived since. */
-export async function selectLastRideChoices(
-  database: Database,
-): Promise<(StableSelection & { isIndoor: boolean }) | null> {
+export async function selectLastRideChoices(database: Database): Promise<StableSelection | null> {
   const row = await database
     .selectFrom('rides')
     .leftJoin('horses', (join) => join.onRef('horses.id', '=', 'horseId').on('isArchived', '=', 0))
     .leftJoin('instructors', 'instructors.id', 'instructorId')
     .leftJoin('disciplines', 'disciplines.id', 'disciplineId')
-    .select([
-      'horses.id as horseId',
-      'instructors.id as instructorId',
-      'disciplines.id as disciplineId',
-      'isIndoor',
-    ])
+    .select(['horses.id as horseId', 'instructors.id as instructorId', 'disciplines.id as disciplineId'])
     .where('state', '=', 'finished')
     .where('source', '=', 'recorded')
     .orderBy('startTimestampMs', 'desc')
     .limit(1)
     .executeTakeFirst();
-  return row ? { ...row, isIndoor: row.isIndoor === 1 } : null;
+  return row ?? null;
 }
 
-/** Whether the latest recorded ride of a lesson in `seriesId` was indoor, or `null` if there is none. */
-export async function selectIsSeriesIndoor(database: Database, seriesId: string): Promise<boolean | null> {
+/**
+ * Whether the latest recorded ride of the same kind was indoor. For a `lesson`, that is one of its series, or else
+ * of any lesson. For `null`, it is one without a lesson.
+ */
+export async function selectWasLastRideIndoor(
+  database: Database,
+  lesson: Pick<Lesson, 'seriesId'> | null,
+): Promise<boolean> {
+  const seriesId = lesson?.seriesId ?? null;
   const row = await database
     .selectFrom('rides')
-    .innerJoin('lessons', 'lessons.id', 'rides.lessonId')
+    .leftJoin('lessons', 'lessons.id', 'rides.lessonId')
     .select('isIndoor')
-    .where('seriesId', '=', seriesId)
+    .where('rides.lessonId', lesson ? 'is not' : 'is', null)
     .where('state', '=', 'finished')
     .where('source', '=', 'recorded')
+    .$if(seriesId !== null, (query) => query.orderBy((eb) => eb('seriesId', 'is', seriesId), 'desc'))
     .orderBy('rides.startTimestampMs', 'desc')
     .limit(1)
     .executeTakeFirst();
-  return row ? row.isIndoor === 1 : null;
+  return row?.isIndoor === 1;
 }
 
 /** The goal of the latest finished ride with `horseId`, or of the latest without a horse for `null`. */

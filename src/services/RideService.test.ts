@@ -128,13 +128,12 @@ test('getLastRideChoices omits deleted items', async () => {
   const phone = createTestServices();
   const discipline = { id: 'discipline-1', name: 'Dressage', nameKey: 'dressage', createdAtMs: 0 };
   await phone.context.database.insertInto('disciplines').values(discipline).execute();
-  await insertTestRide(phone, { horseId: 'deleted-horse', disciplineId: 'discipline-1', isIndoor: true });
+  await insertTestRide(phone, { horseId: 'deleted-horse', disciplineId: 'discipline-1' });
 
   expect(await phone.rides.getLastRideChoices()).toEqual({
     horseId: null,
     instructorId: null,
     disciplineId: 'discipline-1',
-    isIndoor: true,
   });
 });
 

@@ -2,15 +2,16 @@ import { selectRideInputs } from '@/database/rideAnalysisRepository';
 import { selectRideListTotals, selectRidePage } from '@/database/rideListRepository';
 import {
   deleteFinishedRide,
-  selectIsSeriesIndoor,
   selectLastRideChoices,
   selectNextRideGoal,
   selectRide,
   selectRideKey,
+  selectWasLastRideIndoor,
   updateRideDetails,
   type RideDetailChanges,
 } from '@/database/rideRepository';
 import { replaceWeather, selectWeather } from '@/database/weatherRepository';
+import type { Lesson } from '@/domain/lesson/lesson';
 import { analyzeRide } from '@/domain/ride/analyzeRide';
 import type { Ride } from '@/domain/ride/ride';
 import type { RideAnalysis } from '@/domain/ride/rideAnalysis';
@@ -97,15 +98,13 @@ export class RideService {
   }
 
   /** What the Start screen preselects. Deleted items and archived horses come back as `null`. */
-  async getLastRideChoices(): Promise<StableSelection & { isIndoor: boolean }> {
-    return (
-      (await selectLastRideChoices(this.context.database)) ?? { ...EMPTY_STABLE_SELECTION, isIndoor: false }
-    );
+  async getLastRideChoices(): Promise<StableSelection> {
+    return (await selectLastRideChoices(this.context.database)) ?? EMPTY_STABLE_SELECTION;
   }
 
-  /** `null` until a lesson of the series has been recorded. */
-  isSeriesIndoor(seriesId: string): Promise<boolean | null> {
-    return selectIsSeriesIndoor(this.context.database, seriesId);
+  /** Lessons and other rides are remembered apart, so that an indoor lesson does not cost a hack its route. */
+  wasLastRideIndoor(lesson: Lesson | null): Promise<boolean> {
+    return selectWasLastRideIndoor(this.context.database, lesson);
   }
 
   getNextRideGoal(horseId: string | null): Promise<string | null> {

@@ -192,20 +192,50 @@ test('"Log ride" opens the past-ride form filled in', async () => {
   expect(getSelectedNames()).toEqual(LESSON_NAMES);
 });
 
-test.each([true, false])(
-  'a weekly lesson keeps isIndoor=%s after a ride of the other kind',
-  async (isIndoor) => {
-    const testServices = createTestServices();
+describe('the Indoor switch', () => {
+  async function saveWeeklyLessons(testServices: TestServices) {
     await saveTestLesson(testServices, { repeatIntervalWeeks: 1, repeatCountText: '2' });
-    const [firstLesson, secondLesson] = await testServices.lessons.getUpcomingLessons();
-    for (const choices of [{ lessonId: firstLesson.id, isIndoor }, { isIndoor: !isIndoor }]) {
-      await startTestRide(choices, testServices);
-      await playSteadyTrack(testServices, { speedMps: 1.5, durationSec: 61 });
-      await testServices.recorder.finishRide();
-    }
+    return (await testServices.lessons.getUpcomingLessons()).map((lesson) => lesson.id);
+  }
 
-    await renderApp(testServices, { initialUrl: `/start?lessonId=${secondLesson.id}` });
+  async function recordRide(testServices: TestServices, choices) {
+    await startTestRide(choices, testServices);
+    await playSteadyTrack(testServices, { speedMps: 1.5, durationSec: 61 });
+    await testServices.recorder.finishRide();
+  }
 
-    expect(screen.getByRole('switch', { name: /Indoor arena/, checked: isIndoor })).toBeOnTheScreen();
-  },
-);
+  function getIndoorSwitch() {
+    return screen.getByRole('switch', { name: /Indoor arena/ });
+  }
+
+  test('stays on for an indoor lesson after a hack', async () => {
+    const testServices = createTestServices();
+    const [firstId, secondId] = await saveWeeklyLessons(testServices);
+    await recordRide(testServices, { lessonId: firstId, isIndoor: true });
+    await recordRide(testServices, { isIndoor: false });
+
+    await renderApp(testServices, { initialUrl: `/start?lessonId=${secondId}` });
+
+    expect(getIndoorSwitch()).toBeChecked();
+  });
+
+  test('stays off for an outdoor series after another lesson indoors', async () => {
+    const testServices = createTestServices();
+    const [firstId, secondId] = await saveWeeklyLessons(testServices);
+    await recordRide(testServices, { lessonId: firstId, isIndoor: false });
+    await recordRide(testServices, { lessonId: await saveTestLesson(testServices), isIndoor: true });
+
+    await renderApp(testServices, { initialUrl: `/start?lessonId=${secondId}` });
+
+    expect(getIndoorSwitch()).not.toBeChecked();
+  });
+
+  test('is off for a hack after an indoor lesson', async () => {
+    const testServices = createTestServices();
+    await recordRide(testServices, { lessonId: await saveTestLesson(testServices), isIndoor: true });
+
+    await renderApp(testServices, { initialUrl: '/start' });
+
+    expect(getIndoorSwitch()).not.toBeChecked();
+  });
+});

@@ -22,6 +22,13 @@ export async function visitLessons({ app, panel, inspectScreen }: TourContext): 
   await app.pressButton('Save');
   await inspectScreen('lesson-save-series', 'Save your changes');
   await app.getByRole('dialog', 'Save your changes').getByRole('button', { name: 'Cancel' }).click();
+  await app.getByRole('radio', '2 weeks').click();
+  await app.pressButton('Save');
+  await inspectScreen('lesson-change-repeat', 'Change the following lessons?');
+  await app
+    .getByRole('dialog', /^Change/)
+    .getByRole('button', { name: 'Cancel' })
+    .click();
   await app.pressButton('Delete lesson');
   await inspectScreen('lesson-delete', /^Delete .*\?$/);
   await app.openRoute('/');

@@ -46,7 +46,14 @@ export async function visitRideLists({ app, panel, inspectScreen }: TourContext)
   await app.fillField('Distance', 'far');
   await app.pressButton('Cancel');
   await inspectScreen('discard-changes', 'Discard your changes?');
-  await app.pressButton('Discard changes');
+  await app.pressButton('Keep editing');
+  await app.fillField('Distance', '4');
+  await app.pressButton('Save');
+  await inspectScreen('past-ride-detail', 'Weather unavailable');
+  await app.pressButton('Edit ride');
+  await inspectScreen('past-ride-edit', 'Length');
+  await app.pressButton('Cancel');
+  await app.pressButton('Back');
   await app.pressButton('Search rides');
   await inspectScreen('search', /^\d+ rides · /);
   await app.pressButton('Filter by horse, any');

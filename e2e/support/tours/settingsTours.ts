@@ -29,6 +29,11 @@ export async function visitStable({ app, page, panel, inspectScreen }: TourConte
   await app.pressButton('Remove photo');
   await app.pressButton(/^Gait speeds/);
   await inspectScreen('horse-speeds', 'Canter from');
+
+  await panel.pressButton('Sample data', 'Load 30 horses');
+  await app.openRoute('/start');
+  await app.pressButton(/^All \d+ horses/);
+  await inspectScreen('all-horses', 'Horses');
 }
 
 export async function visitSettings({ app, panel, inspectScreen }: TourContext): Promise<void> {

@@ -21,13 +21,11 @@ async function loadStartDefaults(
   { lessons, rides, watch }: Services,
   lessonId: string | null,
 ): Promise<StartDefaults> {
-  const lastChoices = { ...BLANK_DEFAULTS.choices, ...(await rides.getLastRideChoices()) };
   const lesson = await (lessonId === null ? watch.pendingLessons.getLesson() : lessons.getLesson(lessonId));
-  if (!lesson) return lessonId === null ? { choices: lastChoices, lesson: null } : BLANK_DEFAULTS;
-  const { horseId, instructorId, disciplineId, seriesId } = lesson;
-  const isSeriesIndoor = seriesId === null ? null : await rides.isSeriesIndoor(seriesId);
-  const isIndoor = isSeriesIndoor ?? lastChoices.isIndoor;
-  return { choices: { horseId, instructorId, disciplineId, isIndoor, lessonId: lesson.id }, lesson };
+  if (!lesson && lessonId !== null) return BLANK_DEFAULTS;
+  const { horseId, instructorId, disciplineId } = lesson ?? (await rides.getLastRideChoices());
+  const isIndoor = await rides.wasLastRideIndoor(lesson);
+  return { choices: { horseId, instructorId, disciplineId, isIndoor, lessonId: lesson?.id ?? null }, lesson };
 }
 
 /** `null` while loading. A failed query gives blank choices, since it must not keep the rider from starting. */
