@@ -38,7 +38,7 @@ export function SystemBars({ clock, insets }: { clock: Clock; insets: EdgeInsets
           <Rect x={52} y={4.5} width={1.5} height={4} rx={0.75} fill={color} opacity={0.4} />
         </Svg>
       </View>
-      {hasHomeBar && <View style={[styles.homeBar, { backgroundColor: color }]} />}
+      {hasHomeBar && <View testID="home-bar" style={[styles.homeBar, { backgroundColor: color }]} />}
     </View>
   );
 }

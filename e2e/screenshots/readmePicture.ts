@@ -8,6 +8,7 @@ import { setColorScheme } from '../support/setColorScheme';
 
 const OUTPUT_PATH = path.resolve(__dirname, '../../docs/images/screens.png');
 const ANIMATION_DELAY_MS = 600;
+const HIDDEN_HOME_BAR_STYLE = '[data-testid="home-bar"] { visibility: hidden; }';
 const STRIP_STYLE = `
   main { display: flex; gap: 28px; width: max-content; }
   img { border-radius: 46px; outline: 2px solid #80808059; outline-offset: -2px; }
@@ -16,7 +17,7 @@ const STRIP_STYLE = `
 async function captureScreen(page: Page, colorScheme: 'light' | 'dark'): Promise<Buffer> {
   await setColorScheme(page, colorScheme);
   await page.waitForTimeout(ANIMATION_DELAY_MS);
-  return page.screenshot({ style: HIDDEN_HANDLE_STYLE });
+  return page.screenshot({ style: HIDDEN_HANDLE_STYLE + HIDDEN_HOME_BAR_STYLE });
 }
 
 async function saveStrip(page: Page, screenshots: readonly Buffer[]): Promise<void> {
@@ -38,7 +39,8 @@ test('the strip of five screens', async ({ app, context, page, panel }) => {
   const detail = await captureScreen(page, 'light');
 
   await app.pressButton('Edit gaits');
-  await app.getByRole('radio', 'Speeds').click();
+  for (let step = 0; step < 3; step++) await app.pressButton('Next part');
+  await app.pressButton('Zoom in');
   const editor = await captureScreen(page, 'dark');
 
   await app.openRoute('/stats');
@@ -49,7 +51,7 @@ test('the strip of five screens', async ({ app, context, page, panel }) => {
   await app.openRoute('/start');
   await app.pressButton('Start');
   await expect(app.getByText('GPS good')).toBeVisible();
-  await panel.backgroundApp(32);
+  await panel.backgroundApp(29);
   const recording = await captureScreen(page, 'dark');
 
   await saveStrip(await context.newPage(), [rides, recording, detail, editor, stats]);

@@ -45,15 +45,19 @@ test('delete all data', async ({ app, panel, scenes }) => {
   await scenes.captureScene('delete-all-during-ride');
 });
 
-test('calendar events that cannot be deleted', async ({ app, panel, scenes }) => {
-  await panel.chooseOption('Calendar', 'Permission', 'Allowed');
-  await panel.pressButton('Sample data', 'Load ten years of lessons');
-  await panel.restartApp();
-  await panel.operatePanel((controls) => expect(controls.getByText(/^[1-9]\d* upcoming$/)).toBeVisible());
-  await panel.chooseOption('Calendar', 'Permission', 'Denied');
-  await app.openRoute('/settings/delete-all');
-  await app.fillField('Type “DELETE” to confirm', 'DELETE');
-  await app.pressButton('Delete everything');
-  await expect(app.getByText('Your log has been deleted')).toBeVisible();
-  await scenes.captureScene('leftover-events');
+test.describe('without calendar access', () => {
+  test.use({ expectedErrorPattern: /Calendar is unavailable/ });
+
+  test('calendar events that cannot be deleted', async ({ app, panel, scenes }) => {
+    await panel.chooseOption('Calendar', 'Permission', 'Allowed');
+    await panel.pressButton('Sample data', 'Load ten years of lessons');
+    await panel.restartApp();
+    await panel.operatePanel((controls) => expect(controls.getByText(/^[1-9]\d* upcoming$/)).toBeVisible());
+    await panel.chooseOption('Calendar', 'Permission', 'Denied');
+    await app.openRoute('/settings/delete-all');
+    await app.fillField('Type “DELETE” to confirm', 'DELETE');
+    await app.pressButton('Delete everything');
+    await expect(app.getByText('Your log has been deleted')).toBeVisible();
+    await scenes.captureScene('leftover-events');
+  });
 });

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { areEditsEqual, getDetectedEdits } from '@/domain/editing/rideEdits';
 import type { TimeRange } from '@/domain/time/duration';
@@ -10,6 +11,7 @@ import { useToast } from '@/ui/feedback/Toast';
 import { GaitRows } from '@/ui/gait/GaitRows';
 import { Card } from '@/ui/layout/Card';
 import { useIsCompactWindow } from '@/ui/layout/useIsCompactWindow';
+import { SPACING } from '@/ui/theme/tokens';
 
 import { useServices } from '../common/AppEnvironment';
 import { useStable } from '../common/baseQueries';
@@ -81,19 +83,6 @@ export function GaitEditor({
     <RememberSwitch horseName={horse.name} value={shouldRemember} onChange={setShouldRemember} />
   );
   const hasCorrections = draft.edits.relabels.length > 0 || inputs.buttonPresses.length > 0;
-  const map = hasTrack && (
-    <EditorMap
-      analysis={untrimmedAnalysis ?? draft.analysis}
-      measuredPoints={draft.measuredPoints}
-      shownRange={mode === 'trim' ? inputs.recordingRange : draft.inputs.trimRange}
-      highlightedRange={{ relabel: highlightedSelection, speeds: null, trim: draft.inputs.trimRange }[mode]}
-      action={
-        hasCorrections && mode !== 'trim' ? (
-          <LearnButton draft={draft} onApply={() => setMode('speeds')} />
-        ) : null
-      }
-    />
-  );
   // A compact window has room above its footer for the Relabel controls alone.
   const isMapBelowControls = isCompact && mode === 'relabel';
 
@@ -117,16 +106,33 @@ export function GaitEditor({
     >
       <Stack.Screen options={SCREEN_OPTIONS} />
       <SegmentedControl label="Editing tool" options={modeOptions} value={mode} onChange={setMode} />
-      {!isMapBelowControls && map}
-      {mode === 'relabel' && (
-        <RelabelPanel
-          draft={draft}
-          selection={selection}
-          onSelect={setChosenRange}
-          isGpsExpected={isGpsExpected(ride)}
-        />
-      )}
-      {isMapBelowControls && map}
+      <View style={[styles.stack, isMapBelowControls && styles.reversed]}>
+        {hasTrack && (
+          <EditorMap
+            analysis={untrimmedAnalysis ?? draft.analysis}
+            measuredPoints={draft.measuredPoints}
+            shownRange={mode === 'trim' ? inputs.recordingRange : draft.inputs.trimRange}
+            highlightedRange={
+              { relabel: highlightedSelection, speeds: null, trim: draft.inputs.trimRange }[mode]
+            }
+            action={
+              hasCorrections && mode !== 'trim' ? (
+                <LearnButton draft={draft} onApply={() => setMode('speeds')} />
+              ) : null
+            }
+          />
+        )}
+        {mode === 'relabel' && (
+          <View style={styles.stack}>
+            <RelabelPanel
+              draft={draft}
+              selection={selection}
+              onSelect={setChosenRange}
+              isGpsExpected={isGpsExpected(ride)}
+            />
+          </View>
+        )}
+      </View>
       {mode === 'speeds' && <SpeedsPanel draft={draft} rememberSwitch={rememberSwitch} />}
       {untrimmedAnalysis && (
         <TrimPanel draft={draft} untrimmedAnalysis={untrimmedAnalysis} isGpsExpected={isGpsExpected(ride)} />
@@ -142,3 +148,9 @@ export function GaitEditor({
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  stack: { gap: SPACING.md },
+  // Reorders without a remount, which would reload the native map.
+  reversed: { flexDirection: 'column-reverse' },
+});

@@ -11,7 +11,7 @@ interface ErrorStateProps {
 
 export function ErrorState({
   title = 'That didn’t load',
-  message = 'Everything you have saved is still on this phone. Try again.',
+  message = 'Everything you have saved is still on this phone.',
   onRetry,
 }: ErrorStateProps): ReactElement {
   return (

@@ -52,6 +52,7 @@ function SheetPanel({
 }: Omit<SheetProps, 'isOpen'>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bottomPadding = insets.bottom + SPACING.md;
   const { isScrolled, isOverflowing, scrollViewProps } = useScrollEdges(SPACING.md);
   useAnnouncement(title);
 
@@ -77,7 +78,7 @@ function SheetPanel({
           onAccessibilityEscape={onClose}
           entering={SlideInDown.duration(MOTION_DURATION_MS)}
           exiting={SlideOutDown.duration(MOTION_DURATION_MS)}
-          style={[styles.panel, { paddingBottom: insets.bottom + SPACING.md }]}
+          style={[styles.panel, footer ? { paddingBottom: bottomPadding } : null]}
         >
           <View style={styles.header}>
             <Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>
@@ -95,7 +96,10 @@ function SheetPanel({
             keyboardShouldPersistTaps="handled"
             tabIndex={0}
             style={styles.scroller}
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[
+              styles.content,
+              footer ? null : { paddingBottom: bottomPadding + SPACING.md },
+            ]}
           >
             {children}
           </ScrollView>
