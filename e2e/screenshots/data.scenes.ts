@@ -29,7 +29,6 @@ test('backup and restore', async ({ app, page, panel, scenes }) => {
   await expect(app.getByText('All your data has been deleted')).toBeVisible();
   await app.openRoute('/');
   await expect(app.getByText('No rides yet')).toBeVisible();
-  await scenes.captureScene('empty-rides', { includeSmall: true });
   await app.pressButton('Restore or import rides');
   await expect(app.getByText('Bring your log back')).toBeVisible();
   await scenes.captureScene('empty-log');

@@ -27,7 +27,7 @@ export function GaitEditorScreen(): ReactNode {
   }
   return (
     <StackScreen title="Edit gaits" onCancel={navigateBack}>
-      <QueryFallback query={query} loadingLabel="Loading your ride" />
+      <QueryFallback query={query} errorTitle="This ride didn’t load" loadingLabel="Loading your ride" />
     </StackScreen>
   );
 }

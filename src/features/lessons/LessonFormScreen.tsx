@@ -20,7 +20,7 @@ export function LessonFormScreen(): ReactNode {
   if (query.data) return <LoadedLessonForm key={id} lessonId={id} lessons={query.data} />;
   return (
     <StackScreen onCancel={navigateBack}>
-      <QueryFallback query={query} />
+      <QueryFallback query={query} errorTitle="This lesson didn’t load" />
     </StackScreen>
   );
 }

@@ -18,7 +18,11 @@ export function LessonsScreen(): ReactNode {
   if (!lessons) {
     return (
       <TabScreen title="Lessons">
-        <QueryFallback query={query} />
+        <QueryFallback
+          query={query}
+          errorTitle="Your lessons didn’t load"
+          loadingLabel="Loading your lessons"
+        />
       </TabScreen>
     );
   }
