@@ -135,7 +135,7 @@ describe('chart', () => {
 
     await pressButton('Previous bar');
 
-    expect(screen.getByRole('button', { name: '1 Jun – 6 Jun: 10 min' })).toBeSelected();
+    expect(screen.getByRole('button', { name: '1 Jun – 6 Jun: 10 min' })).toBeExpanded();
   });
 
   test('uses miles and weeks from Sunday on a US phone', async () => {
