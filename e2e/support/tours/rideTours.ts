@@ -51,7 +51,7 @@ export async function visitRideLists({ app, panel, inspectScreen }: TourContext)
   await app.pressButton('Save');
   await inspectScreen('past-ride-detail', 'Weather unavailable');
   await app.pressButton('Edit ride');
-  await inspectScreen('past-ride-edit', 'Length');
+  await inspectScreen('past-ride-edit', 'Save');
   await app.pressButton('Cancel');
   await app.pressButton('Back');
   await app.pressButton('Search rides');
