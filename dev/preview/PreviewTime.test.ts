@@ -1,4 +1,4 @@
-import { applyTimeout } from '@/services/applyTimeout';
+import { applyTimeout } from '@/services/concurrency/applyTimeout';
 
 import { PreviewStorage } from './PreviewStorage';
 import { PreviewTime } from './PreviewTime';

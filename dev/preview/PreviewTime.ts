@@ -1,5 +1,5 @@
 import { MS_PER_SECOND, type TimeRange } from '@/domain/time/duration';
-import { SerialQueue } from '@/services/SerialQueue';
+import { SerialQueue } from '@/services/concurrency/SerialQueue';
 
 import { FakeClock } from '../fakes/FakeClock';
 import type { PreviewStorage } from './PreviewStorage';

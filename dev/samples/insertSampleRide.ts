@@ -1,9 +1,9 @@
 import { ClimateWeatherSource } from '@/adapters/climate/ClimateWeatherSource';
 import type { Database } from '@/database/createDatabase';
-import { updateHeartRateTotals } from '@/database/heartRateRepository';
-import { insertFinishedRide, type RideDetails } from '@/database/insertRide';
-import { replaceRideRows } from '@/database/replaceRideRows';
-import { insertWeather } from '@/database/weatherRepository';
+import { updateHeartRateTotals } from '@/database/rides/heartRateRepository';
+import { insertFinishedRide, type RideDetails } from '@/database/rides/insertRide';
+import { replaceRideRows } from '@/database/rides/replaceRideRows';
+import { insertWeather } from '@/database/rides/weatherRepository';
 import { createTimeOnlyInputs, type GaitButtonPress } from '@/domain/ride/rideInputs';
 import { MS_PER_SECOND } from '@/domain/time/duration';
 import { createTrackPoints } from '@/domain/track/trackPoint';

@@ -1,7 +1,7 @@
 import { addDays, addWeeks, set } from 'date-fns';
 
 import type { Database } from '@/database/createDatabase';
-import { upsertLesson } from '@/database/lessonRepository';
+import { upsertLesson } from '@/database/lessons/lessonRepository';
 import type { Lesson } from '@/domain/lesson/lesson';
 
 const PAST_WEEK_COUNT = 520;

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { test } from '../support/fixtures';
-import { dragHandle, finishAndOpenEditor, finishRide, recordRide } from '../support/gaitEditorSteps';
+import { dragHandle, finishAndOpenEditor, finishRide, recordRide } from '../support/rideSteps';
 
 test('relabels a dragged range, and keeps it across a reload', async ({ app, panel }) => {
   await recordRide(app, panel, 20);

@@ -3,8 +3,8 @@ import { expect } from '@playwright/test';
 import type { AppDriver } from '../support/AppDriver';
 import { downloadFile, uploadFiles } from '../support/fileTransfers';
 import { test } from '../support/fixtures';
-import { finishRide } from '../support/gaitEditorSteps';
 import type { PanelDriver } from '../support/PanelDriver';
+import { finishRide } from '../support/rideSteps';
 
 const MIN_PER_DAY = 24 * 60;
 const LESSON_DURATION_MIN = 45;

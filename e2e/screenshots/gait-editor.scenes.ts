@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { test } from '../support/fixtures';
-import { dragHandle, finishAndOpenEditor, finishRide, recordRide } from '../support/gaitEditorSteps';
+import { dragHandle, finishAndOpenEditor, finishRide, recordRide } from '../support/rideSteps';
 
 test('relabel, speeds and trim', async ({ app, panel, scenes }) => {
   await recordRide(app, panel, 47);

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { MAX_NOTES_LENGTH } from '../../src/domain/text/optionalTextSchema';
 import { test } from '../support/fixtures';
-import { finishRide } from '../support/gaitEditorSteps';
+import { finishRide } from '../support/rideSteps';
 
 const LONG_NAMES = {
   horse: 'Ballyhooley Midnight Thunderstorm Second',

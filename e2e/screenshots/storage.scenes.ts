@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { downloadFile, uploadFiles } from '../support/fileTransfers';
 import { test } from '../support/fixtures';
-import { finishRide, recordRide } from '../support/gaitEditorSteps';
+import { finishRide, recordRide } from '../support/rideSteps';
 
 test.use({ expectedErrorPattern: /Simulated|NewerSchemaError/ });
 

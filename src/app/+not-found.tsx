@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/common/NotFoundScreen';
+export { NotFoundScreen as default } from '@/features/common/feedback/NotFoundScreen';

@@ -2,9 +2,9 @@ import { Kysely } from 'kysely';
 
 import type { SqliteConnection, SqliteDriver } from '@/ports/SqliteDriver';
 
-import { createSqliteDialect } from './dialect';
 import { migrateDatabase } from './migrate';
 import type { Schema } from './schema';
+import { createSqliteDialect } from './sqlite/dialect';
 
 /** The database or a transaction on it. A query on the outer database inside a transaction deadlocks. */
 export type Database = Kysely<Schema>;

@@ -3,9 +3,9 @@ import { sql } from 'kysely';
 import type { Settings } from '@/domain/settings/settings';
 
 import type { Database } from './createDatabase';
-import { assertNoOpenRide } from './openRideRepository';
+import { assertNoOpenRide } from './rides/openRideRepository';
 import type { Schema } from './schema';
-import { truncateWriteAheadLog } from './truncateWriteAheadLog';
+import { truncateWriteAheadLog } from './sqlite/truncateWriteAheadLog';
 
 /** Premium is not the rider's data. The lock stays on, since only a successful check may turn it off. */
 const KEPT_SETTING_NAMES: readonly (keyof Settings)[] = ['isPremium', 'isLockEnabled'];

@@ -2,7 +2,7 @@ import { NewerSchemaError } from '@/domain/errors';
 import type { SqliteConnection } from '@/ports/SqliteDriver';
 
 import { INITIAL_SCHEMA_SQL } from './migrations/001-initial-schema';
-import { rollBackTransaction } from './rollBackTransaction';
+import { rollBackTransaction } from './sqlite/rollBackTransaction';
 
 /** The script at index N takes `user_version` from N to N + 1. A released script is never edited. */
 const MIGRATION_SCRIPTS: readonly string[] = [INITIAL_SCHEMA_SQL];

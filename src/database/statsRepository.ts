@@ -3,7 +3,6 @@ import { sql, type AliasedRawBuilder, type SelectQueryBuilder } from 'kysely';
 import { SEGMENT_GAITS } from '@/domain/gait/gait';
 import { ANY_DELETED_ITEM } from '@/domain/ride/rideList';
 import type { StableItemKind } from '@/domain/stable/stable';
-import type { CalendarUnit, DateRange } from '@/domain/stats/dateRange';
 import type { RideDateBounds } from '@/domain/stats/period';
 import {
   NO_ITEM_KEY,
@@ -13,10 +12,11 @@ import {
   type PersonalBest,
   type StatsTotals,
 } from '@/domain/stats/stats';
+import type { CalendarUnit, DateRange } from '@/domain/time/dateRange';
 import type { LocalDate } from '@/domain/time/localDate';
 
 import type { Database } from './createDatabase';
-import { readGaitTotals } from './rideRow';
+import { readGaitTotals } from './rides/rideRow';
 import type { GaitTotalColumn, Schema } from './schema';
 
 type RidesQuery = SelectQueryBuilder<Schema, 'rides', object>;

@@ -3,7 +3,7 @@ import { MS_PER_MINUTE } from '@/domain/time/duration';
 import type { AppLifecycleState } from '@/ports/AppLifecycle';
 import type { AuthenticationResult, Enrollment } from '@/ports/Authenticator';
 
-import { applyTimeout } from './applyTimeout';
+import { applyTimeout } from './concurrency/applyTimeout';
 import type { ServiceContext } from './ServiceContext';
 import type { SettingsService } from './SettingsService';
 import { SnapshotStore, type SnapshotSource } from './SnapshotStore';

@@ -1,14 +1,14 @@
-import { selectCalendarEventLinks } from '@/database/calendarEventRepository';
 import {
   clearPendingDeletion,
   compactDatabase,
   deleteAllRows,
   isDeletionPending,
 } from '@/database/eraseDatabase';
+import { selectCalendarEventLinks } from '@/database/lessons/calendarEventRepository';
 
-import { applyTimeout } from './applyTimeout';
 import { DATA_TOPICS } from './ChangeNotifier';
-import { TEMPORARY_FILE_TIMEOUT_MS } from './fileTimeouts';
+import { applyTimeout } from './concurrency/applyTimeout';
+import { TEMPORARY_FILE_TIMEOUT_MS } from './files/fileTimeouts';
 import type { LessonScheduler } from './lessons/LessonScheduler';
 import type { ServiceContext } from './ServiceContext';
 

@@ -7,7 +7,6 @@ import {
   selectRangeTotals,
   selectRideDateBounds,
 } from '@/database/statsRepository';
-import { splitRange, type DateRange } from '@/domain/stats/dateRange';
 import { getComparisonRange, getLatestDate, getPeriod, type PeriodRequest } from '@/domain/stats/period';
 import {
   BEST_MEASURES,
@@ -18,6 +17,7 @@ import {
   type Stats,
   type StatsTotals,
 } from '@/domain/stats/stats';
+import { splitRange, type DateRange } from '@/domain/time/dateRange';
 
 import type { ServiceContext } from './ServiceContext';
 

@@ -1,27 +1,27 @@
 import { createDatabase } from '@/database/createDatabase';
 import type { Adapters } from '@/ports/Adapters';
 
-import { applyTimeout } from './applyTimeout';
 import { AppLock } from './AppLock';
 import { BackupService } from './backup/BackupService';
 import { RestoreService } from './backup/RestoreService';
 import { ChangeNotifier } from './ChangeNotifier';
-import { CsvExporter } from './CsvExporter';
+import { applyTimeout } from './concurrency/applyTimeout';
 import { DataEraser } from './DataEraser';
-import { DiaryService } from './DiaryService';
+import { CsvExporter } from './files/CsvExporter';
 import { GpxImporter } from './gpx/GpxImporter';
 import { RideExporter } from './gpx/RideExporter';
 import { LessonScheduler } from './lessons/LessonScheduler';
 import { LessonService } from './lessons/LessonService';
-import { PastRideService } from './PastRideService';
-import { PremiumService } from './PremiumService';
 import { RideRecorder } from './recorder/RideRecorder';
-import { RideEditor } from './RideEditor';
-import { RideService } from './RideService';
+import { DiaryService } from './rides/DiaryService';
+import { PastRideService } from './rides/PastRideService';
+import { RideEditor } from './rides/RideEditor';
+import { RideService } from './rides/RideService';
 import type { ServiceContext } from './ServiceContext';
 import { SettingsService } from './SettingsService';
 import { StableService } from './StableService';
 import { StatsService } from './StatsService';
+import { PremiumService } from './watch/PremiumService';
 import { WatchService } from './watch/WatchService';
 
 /** Covers opening the file only. A migration may take longer. */

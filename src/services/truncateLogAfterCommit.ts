@@ -1,4 +1,4 @@
-import { truncateWriteAheadLog } from '@/database/truncateWriteAheadLog';
+import { truncateWriteAheadLog } from '@/database/sqlite/truncateWriteAheadLog';
 
 import type { ServiceContext } from './ServiceContext';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { insertFinishedRide, type RideDetails } from '@/database/insertRide';
-import { insertWeather } from '@/database/weatherRepository';
+import { insertFinishedRide, type RideDetails } from '@/database/rides/insertRide';
+import { insertWeather } from '@/database/rides/weatherRepository';
 import { DEFAULT_GAIT_THRESHOLDS } from '@/domain/gait/gait';
 import { analyzeRide } from '@/domain/ride/analyzeRide';
 import type { Ride } from '@/domain/ride/ride';

@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
-import type { RideChoices } from '@/domain/ride/OpenRide';
+import type { RideChoices } from '@/domain/ride/live/OpenRide';
 import { EMPTY_STABLE_SELECTION } from '@/domain/stable/stable';
 
 import { createTestServices, type TestServices } from '../createTestServices';

@@ -1,4 +1,4 @@
-import { finishRide, recordRide } from '../gaitEditorSteps';
+import { finishRide, recordRide } from '../rideSteps';
 import type { TourContext } from './ScreenTour';
 
 export async function visitRecording({ app, panel, inspectScreen }: TourContext): Promise<void> {

@@ -4,7 +4,7 @@ import type { BackupPreview, LogCounts, MergeResult } from '@/domain/backup/back
 import type { DatabaseFile } from '@/ports/FileExchange';
 
 import type { Database } from '../createDatabase';
-import { assertNoOpenRide } from '../openRideRepository';
+import { assertNoOpenRide } from '../rides/openRideRepository';
 import { checkBackupContent, selectBackupSettings } from './checkBackup';
 import { selectLogCounts } from './logCounts';
 import { copyRideChildren, mergeLessons, mergeRides, type ProgressListener } from './mergeRides';

@@ -5,7 +5,7 @@ import { buildRideInputs } from '../../../test/builders/buildRide';
 import { TEST_START_TIMESTAMP_MS } from '../../../test/createTestServices';
 import { GAITS } from '../gait/gait';
 import { analyzeRide } from './analyzeRide';
-import { LiveAnalysis } from './LiveAnalysis';
+import { LiveAnalysis } from './live/LiveAnalysis';
 import { buildRouteLines } from './routeLines';
 
 const RECORDING_RANGE = {

@@ -1,4 +1,4 @@
-import { splitRange } from './dateRange';
+import { splitRange } from '../time/dateRange';
 import { getComparisonRange, getPeriod } from './period';
 
 function buildPeriod(kind, date, bounds = null) {

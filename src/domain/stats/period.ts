@@ -1,4 +1,3 @@
-import type { LocalDate } from '../time/localDate';
 import {
   containsDate,
   getCalendarRange,
@@ -6,7 +5,8 @@ import {
   type CalendarUnit,
   type DateRange,
   type FirstWeekday,
-} from './dateRange';
+} from '../time/dateRange';
+import type { LocalDate } from '../time/localDate';
 
 export type PeriodKind = 'week' | 'month' | 'year' | 'all';
 

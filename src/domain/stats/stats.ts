@@ -1,7 +1,7 @@
 import { createGaitTotals, SEGMENT_GAITS, type GaitTotals } from '../gait/gait';
 import type { StableItemKind } from '../stable/stable';
+import { containsDate, type DateRange } from '../time/dateRange';
 import type { LocalDate } from '../time/localDate';
-import { containsDate, type DateRange } from './dateRange';
 import type { Period, RideDateBounds } from './period';
 
 /** The quantity that the chart and the breakdowns show. */

@@ -1,4 +1,4 @@
-import type { GpsQuality } from '../ride/recordingStatus';
+import type { GpsQuality } from '../ride/live/recordingStatus';
 import { RECORDED_MAX_GAP_MS } from '../ride/rideInputs';
 import { classifyFixQuality } from './gpsQuality';
 import type { LocationFix } from './track';

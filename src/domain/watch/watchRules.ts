@@ -1,4 +1,4 @@
-import type { RecordingStatus } from '../ride/recordingStatus';
+import type { RecordingStatus } from '../ride/live/recordingStatus';
 import type { RideInputs } from '../ride/rideInputs';
 import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND, type TimeRange } from '../time/duration';
 import type { WatchRide } from './watchMessage';

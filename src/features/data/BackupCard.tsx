@@ -10,8 +10,8 @@ import { Text } from '@/ui/Text';
 
 import { BackupResultBanner } from '../common/backup/BackupResultBanner';
 import { useLastBackupText, useShareBackup } from '../common/backup/useBackup';
-import { useHasOpenRide } from '../common/useHasOpenRide';
 import { IntroductionCard } from '../common/IntroductionCard';
+import { useHasOpenRide } from '../common/rides/useHasOpenRide';
 
 export function BackupCard({ status: { laterRideCount } }: { status: BackupStatus }): ReactNode {
   const { formatCount } = useFormatter();

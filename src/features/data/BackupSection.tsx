@@ -6,8 +6,8 @@ import { Button } from '@/ui/controls/Button';
 import { ListCard } from '@/ui/layout/Card';
 import { ListRow } from '@/ui/layout/ListRow';
 
-import { useHasOpenRide } from '../common/useHasOpenRide';
 import { IntroductionCard } from '../common/IntroductionCard';
+import { useHasOpenRide } from '../common/rides/useHasOpenRide';
 import { BackupCard } from './BackupCard';
 import { RestoreSheet } from './RestoreSheet';
 import { useRestore } from './useRestore';

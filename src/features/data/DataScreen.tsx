@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { StackScreen } from '@/ui/layout/StackScreen';
 
 import { useBackupStatus } from '../common/backup/useBackup';
+import { QueryFallback } from '../common/feedback/QueryFallback';
 import { navigateBack } from '../common/navigateBack';
-import { QueryFallback } from '../common/QueryFallback';
 import { BackupSection } from './BackupSection';
 import { CsvSection } from './CsvSection';
 import { ImportSection } from './ImportSection';

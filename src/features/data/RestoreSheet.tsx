@@ -10,7 +10,7 @@ import { Sheet } from '@/ui/sheet/Sheet';
 import { Text } from '@/ui/Text';
 
 import { ScheduleProblemBanners } from '../common/lessons/ScheduleProblemBanners';
-import { useCurrentTimeMs } from '../common/useCurrentTimeMs';
+import { useCurrentTimeMs } from '../common/lifecycle/useCurrentTimeMs';
 import { BackupContents } from './BackupContents';
 import { describeRestoreFailure } from './describeRestoreFailure';
 import type { Restore, RestoreState } from './useRestore';

@@ -8,7 +8,7 @@ import { slicePoints } from '@/domain/track/pointSearch';
 import type { MeasuredPoint } from '@/domain/track/TrackMeasurer';
 import { RADIUS, SPACING } from '@/ui/theme/tokens';
 
-import { RouteMap } from '../common/RouteMap';
+import { RouteMap } from '../common/rides/RouteMap';
 
 /** What the bars and the Relabel controls need. The map takes the rest of the window, within its limits. */
 const CONTROLS_HEIGHT = 672;

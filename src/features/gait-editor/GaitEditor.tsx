@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { areEditsEqual, getDetectedEdits } from '@/domain/editing/rideEdits';
 import type { TimeRange } from '@/domain/time/duration';
 import { slicePoints } from '@/domain/track/pointSearch';
-import type { EditableRide } from '@/services/RideEditor';
+import type { EditableRide } from '@/services/rides/RideEditor';
 import { SegmentedControl } from '@/ui/controls/SegmentedControl';
 import { useToast } from '@/ui/feedback/Toast';
 import { GaitRows } from '@/ui/gait/GaitRows';
@@ -15,7 +15,7 @@ import { SPACING } from '@/ui/theme/tokens';
 
 import { useServices } from '../common/AppEnvironment';
 import { useStable } from '../common/baseQueries';
-import { FormScreen } from '../common/FormScreen';
+import { FormScreen } from '../common/forms/FormScreen';
 import { isGpsExpected } from '../common/rides/rideLabels';
 import { useAction } from '../common/useAction';
 import { EditorFooter } from './EditorFooter';

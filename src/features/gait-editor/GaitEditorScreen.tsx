@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 
 import { StackScreen } from '@/ui/layout/StackScreen';
 
+import { NotFoundScreen } from '../common/feedback/NotFoundScreen';
+import { QueryFallback } from '../common/feedback/QueryFallback';
 import { navigateBack } from '../common/navigateBack';
-import { NotFoundScreen } from '../common/NotFoundScreen';
-import { QueryFallback } from '../common/QueryFallback';
 import { GaitEditor } from './GaitEditor';
 import { useEditableRide } from './useEditableRide';
 

@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import type { EditableRide } from '@/services/RideEditor';
+import type { EditableRide } from '@/services/rides/RideEditor';
 
 import { useServices } from '../common/AppEnvironment';
 

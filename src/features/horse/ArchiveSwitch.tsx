@@ -7,7 +7,7 @@ import { Banner } from '@/ui/feedback/Banner';
 import { ListCard } from '@/ui/layout/Card';
 
 import { useServices } from '../common/AppEnvironment';
-import { SAVE_FAILURE_MESSAGE } from '../common/failureMessages';
+import { SAVE_FAILURE_MESSAGE } from '../common/feedback/failureMessages';
 import { useAction } from '../common/useAction';
 
 export function ArchiveSwitch({ horse }: { horse: Horse }): ReactNode {

@@ -9,8 +9,8 @@ import { useFormatter } from '@/ui/format/FormatterProvider';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme/tokens';
 
-import { describeHorse } from '../common/stableLabels';
-import { useCurrentTimeMs } from '../common/useCurrentTimeMs';
+import { useCurrentTimeMs } from '../common/lifecycle/useCurrentTimeMs';
+import { describeHorse } from '../common/stable/stableLabels';
 import { HorsePhotoButton } from './HorsePhotoButton';
 
 export function HorseHeading({ horse, lastRideDate }: { horse: Horse; lastRideDate?: LocalDate }): ReactNode {

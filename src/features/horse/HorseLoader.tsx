@@ -5,8 +5,8 @@ import type { Horse } from '@/domain/stable/stable';
 import { Screen } from '@/ui/layout/Screen';
 
 import { useStable } from '../common/baseQueries';
+import { NotFoundScreen } from '../common/feedback/NotFoundScreen';
 import { navigateBack } from '../common/navigateBack';
-import { NotFoundScreen } from '../common/NotFoundScreen';
 
 /** Renders a screen for the horse with the route's `id`. Once the horse is deleted, going back skips the screen. */
 export function HorseLoader({ children }: { children: (horse: Horse) => ReactNode }): ReactNode {

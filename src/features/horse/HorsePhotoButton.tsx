@@ -18,9 +18,9 @@ import { RADIUS, SPACING } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
 
 import { useServices } from '../common/AppEnvironment';
-import { DELETE_FAILURE_MESSAGE } from '../common/failureMessages';
+import { DELETE_FAILURE_MESSAGE } from '../common/feedback/failureMessages';
+import { useHorsePhoto } from '../common/stable/useHorsePhoto';
 import { useAction } from '../common/useAction';
-import { useHorsePhoto } from '../common/useHorsePhoto';
 
 const AVATAR_SIZE = 120;
 const BADGE_SIZE = 40;

@@ -9,8 +9,8 @@ import { StackScreen } from '@/ui/layout/StackScreen';
 
 import { useSettings } from '../common/baseQueries';
 import { CollapsibleNotes } from '../common/CollapsibleNotes';
+import { RetryBanner } from '../common/feedback/RetryBanner';
 import { navigateBack } from '../common/navigateBack';
-import { RetryBanner } from '../common/RetryBanner';
 import { ThresholdsCard } from '../common/thresholds/ThresholdsCard';
 import { ArchiveSwitch } from './ArchiveSwitch';
 import { HorseHeading } from './HorseHeading';

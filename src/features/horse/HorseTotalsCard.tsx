@@ -8,7 +8,7 @@ import { GaitLegend } from '@/ui/gait/GaitLegend';
 import { Card } from '@/ui/layout/Card';
 
 import { IntroductionCard } from '../common/IntroductionCard';
-import { RideSumMetrics } from '../common/RideSumMetrics';
+import { RideSumMetrics } from '../common/rides/RideSumMetrics';
 import type { HorseRides } from './useHorseRides';
 
 export function HorseTotalsCard({ totals, recentRides }: HorseRides): ReactNode {

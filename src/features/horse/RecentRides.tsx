@@ -6,9 +6,9 @@ import { Button } from '@/ui/controls/Button';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 import { Section } from '@/ui/layout/Section';
 
+import { useCurrentTimeMs } from '../common/lifecycle/useCurrentTimeMs';
+import { useToday } from '../common/lifecycle/useToday';
 import { RideRow } from '../common/rides/RideRow';
-import { useCurrentTimeMs } from '../common/useCurrentTimeMs';
-import { useToday } from '../common/useToday';
 import type { HorseRides } from './useHorseRides';
 
 export function RecentRides({ horseId, totals, recentRides }: HorseRides & { horseId: string }): ReactNode {

@@ -5,7 +5,7 @@ import { Button } from '@/ui/controls/Button';
 import { ConfirmSheet } from '@/ui/sheet/ConfirmSheet';
 
 import { useServices } from '../common/AppEnvironment';
-import { DELETE_FAILURE_MESSAGE } from '../common/failureMessages';
+import { DELETE_FAILURE_MESSAGE } from '../common/feedback/failureMessages';
 import { useAction } from '../common/useAction';
 import { SeriesScopeSheet } from './SeriesScopeSheet';
 

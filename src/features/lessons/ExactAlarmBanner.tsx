@@ -5,7 +5,7 @@ import { Banner } from '@/ui/feedback/Banner';
 
 import { useServices } from '../common/AppEnvironment';
 import { useSettings } from '../common/baseQueries';
-import { OPEN_SETTINGS_FAILURE_MESSAGE } from '../common/failureMessages';
+import { OPEN_SETTINGS_FAILURE_MESSAGE } from '../common/feedback/failureMessages';
 import { useAction } from '../common/useAction';
 
 const MESSAGE =

@@ -11,10 +11,10 @@ import { ConfirmSheet } from '@/ui/sheet/ConfirmSheet';
 import { SPACING } from '@/ui/theme/tokens';
 
 import { useServices } from '../common/AppEnvironment';
-import { SAVE_FAILURE_MESSAGE } from '../common/failureMessages';
-import { FormDateTimeField } from '../common/FormDateTimeField';
-import { FormScreen } from '../common/FormScreen';
-import { FormTextField } from '../common/FormTextField';
+import { SAVE_FAILURE_MESSAGE } from '../common/feedback/failureMessages';
+import { FormDateTimeField } from '../common/forms/FormDateTimeField';
+import { FormScreen } from '../common/forms/FormScreen';
+import { FormTextField } from '../common/forms/FormTextField';
 import { StablePickers } from '../common/pickers/StablePickers';
 import { useAction } from '../common/useAction';
 import { DeleteLessonButton } from './DeleteLessonButton';

@@ -7,10 +7,10 @@ import { StackScreen } from '@/ui/layout/StackScreen';
 
 import { useServices } from '../common/AppEnvironment';
 import { useStable } from '../common/baseQueries';
+import { NotFoundScreen } from '../common/feedback/NotFoundScreen';
+import { QueryFallback } from '../common/feedback/QueryFallback';
 import { useLessons } from '../common/lessons/useLessons';
 import { navigateBack } from '../common/navigateBack';
-import { NotFoundScreen } from '../common/NotFoundScreen';
-import { QueryFallback } from '../common/QueryFallback';
 import { LessonForm } from './LessonForm';
 
 /** Edits the lesson with the route's `id`, or creates one when the route has none. */

@@ -10,7 +10,7 @@ import { Section } from '@/ui/layout/Section';
 import { SPACING } from '@/ui/theme/tokens';
 
 import { ScheduleProblemBanners } from '../common/lessons/ScheduleProblemBanners';
-import { useCurrentTimeMs } from '../common/useCurrentTimeMs';
+import { useCurrentTimeMs } from '../common/lifecycle/useCurrentTimeMs';
 import { buildLessonSections, type LessonSection } from './buildLessonSections';
 import { LessonRow } from './LessonRow';
 import { LessonSheet } from './LessonSheet';

@@ -5,9 +5,9 @@ import { IconButton } from '@/ui/controls/IconButton';
 import { EmptyState } from '@/ui/feedback/EmptyState';
 import { TabScreen } from '@/ui/layout/TabScreen';
 
+import { QueryFallback } from '../common/feedback/QueryFallback';
 import { ScheduleProblemBanners } from '../common/lessons/ScheduleProblemBanners';
 import { useLessons } from '../common/lessons/useLessons';
-import { QueryFallback } from '../common/QueryFallback';
 import { LessonList } from './LessonList';
 import { openNewLesson } from './lessonNavigation';
 

@@ -7,7 +7,7 @@ import { SegmentedControl } from '@/ui/controls/SegmentedControl';
 import { Banner } from '@/ui/feedback/Banner';
 import { Section } from '@/ui/layout/Section';
 
-import { useCurrentTimeMs } from '../common/useCurrentTimeMs';
+import { useCurrentTimeMs } from '../common/lifecycle/useCurrentTimeMs';
 import { ExactAlarmBanner } from './ExactAlarmBanner';
 import type { LessonFormControl } from './lessonFormControl';
 

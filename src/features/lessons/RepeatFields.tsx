@@ -12,7 +12,7 @@ import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme/tokens';
 
 import { useNativeViews, useServices } from '../common/AppEnvironment';
-import { FormTextField } from '../common/FormTextField';
+import { FormTextField } from '../common/forms/FormTextField';
 import type { LessonFormControl } from './lessonFormControl';
 import { formatRepeat } from './lessonLabels';
 

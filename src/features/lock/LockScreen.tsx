@@ -10,7 +10,7 @@ import { Screen } from '@/ui/layout/Screen';
 import { useBackButton } from '@/ui/sheet/useBackButton';
 
 import { useServices } from '../common/AppEnvironment';
-import { useHasOpenRide } from '../common/useHasOpenRide';
+import { useHasOpenRide } from '../common/rides/useHasOpenRide';
 import { useAutomaticPrompt } from './useAutomaticPrompt';
 
 /** Shows no record. While the app is only covered, it has no controls. */

@@ -7,9 +7,9 @@ import { StackScreen } from '@/ui/layout/StackScreen';
 
 import { useServices } from '../common/AppEnvironment';
 import { useStable } from '../common/baseQueries';
+import { QueryFallback } from '../common/feedback/QueryFallback';
+import { useLessonIdParameter } from '../common/lessons/useLessonIdParameter';
 import { navigateBack } from '../common/navigateBack';
-import { QueryFallback } from '../common/QueryFallback';
-import { useLessonIdParameter } from '../common/useLessonIdParameter';
 import { PastRideForm } from './PastRideForm';
 import { usePastRideDefaults } from './usePastRideDefaults';
 

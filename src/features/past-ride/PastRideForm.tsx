@@ -11,12 +11,12 @@ import { SPACING } from '@/ui/theme/tokens';
 
 import { useServices } from '../common/AppEnvironment';
 import { useSettings } from '../common/baseQueries';
-import { FormDateTimeField } from '../common/FormDateTimeField';
-import { FormScreen } from '../common/FormScreen';
-import { FormTextField } from '../common/FormTextField';
+import { FormDateTimeField } from '../common/forms/FormDateTimeField';
+import { FormScreen } from '../common/forms/FormScreen';
+import { FormTextField } from '../common/forms/FormTextField';
+import { useCurrentTimeMs } from '../common/lifecycle/useCurrentTimeMs';
 import { StablePickers } from '../common/pickers/StablePickers';
 import { useAction } from '../common/useAction';
-import { useCurrentTimeMs } from '../common/useCurrentTimeMs';
 
 interface PastRideFormProps {
   title: string;

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
-import type { RecordingStatus } from '@/domain/ride/recordingStatus';
-import { isShortRide } from '@/domain/ride/rideEnd';
+import type { RecordingStatus } from '@/domain/ride/live/recordingStatus';
+import { isShortRide } from '@/domain/ride/live/rideEnd';
 import { useToast } from '@/ui/feedback/Toast';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 import { ConfirmSheet } from '@/ui/sheet/ConfirmSheet';
 
 import { useServices } from '../common/AppEnvironment';
-import { DELETE_FAILURE_MESSAGE, SAVE_FAILURE_MESSAGE } from '../common/failureMessages';
+import { DELETE_FAILURE_MESSAGE, SAVE_FAILURE_MESSAGE } from '../common/feedback/failureMessages';
 import { useAction } from '../common/useAction';
 import { RideSummary } from './RideSummary';
 

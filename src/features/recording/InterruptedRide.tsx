@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
-import type { RecordingStatus } from '@/domain/ride/recordingStatus';
-import { findEndTimeProblem, isProbablyStillRiding } from '@/domain/ride/rideEnd';
+import type { RecordingStatus } from '@/domain/ride/live/recordingStatus';
+import { findEndTimeProblem, isProbablyStillRiding } from '@/domain/ride/live/rideEnd';
 import { SwitchRow } from '@/ui/controls/SwitchRow';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 import { Card, ListCard } from '@/ui/layout/Card';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { RecordingStatus } from '@/domain/ride/recordingStatus';
+import type { RecordingStatus } from '@/domain/ride/live/recordingStatus';
 import { getFreshHeartRateBpm } from '@/domain/watch/heartRate';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 import { useIsLargeText } from '@/ui/layout/useIsLargeText';

@@ -7,7 +7,7 @@ import { createThemedStyles } from '@/ui/theme/createThemedStyles';
 import { RADIUS, SPACING } from '@/ui/theme/tokens';
 
 import { useServices } from '../common/AppEnvironment';
-import { RouteMap } from '../common/RouteMap';
+import { RouteMap } from '../common/rides/RouteMap';
 import { useVisibleSnapshot } from './useVisibleSnapshot';
 
 /** The route of the open ride. It takes the height that the screen has left. */

@@ -1,13 +1,13 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import type { RecordingStatus } from '@/domain/ride/recordingStatus';
+import type { RecordingStatus } from '@/domain/ride/live/recordingStatus';
 import { Banner } from '@/ui/feedback/Banner';
 import { Screen } from '@/ui/layout/Screen';
 import { useIsCompactWindow } from '@/ui/layout/useIsCompactWindow';
 import { SPACING } from '@/ui/theme/tokens';
 
-import { LocationProblemBanner } from '../common/LocationProblemBanner';
+import { LocationProblemBanner } from '../common/feedback/LocationProblemBanner';
 import { FinishSheet } from './FinishSheet';
 import { GaitControls } from './GaitControls';
 import { GaitPanel } from './GaitPanel';

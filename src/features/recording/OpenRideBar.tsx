@@ -5,7 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { RecordingStatus } from '@/domain/ride/recordingStatus';
+import type { RecordingStatus } from '@/domain/ride/live/recordingStatus';
 import { getItemName } from '@/domain/stable/stable';
 import { Touchable } from '@/ui/controls/Touchable';
 import { useFormatter } from '@/ui/format/FormatterProvider';

@@ -3,7 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { GpsQuality } from '@/domain/ride/recordingStatus';
+import type { GpsQuality } from '@/domain/ride/live/recordingStatus';
 import { getItemName } from '@/domain/stable/stable';
 import { IconButton } from '@/ui/controls/IconButton';
 import { StatusPill } from '@/ui/feedback/StatusPill';
@@ -13,7 +13,7 @@ import { SPACING } from '@/ui/theme/tokens';
 
 import { useStable } from '../common/baseQueries';
 import { navigateBack } from '../common/navigateBack';
-import { StableHorseAvatar } from '../common/StableHorseAvatar';
+import { StableHorseAvatar } from '../common/stable/StableHorseAvatar';
 
 type Signal = GpsQuality | 'indoor' | 'unavailable';
 

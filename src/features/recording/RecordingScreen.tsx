@@ -4,8 +4,8 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { Screen } from '@/ui/layout/Screen';
 
 import { useServices } from '../common/AppEnvironment';
+import { useIsScreenVisible } from '../common/lifecycle/useIsScreenVisible';
 import { navigateBack } from '../common/navigateBack';
-import { useIsScreenVisible } from '../common/useIsScreenVisible';
 import { InterruptedRide } from './InterruptedRide';
 import { LiveRide } from './LiveRide';
 import { useLiveStatus } from './useLiveStatus';

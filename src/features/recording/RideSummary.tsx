@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { RecordingStatus } from '@/domain/ride/recordingStatus';
+import type { RecordingStatus } from '@/domain/ride/live/recordingStatus';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 import { Metric, MetricRow } from '@/ui/metric/Metric';
 

@@ -1,5 +1,5 @@
 import type { Gait } from '@/domain/gait/gait';
-import type { RecordingStatus } from '@/domain/ride/recordingStatus';
+import type { RecordingStatus } from '@/domain/ride/live/recordingStatus';
 import { getGaitLabel } from '@/ui/gait/gaitLabels';
 
 export interface GaitPanelContent {

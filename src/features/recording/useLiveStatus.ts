@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 
-import type { RecordingStatus } from '@/domain/ride/recordingStatus';
+import type { RecordingStatus } from '@/domain/ride/live/recordingStatus';
 import { MS_PER_SECOND } from '@/domain/time/duration';
 
 import { useServices } from '../common/AppEnvironment';
-import { useIsScreenVisible } from '../common/useIsScreenVisible';
+import { useIsScreenVisible } from '../common/lifecycle/useIsScreenVisible';
 import { useVisibleSnapshot } from './useVisibleSnapshot';
 
 /** The time until the stopwatch shows its next second. */

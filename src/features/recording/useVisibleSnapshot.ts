@@ -2,7 +2,7 @@ import { useSyncExternalStore } from 'react';
 
 import type { SnapshotSource } from '@/services/SnapshotStore';
 
-import { useIsScreenVisible } from '../common/useIsScreenVisible';
+import { useIsScreenVisible } from '../common/lifecycle/useIsScreenVisible';
 
 function skipSubscription(): () => void {
   return () => {};

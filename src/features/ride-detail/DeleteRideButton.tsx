@@ -7,7 +7,7 @@ import { useFormatter } from '@/ui/format/FormatterProvider';
 import { ConfirmSheet } from '@/ui/sheet/ConfirmSheet';
 
 import { useServices } from '../common/AppEnvironment';
-import { DELETE_FAILURE_MESSAGE } from '../common/failureMessages';
+import { DELETE_FAILURE_MESSAGE } from '../common/feedback/failureMessages';
 import { navigateBack } from '../common/navigateBack';
 import { useAction } from '../common/useAction';
 

@@ -8,7 +8,7 @@ import { ListCard } from '@/ui/layout/Card';
 import { ListRow } from '@/ui/layout/ListRow';
 
 import { useLesson } from '../common/lessons/useLessons';
-import { useCurrentTimeMs } from '../common/useCurrentTimeMs';
+import { useCurrentTimeMs } from '../common/lifecycle/useCurrentTimeMs';
 
 /** Opens the lesson that a ride was recorded or added for. */
 export function LessonCard({ lessonId }: { lessonId: string }): ReactNode {

@@ -7,7 +7,7 @@ import type { Ride } from '@/domain/ride/ride';
 import { IconButton } from '@/ui/controls/IconButton';
 
 import { useStable } from '../common/baseQueries';
-import { RetryBanner } from '../common/RetryBanner';
+import { RetryBanner } from '../common/feedback/RetryBanner';
 import { getRideTitle, hasKnownGait } from '../common/rides/rideLabels';
 import { RideLoader } from '../common/rides/RideLoader';
 import { useRideTrack } from '../common/rides/rideQueries';

@@ -10,7 +10,7 @@ import { ListRow } from '@/ui/layout/ListRow';
 import { Section } from '@/ui/layout/Section';
 
 import { useServices } from '../common/AppEnvironment';
-import { FormScreen } from '../common/FormScreen';
+import { FormScreen } from '../common/forms/FormScreen';
 import { StablePickers } from '../common/pickers/StablePickers';
 import { RideLoader } from '../common/rides/RideLoader';
 import { useAction } from '../common/useAction';

@@ -12,9 +12,9 @@ import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme/tokens';
 
 import { useStable } from '../common/baseQueries';
+import { useCurrentTimeMs } from '../common/lifecycle/useCurrentTimeMs';
 import { getMissingTrackLabel, getRideSubtitle, getRideTitle, hasDistance } from '../common/rides/rideLabels';
-import { StableHorseAvatar } from '../common/StableHorseAvatar';
-import { useCurrentTimeMs } from '../common/useCurrentTimeMs';
+import { StableHorseAvatar } from '../common/stable/StableHorseAvatar';
 
 const AVATAR_SIZE = 48;
 /** A longer name is set smaller, so that its words fit the width. */

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import type { Ride } from '@/domain/ride/ride';
 import { findCoordinate } from '@/domain/track/pointSearch';
-import type { RideTrack } from '@/services/RideService';
+import type { RideTrack } from '@/services/rides/RideService';
 
-import { RouteMap } from '../common/RouteMap';
+import { RouteMap } from '../common/rides/RouteMap';
 
 export interface RideMapProps {
   ride: Ride;

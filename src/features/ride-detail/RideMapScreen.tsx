@@ -14,8 +14,8 @@ import { Text } from '@/ui/Text';
 import { createThemedStyles } from '@/ui/theme/createThemedStyles';
 import { RADIUS, SPACING } from '@/ui/theme/tokens';
 
+import { NotFoundScreen } from '../common/feedback/NotFoundScreen';
 import { navigateBack } from '../common/navigateBack';
-import { NotFoundScreen } from '../common/NotFoundScreen';
 import { RideLoader } from '../common/rides/RideLoader';
 import { useRideTrack } from '../common/rides/rideQueries';
 import { BAR_HEIGHT, MAP_OVERLAP } from './RideDetailLayout';

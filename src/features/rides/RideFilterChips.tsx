@@ -9,7 +9,7 @@ import { ChipGroup } from '@/ui/controls/Chip';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 
 import { useStable } from '../common/baseQueries';
-import { STABLE_LABELS } from '../common/stableLabels';
+import { STABLE_LABELS } from '../common/stable/stableLabels';
 import { describeDateRange } from './describeDateRange';
 import { FilterChip } from './FilterChip';
 import { RideFilterSheet } from './RideFilterSheet';

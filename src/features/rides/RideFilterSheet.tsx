@@ -8,7 +8,7 @@ import { ListRow } from '@/ui/layout/ListRow';
 import { Sheet } from '@/ui/sheet/Sheet';
 
 import { useStable } from '../common/baseQueries';
-import { StableHorseAvatar } from '../common/StableHorseAvatar';
+import { StableHorseAvatar } from '../common/stable/StableHorseAvatar';
 
 /** `undefined` matches any ride, and `null` the rides for which none was chosen. */
 type FilterValue = string | null | undefined;

@@ -13,9 +13,9 @@ import { ScreenScrollContext } from '@/ui/layout/ScreenScrollContext';
 import { Section } from '@/ui/layout/Section';
 import { SPACING } from '@/ui/theme/tokens';
 
+import { useCurrentTimeMs } from '../common/lifecycle/useCurrentTimeMs';
+import { useToday } from '../common/lifecycle/useToday';
 import { RideRow } from '../common/rides/RideRow';
-import { useCurrentTimeMs } from '../common/useCurrentTimeMs';
-import { useToday } from '../common/useToday';
 import { NewestRideCard } from './NewestRideCard';
 
 interface RideListProps {

@@ -13,7 +13,7 @@ import { SPACING } from '@/ui/theme/tokens';
 
 import { TodayLessonCard } from '../common/lessons/TodayLessonCard';
 import { useRideList } from '../common/rides/rideQueries';
-import { useHasOpenRide } from '../common/useHasOpenRide';
+import { useHasOpenRide } from '../common/rides/useHasOpenRide';
 import { RideList } from './RideList';
 import { useWeekSummary } from './useWeekSummary';
 

@@ -1,5 +1,5 @@
 import type { RideFilter } from '@/domain/ride/rideList';
-import { shiftDate } from '@/domain/stats/dateRange';
+import { shiftDate } from '@/domain/time/dateRange';
 import { getYearText, haveSameMonth, haveSameYear } from '@/domain/time/localDate';
 import type { DateFormatter } from '@/ui/format/createDateFormatter';
 

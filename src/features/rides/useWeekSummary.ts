@@ -1,7 +1,7 @@
-import { getCalendarRange } from '@/domain/stats/dateRange';
+import { getCalendarRange } from '@/domain/time/dateRange';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 
-import { useToday } from '../common/useToday';
+import { useToday } from '../common/lifecycle/useToday';
 import { formatRideListTotals, useRideListTotals } from './rideListTotals';
 
 /** "This week: 3 rides · 2 h 33 min". `undefined` while it loads. */

@@ -13,8 +13,8 @@ import { StackScreen } from '@/ui/layout/StackScreen';
 import { useServices } from '../common/AppEnvironment';
 import { useShareBackup } from '../common/backup/useBackup';
 import { navigateBack } from '../common/navigateBack';
+import { useHasOpenRide } from '../common/rides/useHasOpenRide';
 import { useAction } from '../common/useAction';
-import { useHasOpenRide } from '../common/useHasOpenRide';
 import { BackupOffer } from './BackupOffer';
 import { DeletionSummary } from './DeletionSummary';
 

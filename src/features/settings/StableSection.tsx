@@ -10,7 +10,7 @@ import { ListRow } from '@/ui/layout/ListRow';
 import { Section } from '@/ui/layout/Section';
 
 import { useStable } from '../common/baseQueries';
-import { STABLE_LABELS } from '../common/stableLabels';
+import { STABLE_LABELS } from '../common/stable/stableLabels';
 
 const ICON_BY_KIND = { horse: HorseIcon, instructor: UserRound, discipline: Flag };
 

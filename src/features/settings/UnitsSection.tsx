@@ -10,7 +10,7 @@ import { Section } from '@/ui/layout/Section';
 
 import { useServices } from '../common/AppEnvironment';
 import { useSettings } from '../common/baseQueries';
-import { SAVE_FAILURE_MESSAGE } from '../common/failureMessages';
+import { SAVE_FAILURE_MESSAGE } from '../common/feedback/failureMessages';
 import { UnitRow } from './UnitRow';
 
 const DISTANCE_OPTIONS = [

@@ -2,11 +2,11 @@ import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Ride } from '@/domain/ride/ride';
-import type { RideTrack } from '@/services/RideService';
+import type { RideTrack } from '@/services/rides/RideService';
 import { useMeasuredSize } from '@/ui/layout/useMeasuredSize';
 
 import { hasKnownGait } from '../common/rides/rideLabels';
-import { useHorsePhoto } from '../common/useHorsePhoto';
+import { useHorsePhoto } from '../common/stable/useHorsePhoto';
 import { describePicture, type PictureContent } from './pictureContent';
 import { PictureGaits } from './PictureGaits';
 import { PicturePortrait } from './PicturePortrait';

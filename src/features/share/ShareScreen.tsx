@@ -7,7 +7,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { isStorageFullError } from '@/domain/errors';
 import type { Ride } from '@/domain/ride/ride';
-import type { RideTrack } from '@/services/RideService';
+import type { RideTrack } from '@/services/rides/RideService';
 import { Button } from '@/ui/controls/Button';
 import { SwitchRow } from '@/ui/controls/SwitchRow';
 import { Banner } from '@/ui/feedback/Banner';
@@ -20,8 +20,8 @@ import { useTheme } from '@/ui/theme/useTheme';
 
 import { useNativeViews, useServices } from '../common/AppEnvironment';
 import { useStable } from '../common/baseQueries';
+import { QueryFallback } from '../common/feedback/QueryFallback';
 import { navigateBack } from '../common/navigateBack';
-import { QueryFallback } from '../common/QueryFallback';
 import { RideLoader } from '../common/rides/RideLoader';
 import { useRideTrack } from '../common/rides/rideQueries';
 import { useAction } from '../common/useAction';

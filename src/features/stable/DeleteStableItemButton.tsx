@@ -8,7 +8,7 @@ import { useFormatter } from '@/ui/format/FormatterProvider';
 import { ConfirmSheet } from '@/ui/sheet/ConfirmSheet';
 
 import { useServices } from '../common/AppEnvironment';
-import { DELETE_FAILURE_MESSAGE } from '../common/failureMessages';
+import { DELETE_FAILURE_MESSAGE } from '../common/feedback/failureMessages';
 import { useAction } from '../common/useAction';
 
 const ARCHIVE_HINT = ' To keep the name, archive the horse on its page instead.';

@@ -5,7 +5,7 @@ import type { StableItemFields, StableItemInput } from '@/domain/stable/stableIt
 import { foldText } from '@/domain/text/foldText';
 import { Chip, ChipGroup } from '@/ui/controls/Chip';
 
-import { FormTextField } from '../common/FormTextField';
+import { FormTextField } from '../common/forms/FormTextField';
 
 const COMMON_COAT_COLORS = ['Bay', 'Chestnut', 'Grey', 'Black', 'Dun', 'Palomino'];
 

@@ -6,8 +6,8 @@ import { ListCard } from '@/ui/layout/Card';
 import { ListRow } from '@/ui/layout/ListRow';
 import { Section } from '@/ui/layout/Section';
 
-import { StableHorseAvatar } from '../common/StableHorseAvatar';
-import { describeHorse } from '../common/stableLabels';
+import { StableHorseAvatar } from '../common/stable/StableHorseAvatar';
+import { describeHorse } from '../common/stable/stableLabels';
 
 function renderRow(horse: Horse): ReactNode {
   return (

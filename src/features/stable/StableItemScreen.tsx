@@ -11,10 +11,10 @@ import { Card } from '@/ui/layout/Card';
 
 import { useServices } from '../common/AppEnvironment';
 import { useStable } from '../common/baseQueries';
-import { SAVE_FAILURE_MESSAGE } from '../common/failureMessages';
-import { FormScreen } from '../common/FormScreen';
-import { FormTextField } from '../common/FormTextField';
-import { NotFoundScreen } from '../common/NotFoundScreen';
+import { SAVE_FAILURE_MESSAGE } from '../common/feedback/failureMessages';
+import { NotFoundScreen } from '../common/feedback/NotFoundScreen';
+import { FormScreen } from '../common/forms/FormScreen';
+import { FormTextField } from '../common/forms/FormTextField';
 import { useAction } from '../common/useAction';
 import { DeleteStableItemButton } from './DeleteStableItemButton';
 import { DisciplineSuggestions } from './DisciplineSuggestions';

@@ -12,11 +12,11 @@ import { StackScreen } from '@/ui/layout/StackScreen';
 
 import { useServices } from '../common/AppEnvironment';
 import { useStable } from '../common/baseQueries';
-import { SAVE_FAILURE_MESSAGE } from '../common/failureMessages';
+import { SAVE_FAILURE_MESSAGE } from '../common/feedback/failureMessages';
+import { NotFoundScreen } from '../common/feedback/NotFoundScreen';
 import { navigateBack } from '../common/navigateBack';
-import { NotFoundScreen } from '../common/NotFoundScreen';
 import { useAddStableItem } from '../common/pickers/useAddStableItem';
-import { STABLE_LABELS } from '../common/stableLabels';
+import { STABLE_LABELS } from '../common/stable/stableLabels';
 import { useAction } from '../common/useAction';
 import { DisciplineSuggestions } from './DisciplineSuggestions';
 import { HorseList } from './HorseList';

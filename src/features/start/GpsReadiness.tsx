@@ -2,7 +2,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 
-import type { LocationProblem } from '@/domain/ride/recordingStatus';
+import type { LocationProblem } from '@/domain/ride/live/recordingStatus';
 import type { LocationAccess } from '@/ports/LocationSource';
 import { StatusPill } from '@/ui/feedback/StatusPill';
 import type { Tone } from '@/ui/feedback/tone';

@@ -8,7 +8,7 @@ import { Icon } from '@/ui/icons/Icon';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme/tokens';
 
-import { useCurrentTimeMs } from '../common/useCurrentTimeMs';
+import { useCurrentTimeMs } from '../common/lifecycle/useCurrentTimeMs';
 
 /** Names the lesson that the ride will be linked to. */
 export function LessonCaption({ lesson }: { lesson: Lesson }): ReactNode {

@@ -2,7 +2,7 @@ import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactNode } from 'react';
 
 import type { Lesson } from '@/domain/lesson/lesson';
-import type { RideChoices } from '@/domain/ride/OpenRide';
+import type { RideChoices } from '@/domain/ride/live/OpenRide';
 import { clearUnavailableItems } from '@/domain/stable/stable';
 import { findAccessProblem } from '@/services/recorder/LocationUpdates';
 import { Button } from '@/ui/controls/Button';
@@ -15,7 +15,7 @@ import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme/tokens';
 
 import { useStable } from '../common/baseQueries';
-import { LocationProblemBanner } from '../common/LocationProblemBanner';
+import { LocationProblemBanner } from '../common/feedback/LocationProblemBanner';
 import { navigateBack } from '../common/navigateBack';
 import { StablePickers } from '../common/pickers/StablePickers';
 import { GpsReadiness } from './GpsReadiness';

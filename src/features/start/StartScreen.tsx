@@ -4,9 +4,9 @@ import { useEffect, type ReactNode } from 'react';
 import { LoadingState } from '@/ui/feedback/LoadingState';
 import { StackScreen } from '@/ui/layout/StackScreen';
 
+import { useLessonIdParameter } from '../common/lessons/useLessonIdParameter';
 import { navigateBack } from '../common/navigateBack';
-import { useHasOpenRide } from '../common/useHasOpenRide';
-import { useLessonIdParameter } from '../common/useLessonIdParameter';
+import { useHasOpenRide } from '../common/rides/useHasOpenRide';
 import { StartForm } from './StartForm';
 import { useStartDefaults } from './useStartDefaults';
 

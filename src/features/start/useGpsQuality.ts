@@ -5,7 +5,7 @@ import { classifyFixQuality } from '@/domain/track/gpsQuality';
 import type { LocationFix } from '@/domain/track/track';
 
 import { useServices } from '../common/AppEnvironment';
-import { useIsScreenVisible } from '../common/useIsScreenVisible';
+import { useIsScreenVisible } from '../common/lifecycle/useIsScreenVisible';
 
 export type StartGpsQuality = 'searching' | 'good' | 'weak';
 

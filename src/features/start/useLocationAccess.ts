@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import type { LocationAccess } from '@/ports/LocationSource';
-import { applyTimeout } from '@/services/applyTimeout';
+import { applyTimeout } from '@/services/concurrency/applyTimeout';
 import type { ServiceContext } from '@/services/ServiceContext';
 
 import { useServices } from '../common/AppEnvironment';

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import type { Lesson } from '@/domain/lesson/lesson';
-import type { RideChoices } from '@/domain/ride/OpenRide';
+import type { RideChoices } from '@/domain/ride/live/OpenRide';
 import { EMPTY_STABLE_SELECTION } from '@/domain/stable/stable';
 import type { Services } from '@/services/createServices';
 

@@ -1,4 +1,4 @@
-import type { RideChoices } from '@/domain/ride/OpenRide';
+import type { RideChoices } from '@/domain/ride/live/OpenRide';
 import type { ServiceContext } from '@/services/ServiceContext';
 
 import { useServices } from '../common/AppEnvironment';

@@ -6,8 +6,8 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getItemName } from '@/domain/stable/stable';
-import { containsDate } from '@/domain/stats/dateRange';
 import type { PersonalBest, Stats } from '@/domain/stats/stats';
+import { containsDate } from '@/domain/time/dateRange';
 import { haveSameYear, type LocalDate } from '@/domain/time/localDate';
 import { SegmentedControl } from '@/ui/controls/SegmentedControl';
 import type { Formatter } from '@/ui/format/createFormatter';

@@ -16,7 +16,7 @@ import { createThemedStyles } from '@/ui/theme/createThemedStyles';
 import { RADIUS, SPACING, TOUCH_TARGET } from '@/ui/theme/tokens';
 
 import { useStable } from '../common/baseQueries';
-import { StableHorseAvatar } from '../common/StableHorseAvatar';
+import { StableHorseAvatar } from '../common/stable/StableHorseAvatar';
 import { openRideList } from './openRideList';
 import { formatMeasure } from './statsLabels';
 

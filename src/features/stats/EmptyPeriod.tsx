@@ -2,14 +2,14 @@ import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 
-import { containsDate } from '@/domain/stats/dateRange';
 import { getPeriod } from '@/domain/stats/period';
 import type { Stats } from '@/domain/stats/stats';
+import { containsDate } from '@/domain/time/dateRange';
 import type { LocalDate } from '@/domain/time/localDate';
 import { EmptyState } from '@/ui/feedback/EmptyState';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 
-import { useHasOpenRide } from '../common/useHasOpenRide';
+import { useHasOpenRide } from '../common/rides/useHasOpenRide';
 import { formatPeriod } from './statsLabels';
 
 interface EmptyPeriodProps {

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
-import { shiftDate } from '@/domain/stats/dateRange';
 import { getLatestDate } from '@/domain/stats/period';
 import type { Stats, StatsMeasure } from '@/domain/stats/stats';
+import { shiftDate } from '@/domain/time/dateRange';
 import type { LocalDate } from '@/domain/time/localDate';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 import { Card } from '@/ui/layout/Card';

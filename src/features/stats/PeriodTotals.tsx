@@ -3,15 +3,15 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { containsDate } from '@/domain/stats/dateRange';
 import type { RideSums, Stats } from '@/domain/stats/stats';
+import { containsDate } from '@/domain/time/dateRange';
 import type { LocalDate } from '@/domain/time/localDate';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 import { Icon } from '@/ui/icons/Icon';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme/tokens';
 
-import { RideSumMetrics } from '../common/RideSumMetrics';
+import { RideSumMetrics } from '../common/rides/RideSumMetrics';
 import { formatMeasure } from './statsLabels';
 
 /** A smaller difference reads "Same". 81 m is the least that rounds to 0.1 in both km and miles. */

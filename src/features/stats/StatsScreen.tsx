@@ -6,8 +6,8 @@ import { SegmentedControl } from '@/ui/controls/SegmentedControl';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 import { TabScreen } from '@/ui/layout/TabScreen';
 
-import { QueryFallback } from '../common/QueryFallback';
-import { useToday } from '../common/useToday';
+import { QueryFallback } from '../common/feedback/QueryFallback';
+import { useToday } from '../common/lifecycle/useToday';
 import { PeriodStats } from './PeriodStats';
 import { useStats } from './statsQueries';
 

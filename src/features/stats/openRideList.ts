@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import type { StableSelection } from '@/domain/stable/stable';
-import type { DateRange } from '@/domain/stats/dateRange';
+import type { DateRange } from '@/domain/time/dateRange';
 
 /** A `null` range lists the rides of all time. An item key is an id, `none` or `deleted`. */
 export function openRideList(

@@ -1,6 +1,6 @@
-import { getLastDate, type CalendarUnit, type DateRange } from '@/domain/stats/dateRange';
 import type { Period } from '@/domain/stats/period';
 import type { StatsMeasure } from '@/domain/stats/stats';
+import { getLastDate, type CalendarUnit, type DateRange } from '@/domain/time/dateRange';
 import { getYearText, haveSameYear, type LocalDate } from '@/domain/time/localDate';
 import type { Formatter } from '@/ui/format/createFormatter';
 

@@ -1,8 +1,8 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import type { DateRange } from '@/domain/stats/dateRange';
 import type { PeriodRequest } from '@/domain/stats/period';
 import type { DatedTotals, Stats } from '@/domain/stats/stats';
+import type { DateRange } from '@/domain/time/dateRange';
 
 import { useServices } from '../common/AppEnvironment';
 

@@ -6,7 +6,7 @@ import { getPendingLessonId } from '@/domain/watch/watchRules';
 
 import { useServices } from '../common/AppEnvironment';
 import { useSettings } from '../common/baseQueries';
-import { useIsAppActive } from '../common/useIsAppActive';
+import { useIsAppActive } from '../common/lifecycle/useIsAppActive';
 
 /** Opens the Start screen once for a lesson that was started on the watch, as soon as the app is in front. */
 export function usePendingLessonNavigation(): void {

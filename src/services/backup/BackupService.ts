@@ -2,9 +2,9 @@ import { countRidesEndedAfter, selectLogCounts } from '@/database/backup/logCoun
 import { writeBackup } from '@/database/backup/writeBackup';
 import type { LogCounts } from '@/domain/backup/backup';
 
-import { applyTimeout } from '../applyTimeout';
-import { createExportFileName } from '../createExportFileName';
-import { TEMPORARY_FILE_TIMEOUT_MS } from '../fileTimeouts';
+import { applyTimeout } from '../concurrency/applyTimeout';
+import { createExportFileName } from '../files/createExportFileName';
+import { TEMPORARY_FILE_TIMEOUT_MS } from '../files/fileTimeouts';
 import type { ServiceContext } from '../ServiceContext';
 import type { SettingsService } from '../SettingsService';
 

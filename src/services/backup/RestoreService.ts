@@ -5,9 +5,9 @@ import { BackupFileError, type BackupPreview, type MergeResult } from '@/domain/
 import { checkBackupHeader, checkBackupSize, SQLITE_HEADER_SIZE_BYTES } from '@/domain/backup/backupHeader';
 import type { DatabaseFile, PickedFile } from '@/ports/FileExchange';
 
-import { applyTimeout } from '../applyTimeout';
 import { DATA_TOPICS } from '../ChangeNotifier';
-import { PICKED_FILE_TIMEOUT_MS, TEMPORARY_FILE_TIMEOUT_MS } from '../fileTimeouts';
+import { applyTimeout } from '../concurrency/applyTimeout';
+import { PICKED_FILE_TIMEOUT_MS, TEMPORARY_FILE_TIMEOUT_MS } from '../files/fileTimeouts';
 import type { ServiceContext } from '../ServiceContext';
 import { truncateLogAfterCommit } from '../truncateLogAfterCommit';
 

@@ -1,5 +1,5 @@
 import type { Database } from '@/database/createDatabase';
-import { hasDuplicateRide, insertImportedRide } from '@/database/gpxRepository';
+import { hasDuplicateRide, insertImportedRide } from '@/database/rides/gpxRepository';
 import { isStorageFullError } from '@/domain/errors';
 import type { GaitThresholds } from '@/domain/gait/gait';
 import { convertTrack, type ImportedRide } from '@/domain/gpx/convertTrack';
@@ -15,8 +15,8 @@ import {
 import { parseGpx } from '@/domain/gpx/parseGpx';
 import type { PickedFile } from '@/ports/FileExchange';
 
-import { applyTimeout } from '../applyTimeout';
-import { PICKED_FILE_TIMEOUT_MS, TEMPORARY_FILE_TIMEOUT_MS } from '../fileTimeouts';
+import { applyTimeout } from '../concurrency/applyTimeout';
+import { PICKED_FILE_TIMEOUT_MS, TEMPORARY_FILE_TIMEOUT_MS } from '../files/fileTimeouts';
 import type { ServiceContext } from '../ServiceContext';
 import type { SettingsService } from '../SettingsService';
 

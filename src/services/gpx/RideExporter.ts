@@ -1,6 +1,6 @@
-import { selectHeartRateSamples } from '@/database/heartRateRepository';
-import { selectRideInputs } from '@/database/rideAnalysisRepository';
-import { selectRide, selectRideKey } from '@/database/rideRepository';
+import { selectHeartRateSamples } from '@/database/rides/heartRateRepository';
+import { selectRideInputs } from '@/database/rides/rideAnalysisRepository';
+import { selectRide, selectRideKey } from '@/database/rides/rideRepository';
 import { createRideFileName } from '@/domain/gpx/rideFileName';
 import { writeGpx } from '@/domain/gpx/writeGpx';
 import type { Ride } from '@/domain/ride/ride';

@@ -3,14 +3,14 @@ import {
   selectLinksToReconcile,
   upsertCalendarEventLink,
   type CalendarEventLink,
-} from '@/database/calendarEventRepository';
+} from '@/database/lessons/calendarEventRepository';
 import { TimeoutError } from '@/domain/errors';
 import { isLessonUpcoming, type Lesson } from '@/domain/lesson/lesson';
 import type { Stable } from '@/domain/stable/stable';
 import { MS_PER_DAY } from '@/domain/time/duration';
 import type { CalendarEventContent } from '@/ports/Calendar';
 
-import { applyTimeout } from '../applyTimeout';
+import { applyTimeout } from '../concurrency/applyTimeout';
 import type { ServiceContext } from '../ServiceContext';
 import { buildEventContent, getEventMarker, hashEventContent } from './eventContent';
 import type { CalendarProblem } from './scheduleProblems';

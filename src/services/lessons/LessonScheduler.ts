@@ -1,7 +1,7 @@
-import { selectLessonsToReconcile } from '@/database/lessonRepository';
+import { selectLessonsToReconcile } from '@/database/lessons/lessonRepository';
 import { selectStable } from '@/database/stableRepository';
 
-import { CoalescingTask } from '../CoalescingTask';
+import { CoalescingTask } from '../concurrency/CoalescingTask';
 import type { ServiceContext } from '../ServiceContext';
 import { SnapshotStore, type SnapshotSource } from '../SnapshotStore';
 import { CalendarReconciler } from './CalendarReconciler';

@@ -4,7 +4,7 @@ import {
   selectLesson,
   selectLessonsWithRides,
   upsertLesson,
-} from '@/database/lessonRepository';
+} from '@/database/lessons/lessonRepository';
 import type { Lesson, LessonWithRide, SeriesScope } from '@/domain/lesson/lesson';
 import type { LessonInput } from '@/domain/lesson/lessonSchema';
 

@@ -1,5 +1,9 @@
 import type { Database } from '@/database/createDatabase';
-import { selectFollowingLessons, selectLesson, selectRiddenLessonIds } from '@/database/lessonRepository';
+import {
+  selectFollowingLessons,
+  selectLesson,
+  selectRiddenLessonIds,
+} from '@/database/lessons/lessonRepository';
 import type { Lesson, LessonFields, SeriesScope } from '@/domain/lesson/lesson';
 import { createLessonSchema, type LessonInput } from '@/domain/lesson/lessonSchema';
 import { applySeriesEdit, getOccurrenceTimestamps, type Repeat } from '@/domain/lesson/lessonSeries';

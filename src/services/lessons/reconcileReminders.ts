@@ -8,7 +8,7 @@ import {
 import type { Stable } from '@/domain/stable/stable';
 import type { LessonReminder } from '@/ports/Notifier';
 
-import { applyTimeout } from '../applyTimeout';
+import { applyTimeout } from '../concurrency/applyTimeout';
 import type { ServiceContext } from '../ServiceContext';
 import type { ReminderProblem } from './scheduleProblems';
 

@@ -1,4 +1,4 @@
-import type { Halt } from '@/domain/ride/HaltTimer';
+import type { Halt } from '@/domain/ride/live/HaltTimer';
 import { MS_PER_MINUTE } from '@/domain/time/duration';
 import type { LocalNotification } from '@/ports/Notifier';
 

@@ -1,8 +1,8 @@
-import type { LocationProblem } from '@/domain/ride/recordingStatus';
+import type { LocationProblem } from '@/domain/ride/live/recordingStatus';
 import type { LocationAccess } from '@/ports/LocationSource';
 
-import { applyTimeout } from '../applyTimeout';
-import { SerialQueue } from '../SerialQueue';
+import { applyTimeout } from '../concurrency/applyTimeout';
+import { SerialQueue } from '../concurrency/SerialQueue';
 import type { ServiceContext } from '../ServiceContext';
 
 const LOCATION_TIMEOUT_MS = 5000;

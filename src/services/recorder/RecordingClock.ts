@@ -1,5 +1,5 @@
-import type { StoredOpenRide } from '@/domain/ride/OpenRide';
-import { RideClock } from '@/domain/ride/RideClock';
+import type { StoredOpenRide } from '@/domain/ride/live/OpenRide';
+import { RideClock } from '@/domain/ride/live/RideClock';
 import { MAX_FUTURE_MS } from '@/domain/track/PointDateFilter';
 
 import type { ServiceContext } from '../ServiceContext';

@@ -1,7 +1,12 @@
-import { finishOpenRide, storeOpenRideChanges } from '@/database/openRideRepository';
+import { finishOpenRide, storeOpenRideChanges } from '@/database/rides/openRideRepository';
 import type { SegmentGait } from '@/domain/gait/gait';
-import { OpenRide, type RecorderState, type RideChoices, type StoredOpenRide } from '@/domain/ride/OpenRide';
-import type { LocationProblem, RecordingStatus } from '@/domain/ride/recordingStatus';
+import {
+  OpenRide,
+  type RecorderState,
+  type RideChoices,
+  type StoredOpenRide,
+} from '@/domain/ride/live/OpenRide';
+import type { LocationProblem, RecordingStatus } from '@/domain/ride/live/recordingStatus';
 import { MS_PER_HOUR } from '@/domain/time/duration';
 import { GpsSignal } from '@/domain/track/GpsSignal';
 import { PointDateFilter } from '@/domain/track/PointDateFilter';

@@ -2,7 +2,7 @@ import { statSync } from 'node:fs';
 
 import fc from 'fast-check';
 
-import { truncateWriteAheadLog } from '@/database/truncateWriteAheadLog';
+import { truncateWriteAheadLog } from '@/database/sqlite/truncateWriteAheadLog';
 
 import { arbitraryFixes } from '../../../test/builders/arbitraryFixes';
 import { buildTrack } from '../../../test/builders/buildFix';

@@ -1,11 +1,11 @@
-import { deleteOpenRide, selectOpenRide } from '@/database/openRideRepository';
-import type { OpenRide, RideChoices } from '@/domain/ride/OpenRide';
-import type { RecordingStatus } from '@/domain/ride/recordingStatus';
+import { deleteOpenRide, selectOpenRide } from '@/database/rides/openRideRepository';
+import type { OpenRide, RideChoices } from '@/domain/ride/live/OpenRide';
+import type { RecordingStatus } from '@/domain/ride/live/recordingStatus';
 import type { GaitButton } from '@/domain/ride/rideInputs';
 import type { LocationFix, RouteChunk } from '@/domain/track/track';
 import type { AppLifecycleState } from '@/ports/AppLifecycle';
 
-import { SerialQueue } from '../SerialQueue';
+import { SerialQueue } from '../concurrency/SerialQueue';
 import type { ServiceContext } from '../ServiceContext';
 import type { SettingsService } from '../SettingsService';
 import { SnapshotStore, type SnapshotSource } from '../SnapshotStore';

@@ -1,9 +1,9 @@
-import { insertWeather } from '@/database/weatherRepository';
-import type { StoredOpenRide } from '@/domain/ride/OpenRide';
+import { insertWeather } from '@/database/rides/weatherRepository';
+import type { StoredOpenRide } from '@/domain/ride/live/OpenRide';
 import { MS_PER_MINUTE } from '@/domain/time/duration';
 import type { Coordinate } from '@/domain/track/track';
 
-import { applyTimeout } from '../applyTimeout';
+import { applyTimeout } from '../concurrency/applyTimeout';
 import type { ServiceContext } from '../ServiceContext';
 
 const WEATHER_TIMEOUT_MS = 8000;

@@ -1,5 +1,5 @@
-import { insertOpenRide } from '@/database/openRideRepository';
-import type { RideChoices, StoredOpenRide } from '@/domain/ride/OpenRide';
+import { insertOpenRide } from '@/database/rides/openRideRepository';
+import type { RideChoices, StoredOpenRide } from '@/domain/ride/live/OpenRide';
 import { createTimeOnlyInputs } from '@/domain/ride/rideInputs';
 
 import type { ServiceContext } from '../ServiceContext';

@@ -1,4 +1,4 @@
-import { selectLesson } from '@/database/lessonRepository';
+import { selectLesson } from '@/database/lessons/lessonRepository';
 import { getLessonStartRoute, type Lesson } from '@/domain/lesson/lesson';
 import { getPendingLessonId, PENDING_LESSON_EXPIRY_MS } from '@/domain/watch/watchRules';
 

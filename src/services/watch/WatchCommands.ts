@@ -1,7 +1,7 @@
-import { selectLastRideChoices } from '@/database/rideRepository';
+import { selectLastRideChoices } from '@/database/rides/rideRepository';
 import { selectStable } from '@/database/stableRepository';
-import type { RideChoices } from '@/domain/ride/OpenRide';
-import type { RecordingStatus } from '@/domain/ride/recordingStatus';
+import type { RideChoices } from '@/domain/ride/live/OpenRide';
+import type { RecordingStatus } from '@/domain/ride/live/recordingStatus';
 import { clearUnavailableItems, EMPTY_STABLE_SELECTION } from '@/domain/stable/stable';
 import { MS_PER_HOUR, MS_PER_SECOND } from '@/domain/time/duration';
 import type { StartMessage, StopMessage } from '@/domain/watch/watchMessage';

@@ -1,4 +1,4 @@
-import type { RecordingStatus } from '@/domain/ride/recordingStatus';
+import type { RecordingStatus } from '@/domain/ride/live/recordingStatus';
 import type { Settings } from '@/domain/settings/settings';
 import type { PhoneMessageBody } from '@/domain/watch/watchMessage';
 import { createWatchRide } from '@/domain/watch/watchRules';

@@ -1,4 +1,4 @@
-import { selectHeartRateSamples } from '@/database/heartRateRepository';
+import { selectHeartRateSamples } from '@/database/rides/heartRateRepository';
 import type { HeartRateSample } from '@/domain/watch/heartRate';
 import type { WatchLinkState } from '@/ports/WatchLink';
 

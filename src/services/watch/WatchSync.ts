@@ -3,8 +3,8 @@ import type { HeartRateSample } from '@/domain/watch/heartRate';
 import { parseWatchMessage, type HeartRateMessage, type WatchMessage } from '@/domain/watch/watchMessage';
 import type { InboxEntry } from '@/ports/WatchLink';
 
-import { applyTimeout } from '../applyTimeout';
-import { CoalescingTask } from '../CoalescingTask';
+import { applyTimeout } from '../concurrency/applyTimeout';
+import { CoalescingTask } from '../concurrency/CoalescingTask';
 import type { RideRecorder } from '../recorder/RideRecorder';
 import type { ServiceContext } from '../ServiceContext';
 import type { SettingsService } from '../SettingsService';

@@ -1,8 +1,8 @@
 import type { Database } from '@/database/createDatabase';
-import { updateHeartRateTotals } from '@/database/heartRateRepository';
-import { insertFinishedRide } from '@/database/insertRide';
-import { selectLesson } from '@/database/lessonRepository';
-import { replaceRideRows } from '@/database/replaceRideRows';
+import { selectLesson } from '@/database/lessons/lessonRepository';
+import { updateHeartRateTotals } from '@/database/rides/heartRateRepository';
+import { insertFinishedRide } from '@/database/rides/insertRide';
+import { replaceRideRows } from '@/database/rides/replaceRideRows';
 import {
   insertHandledMessage,
   selectTargetRide,

@@ -5,8 +5,8 @@ import { useFormatter } from '@/ui/format/FormatterProvider';
 
 import { useServices } from '../AppEnvironment';
 import { useSettings } from '../baseQueries';
+import { useCurrentTimeMs } from '../lifecycle/useCurrentTimeMs';
 import { useAction, type Action } from '../useAction';
-import { useCurrentTimeMs } from '../useCurrentTimeMs';
 
 export function useBackupStatus(): UseQueryResult<BackupStatus> {
   const { backup } = useServices();

@@ -9,10 +9,10 @@ import { Banner } from '@/ui/feedback/Banner';
 import type { IconComponent } from '@/ui/icons/Icon';
 
 import { useServices } from '../AppEnvironment';
-import { OPEN_SETTINGS_FAILURE_MESSAGE } from '../failureMessages';
-import { useLessons } from './useLessons';
+import { OPEN_SETTINGS_FAILURE_MESSAGE } from '../feedback/failureMessages';
 import { useAction } from '../useAction';
 import { useSnapshot } from '../useSnapshot';
+import { useLessons } from './useLessons';
 
 interface ProblemTexts {
   title: string;

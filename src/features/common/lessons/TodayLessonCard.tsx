@@ -13,8 +13,8 @@ import { createThemedStyles } from '@/ui/theme/createThemedStyles';
 import { RADIUS, SPACING } from '@/ui/theme/tokens';
 
 import { useStable } from '../baseQueries';
-import { useCurrentTimeMs } from '../useCurrentTimeMs';
-import { useHasOpenRide } from '../useHasOpenRide';
+import { useCurrentTimeMs } from '../lifecycle/useCurrentTimeMs';
+import { useHasOpenRide } from '../rides/useHasOpenRide';
 import { useUpcomingLessons } from './useLessons';
 
 /** Renders nothing unless a lesson is still to be ridden today and no ride is open. */

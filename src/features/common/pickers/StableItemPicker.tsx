@@ -8,8 +8,8 @@ import { Icon } from '@/ui/icons/Icon';
 import { Section } from '@/ui/layout/Section';
 
 import { useStable } from '../baseQueries';
-import { StableHorseAvatar } from '../StableHorseAvatar';
-import { STABLE_LABELS } from '../stableLabels';
+import { StableHorseAvatar } from '../stable/StableHorseAvatar';
+import { STABLE_LABELS } from '../stable/stableLabels';
 import { HORSE_OPTION_AVATAR_SIZE, HorseOption } from './HorseOption';
 import { StableItemSheet } from './StableItemSheet';
 import { useAddStableItem } from './useAddStableItem';

@@ -11,8 +11,8 @@ import { ListRow } from '@/ui/layout/ListRow';
 import { Sheet } from '@/ui/sheet/Sheet';
 import { Text } from '@/ui/Text';
 
-import { StableHorseAvatar } from '../StableHorseAvatar';
-import { STABLE_LABELS } from '../stableLabels';
+import { StableHorseAvatar } from '../stable/StableHorseAvatar';
+import { STABLE_LABELS } from '../stable/stableLabels';
 
 interface StableItemSheetProps {
   kind: StableItemKind;

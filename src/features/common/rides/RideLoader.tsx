@@ -4,9 +4,9 @@ import { Fragment, type ReactNode } from 'react';
 import type { Ride } from '@/domain/ride/ride';
 import { StackScreen } from '@/ui/layout/StackScreen';
 
+import { NotFoundScreen } from '../feedback/NotFoundScreen';
+import { QueryFallback } from '../feedback/QueryFallback';
 import { navigateBack } from '../navigateBack';
-import { NotFoundScreen } from '../NotFoundScreen';
-import { QueryFallback } from '../QueryFallback';
 import { useRide } from './rideQueries';
 
 /** Renders a screen for the ride with the route's `id`, or its loading, error or not-found state. */

@@ -6,7 +6,7 @@ import type { Ride } from '@/domain/ride/ride';
 import { Banner } from '@/ui/feedback/Banner';
 
 import { useServices } from '../AppEnvironment';
-import { SAVE_FAILURE_MESSAGE } from '../failureMessages';
+import { SAVE_FAILURE_MESSAGE } from '../feedback/failureMessages';
 import { useAction } from '../useAction';
 import { useRideTrack } from './rideQueries';
 import { TrimSuggestionBanner } from './TrimSuggestionBanner';

@@ -8,7 +8,7 @@ import {
 
 import type { Ride } from '@/domain/ride/ride';
 import type { RideCursor, RideFilter, RideListItem, RidePage } from '@/domain/ride/rideList';
-import type { RideTrack } from '@/services/RideService';
+import type { RideTrack } from '@/services/rides/RideService';
 
 import { useServices } from '../AppEnvironment';
 

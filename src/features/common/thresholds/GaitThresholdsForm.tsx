@@ -10,7 +10,7 @@ import { Button } from '@/ui/controls/Button';
 import { Card } from '@/ui/layout/Card';
 import { Text } from '@/ui/Text';
 
-import { FormScreen } from '../FormScreen';
+import { FormScreen } from '../forms/FormScreen';
 import { useAction } from '../useAction';
 import { ThresholdField } from './ThresholdField';
 import { ThresholdSlider } from './ThresholdSlider';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useServices } from '../../common/AppEnvironment';
-import { RetryBanner } from '../../common/RetryBanner';
+import { RetryBanner } from '../../common/feedback/RetryBanner';
 import { useDiaryDraft } from './useDiaryDraft';
 
 /** Renders only after a failed save of the ride's diary. */

@@ -10,12 +10,12 @@ import { Screen } from '@/ui/layout/Screen';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme/tokens';
 
+import { useCurrentTimeMs } from '../../common/lifecycle/useCurrentTimeMs';
 import { RideCard } from '../../common/rides/RideCard';
 import { RideLoader } from '../../common/rides/RideLoader';
 import { useRideTrack } from '../../common/rides/rideQueries';
 import { RideTrimSuggestion } from '../../common/rides/RideTrimSuggestion';
 import { TrimmedTimeRow } from '../../common/rides/TrimmedTimeRow';
-import { useCurrentTimeMs } from '../../common/useCurrentTimeMs';
 import { DiaryFields } from './DiaryFields';
 import { DiaryFooter } from './DiaryFooter';
 

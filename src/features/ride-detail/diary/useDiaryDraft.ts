@@ -1,4 +1,4 @@
-import type { DiaryDraft } from '@/services/DiaryService';
+import type { DiaryDraft } from '@/services/rides/DiaryService';
 
 import { useServices } from '../../common/AppEnvironment';
 import { useSnapshot } from '../../common/useSnapshot';

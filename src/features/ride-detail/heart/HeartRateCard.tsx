@@ -7,7 +7,7 @@ import { Card } from '@/ui/layout/Card';
 import { Metric, MetricRow } from '@/ui/metric/Metric';
 import { Text } from '@/ui/Text';
 
-import { RetryBanner } from '../../common/RetryBanner';
+import { RetryBanner } from '../../common/feedback/RetryBanner';
 import type { RideTimelineProps } from '../timeline/RideTimeline';
 import { HeartRateChart } from './HeartRateChart';
 import { useHeartRateSamples } from './useHeartRateSamples';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { Ride } from '@/domain/ride/ride';
 import { getRideMoment } from '@/domain/ride/rideMoment';
-import type { RideTrack } from '@/services/RideService';
+import type { RideTrack } from '@/services/rides/RideService';
 import { useFormatter } from '@/ui/format/FormatterProvider';
 import { getGaitLabel } from '@/ui/gait/gaitLabels';
 import { GaitSwatch } from '@/ui/gait/GaitSwatch';

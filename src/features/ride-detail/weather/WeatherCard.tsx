@@ -13,7 +13,7 @@ import { Metric, MetricRow } from '@/ui/metric/Metric';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme/tokens';
 
-import { RetryBanner } from '../../common/RetryBanner';
+import { RetryBanner } from '../../common/feedback/RetryBanner';
 import { useRideWeather } from './useRideWeather';
 import { WEATHER_ICONS } from './weatherIcons';
 

@@ -20,10 +20,10 @@ import { StackScreen } from '@/ui/layout/StackScreen';
 import { Text } from '@/ui/Text';
 
 import { useServices } from '../../common/AppEnvironment';
-import { FormScreen } from '../../common/FormScreen';
-import { FormTextField } from '../../common/FormTextField';
+import { QueryFallback } from '../../common/feedback/QueryFallback';
+import { FormScreen } from '../../common/forms/FormScreen';
+import { FormTextField } from '../../common/forms/FormTextField';
 import { navigateBack } from '../../common/navigateBack';
-import { QueryFallback } from '../../common/QueryFallback';
 import { RideLoader } from '../../common/rides/RideLoader';
 import { useAction } from '../../common/useAction';
 import { useRideWeather } from './useRideWeather';

@@ -9,7 +9,7 @@ import {
   splitRange,
   type DateRange,
   type FirstWeekday,
-} from '@/domain/stats/dateRange';
+} from '@/domain/time/dateRange';
 import type { LocalDate } from '@/domain/time/localDate';
 import { Button } from '@/ui/controls/Button';
 import { useFormatter } from '@/ui/format/FormatterProvider';
@@ -17,7 +17,7 @@ import { Card } from '@/ui/layout/Card';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme/tokens';
 
-import { RetryBanner } from '../../common/RetryBanner';
+import { RetryBanner } from '../../common/feedback/RetryBanner';
 import { openRideList } from '../openRideList';
 import { RangeStepper } from '../RangeStepper';
 import { useRidingDays } from '../statsQueries';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { DateRange } from '@/domain/stats/dateRange';
 import type { RideSums } from '@/domain/stats/stats';
+import type { DateRange } from '@/domain/time/dateRange';
 import { getDayOfMonth, type LocalDate } from '@/domain/time/localDate';
 import { Touchable } from '@/ui/controls/Touchable';
 import { useFormatter } from '@/ui/format/FormatterProvider';

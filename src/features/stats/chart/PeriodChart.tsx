@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { containsDate } from '@/domain/stats/dateRange';
 import { getGaitTotals, type Stats, type StatsBar, type StatsMeasure } from '@/domain/stats/stats';
+import { containsDate } from '@/domain/time/dateRange';
 import type { LocalDate } from '@/domain/time/localDate';
 import { Button } from '@/ui/controls/Button';
 import { SegmentedControl } from '@/ui/controls/SegmentedControl';

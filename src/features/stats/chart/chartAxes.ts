@@ -1,6 +1,6 @@
-import { getLastDate, type DateRange } from '@/domain/stats/dateRange';
 import type { Period } from '@/domain/stats/period';
 import type { StatsMeasure } from '@/domain/stats/stats';
+import { getLastDate, type DateRange } from '@/domain/time/dateRange';
 import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from '@/domain/time/duration';
 import { getDayOfMonth, getYearText } from '@/domain/time/localDate';
 import { convertToMeters } from '@/domain/units/conversions';
