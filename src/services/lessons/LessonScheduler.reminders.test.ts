@@ -1,5 +1,6 @@
 import { MS_PER_DAY } from '@/domain/time/duration';
 
+import { insertTestRide } from '../../../test/builders/buildRide';
 import { addTestSelection, saveTestLesson } from '../../../test/builders/saveTestLesson';
 import { createTestServices } from '../../../test/createTestServices';
 
@@ -27,6 +28,16 @@ test('cancels the reminder when the offset becomes 0', async () => {
   const id = await saveTestLesson(testServices);
 
   await saveTestLesson(testServices, { id, reminderMin: 0 });
+
+  expect(testServices.notifier.scheduledReminders).toEqual([]);
+});
+
+test('cancels the reminder of a lesson that was ridden early', async () => {
+  const testServices = createTestServices();
+  const lessonId = await saveTestLesson(testServices);
+  await insertTestRide(testServices, { lessonId });
+
+  await testServices.lessonScheduler.reconcileSchedule();
 
   expect(testServices.notifier.scheduledReminders).toEqual([]);
 });

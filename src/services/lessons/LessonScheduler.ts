@@ -1,4 +1,4 @@
-import { selectLessonsToReconcile } from '@/database/lessons/lessonRepository';
+import { selectLessonsToReconcile, selectRiddenLessonIds } from '@/database/lessons/lessonRepository';
 import { selectStable } from '@/database/stableRepository';
 
 import { CoalescingTask } from '../concurrency/CoalescingTask';
@@ -52,8 +52,13 @@ export class LessonScheduler {
     try {
       const lessons = await selectLessonsToReconcile(database, clock.getTimeMs(), [...savedLessonIds]);
       const stable = await selectStable(database);
+      const riddenIds = await selectRiddenLessonIds(
+        database,
+        lessons.map((lesson) => lesson.id),
+      );
+      const unriddenLessons = lessons.filter((lesson) => !riddenIds.has(lesson.id));
       return {
-        reminders: await reconcileReminders(this.context, lessons, stable).catch(reportFailure),
+        reminders: await reconcileReminders(this.context, unriddenLessons, stable).catch(reportFailure),
         calendar: await this.calendarReconciler
           .reconcileEvents(lessons, stable, savedLessonIds)
           .catch(reportFailure),
