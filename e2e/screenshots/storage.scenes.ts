@@ -24,6 +24,10 @@ test('slow and failing reads', async ({ app, page, panel, scenes }) => {
     stats: '/stats',
     ride: rideRoute,
     'gait-editor': `${rideRoute}/gaits`,
+    'ride-map': `${rideRoute}/map`,
+    'ride-weather': `${rideRoute}/weather`,
+    'ride-share': `${rideRoute}/share`,
+    'past-ride-form': `${rideRoute}/edit-past`,
     horse: horseRoute,
     data: '/data',
   };
@@ -37,6 +41,22 @@ test('slow and failing reads', async ({ app, page, panel, scenes }) => {
     await expect(app.getByRole('button', 'Try again')).toBeVisible();
     await scenes.captureScene(`${sceneName}-failed`);
   }
+});
+
+test('the Rides tab and Start with slow and failing reads', async ({ app, panel, scenes }) => {
+  await app.openRoute('/settings');
+  await panel.chooseOption('Storage', 'Reads', 'Slow');
+  await app.openTab('Rides');
+  await expect(app.screen.getByRole('progressbar').filter({ visible: true })).toBeVisible();
+  await scenes.captureScene('rides-loading');
+  await panel.chooseOption('Storage', 'Reads', 'Fail');
+  await expect(app.getByRole('button', 'Try again')).toBeVisible();
+  await scenes.captureScene('rides-failed');
+
+  await panel.chooseOption('Storage', 'Reads', 'Slow');
+  await app.navigateToRoute('/start');
+  await expect(app.screen.getByRole('progressbar').filter({ visible: true })).toBeVisible();
+  await scenes.captureScene('start-loading');
 });
 
 test('a ride whose parts do not load', async ({ app, panel, scenes }) => {
