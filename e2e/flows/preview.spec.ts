@@ -29,7 +29,9 @@ test('keeps the location permission across a reload', async ({ app, panel }) => 
   await app.reloadPage();
 
   await panel.operatePanel((controls) =>
-    expect(controls.getByRole('group', { name: 'Location' }).getByRole('radio', { name: 'Denied' })).toBeChecked(),
+    expect(
+      controls.getByRole('group', { name: 'Location' }).getByRole('radio', { name: 'Denied' }),
+    ).toBeChecked(),
   );
 });
 
