@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: TOUCH_TARGET.compact,
     minWidth: TOUCH_TARGET.compact,
+    paddingVertical: SPACING.md,
     marginTop: -SPACING.xs,
     marginBottom: -SPACING.md,
   },
