@@ -33,10 +33,18 @@ export class FakeClock implements Clock {
     return () => this.timers.delete(timer);
   }
 
-  /** Lets `durationMs` pass, then fires the timers that are due, earliest first. */
   advanceTimeMs(durationMs: number): void {
+    this.advanceTimeWithoutTimers(durationMs);
+    this.fireDueTimers();
+  }
+
+  advanceTimeWithoutTimers(durationMs: number): void {
     this.timeMs += durationMs;
     this.monotonicTimeMs += durationMs;
+  }
+
+  /** Fires the earliest first. */
+  fireDueTimers(): void {
     const dueTimers = [...this.timers]
       .filter((timer) => timer.dueMonotonicTimeMs <= this.monotonicTimeMs)
       .sort((first, second) => first.dueMonotonicTimeMs - second.dueMonotonicTimeMs);

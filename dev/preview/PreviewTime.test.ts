@@ -56,6 +56,17 @@ test('lets a call to a fake settle before the next step expires its timeout', as
   expect(await Promise.all(results)).toEqual(['settled', 'settled']);
 });
 
+test('fires the timers of a step after its listeners', async () => {
+  const time = launchTime();
+  const events = [];
+  time.clock.startTimer(() => events.push('timer'), 1000);
+  time.addStepListener(() => void events.push('listener'));
+
+  await skipTime(time, 20_000);
+
+  expect(events).toEqual(['listener', 'timer']);
+});
+
 test('continues from the skipped time after a reload', async () => {
   await skipTime(launchTime(), 600_000);
   jest.setSystemTime(2000);

@@ -75,11 +75,13 @@ export class PreviewTime {
       // A fake answers in microtasks. Each step needs its own macrotask, or it could expire the timeout around a call.
       if (durationMs > stepMs) await new Promise((resolve) => setTimeout(resolve, 0));
       const startTimestampMs = this.clock.getTimeMs();
-      this.clock.advanceTimeMs(Math.min(remainingMs, stepMs));
+      this.clock.advanceTimeWithoutTimers(Math.min(remainingMs, stepMs));
       // Saved before anything is recorded, so that a reload never starts earlier than a stored fix.
       this.saveOffset(0);
       const range = { startTimestampMs, endTimestampMs: this.clock.getTimeMs() };
       for (const listener of this.stepListeners) await listener(range);
+      // A timer that fired before the step's fixes were delivered would show the signal as lost.
+      this.clock.fireDueTimers();
     }
   }
 
