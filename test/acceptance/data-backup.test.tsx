@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createBackupBytes, createFilledPhone, editDatabaseBytes } from '../builders/buildBackup';
 import { insertTestRide } from '../builders/buildRide';
+import { saveTestLesson } from '../builders/saveTestLesson';
 import { startTestRide } from '../builders/startTestRide';
 import { createTestServices, TEST_START_TIMESTAMP_MS } from '../createTestServices';
 import { doubleTapButton, pressButton, renderApp, typeText } from '../renderApp';
@@ -104,7 +105,9 @@ test('previews what the backup holds', async () => {
 });
 
 test('asks a new phone for the permission that restored reminders need', async () => {
-  const { notifier } = await chooseBackup(validBytes);
+  const oldPhone = createTestServices();
+  await saveTestLesson(oldPhone);
+  const { notifier } = await chooseBackup(await createBackupBytes(oldPhone));
   await pressButton('Restore');
 
   await pressButton('Allow notifications');

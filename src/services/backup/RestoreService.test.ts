@@ -10,6 +10,7 @@ import {
   TEST_THRESHOLDS,
 } from '../../../test/builders/buildBackup';
 import { insertTestRide } from '../../../test/builders/buildRide';
+import { saveTestLesson } from '../../../test/builders/saveTestLesson';
 import { startTestRide } from '../../../test/builders/startTestRide';
 import { createTestServices } from '../../../test/createTestServices';
 
@@ -180,7 +181,10 @@ test('restores only the settings that the rider has not chosen on this phone', a
 });
 
 test('rebuilds the reminder of a restored lesson', async () => {
-  const { bytes, newPhone } = await createPhones();
+  const oldPhone = createTestServices();
+  await saveTestLesson(oldPhone);
+  const bytes = await createBackupBytes(oldPhone);
+  const newPhone = createTestServices();
   await newPhone.notifier.requestPermission();
 
   await restoreBackupBytes(newPhone, bytes);
